@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const TIMEOUT_MS = 60_000;
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', include: ['packages/*/src/**/*.test.ts'], testTimeout: TIMEOUT_MS } },
+      {
+        test: {
+          name: 'server',
+          include: ['apps/server/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          globalSetup: 'apps/server/test/global-setup.ts',
+          // Each file has its own server and database, so files can share loaded modules.
+          isolate: false,
+          testTimeout: TIMEOUT_MS,
+          hookTimeout: TIMEOUT_MS,
+        },
+      },
+    ],
+  },
+});
