@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from './common';
+import { listingSummarySchema } from './listing';
+import { publicUserSchema } from './user';
+
+export const NOTIFICATION_TYPES = [
+  'offer_received',
+  'offer_countered',
+  'offer_accepted',
+  'offer_declined',
+  'offer_withdrawn',
+  'offer_expired',
+  'reservation_created',
+  'reservation_released',
+  'reservation_declined',
+  'reservation_lapsed',
+  'reservation_cancelled',
+  'reservation_reminder',
+  'waitlist_turn',
+  'waitlist_closed',
+  'deal_completed',
+  'review_received',
+  'message',
+  'meeting_proposed',
+  'meeting_accepted',
+  'meeting_declined',
+  'meeting_cancelled',
+  'meeting_reminder',
+  'verification_approved',
+  'verification_rejected',
+  'listing_removed',
+  'swap_match',
+  'saved_search',
+  'price_drop',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const notificationSchema = z
+  .object({
+    id: idSchema,
+    type: z.enum(NOTIFICATION_TYPES),
+    actor: publicUserSchema.nullable(),
+    listing: listingSummarySchema.nullable(),
+    conversationId: idSchema.nullable(),
+    offerId: idSchema.nullable(),
+    savedSearchId: idSchema.nullable(),
+    isRead: z.boolean(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Notification' });
+export type Notification = z.infer<typeof notificationSchema>;
