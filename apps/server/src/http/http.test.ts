@@ -1,0 +1,120 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { createApiClient } from '../../test/api-client';
+import { setUpServer } from '../../test/server-fixture';
+import { connectSocket } from '../../test/socket-client';
+import { createUser } from '../../test/user-factory';
+
+const server = await setUpServer();
+const routes = server.routes.filter(({ method }) => method !== 'HEAD' && method !== 'OPTIONS');
+
+describe('route table', () => {
+  it('declares an access level on every route', () => {
+    expect(routes.filter(route => !route.config?.access).map(route => route.url)).toEqual([]);
+  });
+
+  it('declares a response schema on every route', () => {
+    expect(routes.filter(route => !route.schema?.response).map(route => route.url)).toEqual([]);
+  });
+
+  it('describes the session requirement of a route in the OpenAPI document', async () => {
+    const response = await server.visitor.get('/openapi.json');
+
+    expect(response.body.paths['/favourites'].get.security).toEqual([{ sessionToken: [] }]);
+  });
+});
+
+describe('error format', () => {
+  it('returns not_found for an unknown route', async () => {
+    const response = await server.visitor.get('/unknown');
+
+    expect(response.status).toBe(404);
+    expect(response.body).toEqual({ error: { code: 'not_found', message: 'No route matches GET /unknown' } });
+  });
+
+  it('names the invalid field', async () => {
+    const user = await createUser(server);
+
+    const response = await user.put('/favourites/abc');
+
+    expect(response.status).toBe(400);
+    expect(response.body.error.fields).toEqual({ listingId: 'Expected an id of 1 to 18 digits' });
+  });
+
+  it('returns payload_too_large for a JSON body over 64 KiB', async () => {
+    const user = await createUser(server);
+
+    const response = await user.put('/favourites/1', { text: 'a'.repeat(70_000) });
+
+    expect(response.status).toBe(413);
+    expect(response.body.error.code).toBe('payload_too_large');
+  });
+});
+
+describe('authentication', () => {
+  it('returns 401 for an unknown token on a public route', async () => {
+    const response = await createApiClient(server.url, 'unknown').get('/health');
+
+    expect(response.status).toBe(401);
+  });
+
+  it.each([
+    [-1, 200],
+    [0, 401],
+  ])('answers %i ms after 90 idle days with %i', async (milliseconds, expectedStatus) => {
+    const user = await createUser(server);
+    await server.advanceClock({ days: 90, milliseconds });
+
+    const response = await user.get('/favourites');
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('extends a session that is used', async () => {
+    const user = await createUser(server);
+    await server.advanceClock({ days: 89 });
+    await user.get('/favourites');
+    await server.advanceClock({ days: 89 });
+
+    const response = await user.get('/favourites');
+
+    expect(response.status).toBe(200);
+  });
+
+  it('refuses a write by a suspended member', async () => {
+    const user = await createUser(server, { suspendedAt: new Date() });
+
+    const response = await user.delete('/hides');
+
+    expect(response.body.error.code).toBe('account_suspended');
+  });
+
+  it('refuses a socket with an unknown token', async () => {
+    await expect(connectSocket({ server, token: 'unknown' })).rejects.toMatchObject({
+      data: { code: 'unauthorized' },
+    });
+  });
+
+  it('returns 429 for the 601st signed-out request in a minute', async () => {
+    for (let index = 0; index < 600; index += 1) {
+      await server.visitor.get('/favourites');
+    }
+
+    const response = await server.visitor.get('/favourites');
+
+    expect(response.status).toBe(429);
+    expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
+  });
+});
+
+describe('request log', () => {
+  it('holds neither the token nor the query string', async () => {
+    const user = await createUser(server);
+
+    await user.get('/favourites?lat=36.7531');
+
+    await vi.waitFor(() => expect(server.logLines.join()).toContain('"route":"/favourites"'));
+    expect(server.logLines.join()).not.toContain('36.7531');
+    expect(server.logLines.join()).not.toContain(user.token);
+  });
+});

@@ -1,0 +1,51 @@
+import { createPageSchema, noContentSchema, pageQuerySchema } from '@tebdila/domain/schemas/common';
+import { favouriteSchema, listingIdParamsSchema } from '@tebdila/domain/schemas/favourite';
+
+import type { Context } from '../../context';
+import { getViewer } from '../../http/authentication';
+import type { HttpApp } from '../../http/http-app';
+import { listFavourites, removeFavourite, saveFavourite } from './favourite-operations';
+
+export function registerFavouriteRoutes(app: HttpApp, context: Context): void {
+  app.get(
+    '/favourites',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'List saved listings, latest first',
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(favouriteSchema) },
+      },
+    },
+    request => listFavourites(context, getViewer(request).userId, request.query),
+  );
+
+  app.put(
+    '/favourites/:listingId',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Save a listing',
+        params: listingIdParamsSchema,
+        response: { 200: favouriteSchema },
+      },
+    },
+    request => saveFavourite(context, getViewer(request).userId, request.params.listingId),
+  );
+
+  app.delete(
+    '/favourites/:listingId',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Remove a saved listing',
+        params: listingIdParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await removeFavourite(context, getViewer(request).userId, request.params.listingId);
+      return reply.code(204).send(null);
+    },
+  );
+}

@@ -1,0 +1,3 @@
+import type { FeatureModule } from '../feature-module';
+
+export const waitlistModule: FeatureModule = {};
