@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const browsingSlice = createSlice({ name: 'browsing', initialState: {}, reducers: {} });

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { useSafeBottom } from '../../hooks/use-bottom-inset';
+import { useServices } from '../../hooks/use-services';
+import { SHADOWS } from '../../theme/colors';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+import { Column, type StackProps } from './Stack';
+
+/** The bar that holds a screen's main buttons. It stays above the keyboard. */
+export function Footer({ style, ...props }: StackProps): ReactElement {
+  const styles = useStyles();
+  const { KeyboardStickyView } = useServices().components;
+  const safeBottom = useSafeBottom();
+  return (
+    <KeyboardStickyView bottomInset={safeBottom - SPACING.md}>
+      <Column gap="sm" style={[styles.footer, { paddingBottom: safeBottom }, style]} {...props} />
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  footer: {
+    paddingTop: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    backgroundColor: colors.card,
+    boxShadow: SHADOWS.footer,
+  },
+}));

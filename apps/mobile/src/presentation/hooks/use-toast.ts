@@ -1,0 +1,23 @@
+import { createContext, use } from 'react';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'danger';
+  action?: { label: string; onPress: () => void };
+}
+
+export interface ToastControls {
+  showToast: (toast: Toast) => void;
+  /** Shows the translation of a failed request's error. */
+  showError: (error: unknown) => void;
+}
+
+export const ToastContext = createContext<ToastControls | null>(null);
+
+export function useToast(): ToastControls {
+  const controls = use(ToastContext);
+  if (!controls) {
+    throw new Error('useToast was called outside <ToastProvider>');
+  }
+  return controls;
+}

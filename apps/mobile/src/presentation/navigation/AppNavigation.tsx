@@ -1,0 +1,44 @@
+import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { useServices } from '../hooks/use-services';
+import { useAppSelector } from '../hooks/use-store';
+import { NotificationBanner } from '../screens/notifications/NotificationBanner';
+import { DealCompletionPrompt } from '../screens/reviews/DealCompletionPrompt';
+import { DeepLinkHandler } from '../screens/sharing/DeepLinkHandler';
+import { useTheme } from '../theme/theme';
+import { RootStack } from './RootStack';
+import { SessionExpiryHandler } from './SessionExpiryHandler';
+
+export function AppNavigation(): ReactElement {
+  const { layoutDirection } = useServices();
+  const { colors, colorScheme } = useTheme();
+  const restoredRoutes = useAppSelector(state => state.lifecycle.restoredRoutes);
+  const [isReady, setIsReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      direction={layoutDirection.getDirection()}
+      theme={{
+        ...DefaultTheme,
+        dark: colorScheme === 'dark',
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+      initialState={restoredRoutes.length > 0 ? { routes: restoredRoutes } : undefined}
+      onReady={() => setIsReady(true)}
+    >
+      <PortalProvider>
+        <RootStack />
+        {isReady && (
+          <>
+            <SessionExpiryHandler />
+            <DeepLinkHandler />
+            <DealCompletionPrompt />
+            <NotificationBanner />
+          </>
+        )}
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ConfirmEmailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function EmailRegistrationScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PasswordResetScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SignInScreen(): null {
+  return null;
+}

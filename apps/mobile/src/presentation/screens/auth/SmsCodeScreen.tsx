@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SmsCodeScreen(): null {
+  return null;
+}

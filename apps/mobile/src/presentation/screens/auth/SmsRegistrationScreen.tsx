@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SmsRegistrationScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ChatScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FavouritesScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FeedScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function InboxScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function useUnreadMessageCount(): number {
+  return 0;
+}

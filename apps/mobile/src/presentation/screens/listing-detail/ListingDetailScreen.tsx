@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ListingDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ListingFormScreen(): null {
+  return null;
+}

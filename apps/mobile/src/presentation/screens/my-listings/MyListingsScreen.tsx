@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function MyListingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationBanner(): null {
+  return null;
+}

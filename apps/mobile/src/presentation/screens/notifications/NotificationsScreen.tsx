@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { changeLanguage } from '../../../data/preferences/language-thunks';
+import { updatePreferences } from '../../../data/preferences/preferences-slice';
+import { Button } from '../../components/base/Button';
+import { Text } from '../../components/base/Text';
+import { BrandScreen } from '../../components/brand/BrandScreen';
+import { LanguageOptions } from '../../components/forms/LanguageOptions';
+import { Column } from '../../components/layout/Stack';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useAppDispatch } from '../../hooks/use-store';
+import type { ScreenProps } from '../../navigation/route-types';
+
+export function OnboardingLanguageScreen({ navigation }: ScreenProps<'OnboardingLanguage'>): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormatters();
+  const dispatch = useAppDispatch();
+
+  async function confirmLanguage(): Promise<void> {
+    const isRestarting = await dispatch(
+      changeLanguage(language, [{ name: 'OnboardingLanguage' }, { name: 'OnboardingLocation' }]),
+    );
+    if (!isRestarting) {
+      navigation.navigate('OnboardingLocation');
+    }
+  }
+
+  return (
+    <BrandScreen panelHeight={440}>
+      <Text role="heading" variant="title">
+        {t('onboarding.languageTitle')}
+      </Text>
+      <LanguageOptions
+        value={language}
+        onChange={selectedLanguage => dispatch(updatePreferences({ language: selectedLanguage }))}
+      />
+      <Column isFlexible />
+      <Button label={t('common.continue')} onPress={confirmLanguage} />
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,94 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
+import { setUpStubServer } from '../../../../test/stub-server';
+import { createTestServices } from '../../../../test/test-services';
+
+const server = setUpStubServer();
+
+async function openLocationStep() {
+  const services = renderApp(server, { hasOwnPreferences: true });
+  await pressControl('Continue');
+  return services;
+}
+
+async function chooseArabicAndStop() {
+  const services = renderApp(server, { hasOwnPreferences: true });
+  await pressControl('العربية (الدارجة)', 'radio');
+  await pressControl('كمّل');
+  await waitFor(() => expect(services.layoutDirection.restartWithDirection).toHaveBeenCalledWith('rtl'));
+  screen.unmount();
+  return services;
+}
+
+describe('location', () => {
+  it('stores the centre of the geohash cell in place of the device position', async () => {
+    const services = await openLocationStep();
+
+    await pressControl('Allow location');
+
+    const expectedLocation = { source: 'device', wilaya: 16, lat: 36.75201416015625, lng: 3.0596923828125 };
+    await waitFor(() => expect(readStoredSlice(services, 'preferences').location).toEqual(expectedLocation));
+  });
+
+  it('offers the wilayas when the permission is denied', async () => {
+    const services = await openLocationStep();
+    services.permissions.requestPermission.mockResolvedValue('denied');
+
+    await pressControl('Allow location');
+
+    expect(await screen.findByText('Pick your wilaya')).toBeOnTheScreen();
+  });
+
+  it('explains a position that times out', async () => {
+    const services = await openLocationStep();
+    services.location.getCurrentPosition.mockRejectedValue(new Error('Timeout'));
+
+    await pressControl('Allow location');
+
+    expect(await screen.findByText(/We could not find your position/)).toBeOnTheScreen();
+  });
+
+  it('opens the tabs after a wilaya is chosen', async () => {
+    await openLocationStep();
+    await pressControl('Choose my wilaya');
+    await enterText('Name or number', 'وهران');
+    await pressControl('31 Oran', 'radio');
+
+    await pressControl('Show listings in Oran');
+
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('layout direction', () => {
+  it('continues at the location step after the restart into right-to-left', async () => {
+    const services = await chooseArabicAndStop();
+    services.layoutDirection.getDirection.mockReturnValue('rtl');
+
+    renderApp(server, { services, hasOwnPreferences: true });
+
+    expect(await screen.findByRole('button', { name: 'اسمح بالموقع' })).toBeOnTheScreen();
+  });
+
+  it('does not restart again when the phone ignored the direction', async () => {
+    const services = await chooseArabicAndStop();
+
+    renderApp(server, { services, hasOwnPreferences: true });
+
+    await screen.findByRole('button', { name: 'اسمح بالموقع' });
+    expect(services.layoutDirection.restartWithDirection).toHaveBeenCalledTimes(1);
+  });
+
+  it('restarts into left-to-right for French on an Arabic phone', async () => {
+    const services = createTestServices();
+    services.config.deviceLocale = 'ar-DZ';
+    services.layoutDirection.getDirection.mockReturnValue('rtl');
+    renderApp(server, { services, hasOwnPreferences: true });
+    await pressControl('Français', 'radio');
+
+    await pressControl('Continuer');
+
+    await waitFor(() => expect(services.layoutDirection.restartWithDirection).toHaveBeenCalledWith('ltr'));
+  });
+});

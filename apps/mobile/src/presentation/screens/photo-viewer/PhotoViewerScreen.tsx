@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PhotoViewerScreen(): null {
+  return null;
+}

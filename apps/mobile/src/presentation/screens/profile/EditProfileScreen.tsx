@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function EditProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function MemberProfileScreen(): null {
+  return null;
+}

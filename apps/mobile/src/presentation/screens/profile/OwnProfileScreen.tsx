@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function OwnProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ReviewerScreen(): null {
+  return null;
+}

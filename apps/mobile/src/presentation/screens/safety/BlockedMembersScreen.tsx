@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function BlockedMembersScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function LegalScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SafetyTipsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SearchScreen(): null {
+  return null;
+}

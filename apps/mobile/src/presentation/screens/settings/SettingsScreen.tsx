@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DeepLinkHandler(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function VerifyIdentityScreen(): null {
+  return null;
+}

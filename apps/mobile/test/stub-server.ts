@@ -1,0 +1,84 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+
+import { Server as SocketServer } from 'socket.io';
+
+/** A handler's return value for a response with an error status. */
+export class StubError {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    readonly options: { fields?: object; headers?: object } = {},
+  ) {}
+}
+
+/** A handler's return value that closes the connection without a response. */
+export const NO_RESPONSE = Symbol('NO_RESPONSE');
+
+function writeResponse(response, result) {
+  const headers = { 'content-type': 'application/json', connection: 'close' };
+  if (result === NO_RESPONSE) {
+    response.destroy();
+  } else if (result instanceof StubError) {
+    const error = { code: result.code, message: 'Stub error', fields: result.options.fields };
+    response
+      .writeHead(result.status, { ...headers, ...result.options.headers })
+      .end(JSON.stringify({ error }));
+  } else {
+    response.writeHead(200, headers).end(JSON.stringify(result ?? {}));
+  }
+}
+
+/**
+ * Starts an HTTP and Socket.IO server on loopback before each test of the calling file. A route without a
+ * handler answers 404.
+ */
+export function setUpStubServer() {
+  let httpServer;
+  const handlers = new Map();
+  const requests = [];
+
+  const server = {
+    url: '',
+    sockets: undefined,
+    /** `route` is a method and a path, such as `GET /favourites`. `result` is a body, or a function of the request. */
+    stubRoute: (route: string, result) => void handlers.set(route, result),
+    getRequests: (route: string) => requests.filter(request => request.route === route),
+  };
+
+  async function handleRequest(incomingRequest, response) {
+    const { method, headers } = incomingRequest;
+    const url = new URL(incomingRequest.url, server.url);
+    const bodyText = await readText(incomingRequest);
+    const body = headers['content-type']?.includes('json') ? JSON.parse(bodyText) : bodyText;
+    const request = {
+      route: `${method} ${url.pathname}`,
+      query: Object.fromEntries(url.searchParams),
+      headers,
+      body,
+    };
+    requests.push(request);
+
+    const result = handlers.get(request.route) ?? new StubError(404, 'not_found');
+    writeResponse(response, typeof result === 'function' ? await result(request) : result);
+  }
+
+  beforeEach(async () => {
+    handlers.clear();
+    requests.length = 0;
+    httpServer = createServer((request, response) =>
+      handleRequest(request, response).catch(error => response.destroy(error)),
+    );
+    server.sockets = new SocketServer(httpServer);
+    await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+    server.url = `http://127.0.0.1:${httpServer.address().port}`;
+  });
+
+  afterEach(async () => {
+    httpServer.closeAllConnections();
+    await server.sockets.close();
+  });
+
+  return server;
+}
