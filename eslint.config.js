@@ -7,7 +7,13 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx,mts}', 'apps/*/test/**', 'e2e/**', '**/vitest*.config.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx,mts}',
+  'apps/*/test/**',
+  'apps/mobile/native-checks/**',
+  'e2e/**',
+  '**/vitest*.config.ts',
+];
 const MOBILE = 'apps/mobile/src';
 const SERVER = 'apps/server/src';
 

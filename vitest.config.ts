@@ -5,6 +5,14 @@ const TIMEOUT_MS = 60_000;
 export default defineConfig({
   test: {
     projects: [
+      {
+        test: {
+          name: 'native',
+          include: ['apps/mobile/native-checks/*.test.ts'],
+          testTimeout: TIMEOUT_MS,
+          hookTimeout: TIMEOUT_MS,
+        },
+      },
       { test: { name: 'unit', include: ['packages/*/src/**/*.test.ts'], testTimeout: TIMEOUT_MS } },
       {
         test: {
