@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 
 interface IndexedFields {
   title: string;
+  swapWishes?: string | null;
   cell: GeohashCell;
 }
 

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { MAX_QUERY_LENGTH } from '../limits';
+import { normalizeTypedInput } from '../text';
+import { coordinatesSchema, pageQuerySchema, singleLineTextSchema } from './common';
+import { CATEGORIES, LISTING_MODES, listingSchema } from './listing';
+
+/** Half the circumference of the Earth. */
+const MAX_RADIUS_KM = 20_016;
+/** The largest PostgreSQL integer. A bound above the highest valid price is not an error. */
+const MAX_PRICE_BOUND_DZD = 2_147_483_647;
+
+const radiusSchema = z
+  .number()
+  .positive()
+  .max(MAX_RADIUS_KM)
+  .describe('In km. Without it, the whole country');
+const priceBoundSchema = z.int().min(0).max(MAX_PRICE_BOUND_DZD).describe('In dinars, inclusive');
+
+/** Where to search and for what. The feed takes these as query parameters, and a saved search as JSON. */
+export const searchCriteriaSchema = coordinatesSchema.extend({
+  radius: radiusSchema.optional(),
+  category: z.enum(CATEGORIES).optional(),
+  mode: z.enum(LISTING_MODES).describe('cash and swap include the listings with mode both').optional(),
+  min: priceBoundSchema.optional(),
+  max: priceBoundSchema.optional(),
+  q: singleLineTextSchema.max(MAX_QUERY_LENGTH).describe('Words of the title, in any order').optional(),
+});
+export type SearchCriteria = z.infer<typeof searchCriteriaSchema>;
+
+export const priceRangeCheck = z.refine<Pick<SearchCriteria, 'min' | 'max'>>(
+  ({ min, max }) => min === undefined || max === undefined || min <= max,
+  { path: ['max'], error: 'Expected max to be at least min' },
+);
+
+/** A query parameter that is present without a value counts as absent. */
+function parseTextParameter(value: unknown): unknown {
+  return value === '' ? undefined : value;
+}
+
+/** Leaves anything but a decimal number as it is, for the schema to refuse. */
+function parseNumberParameter(value: unknown): unknown {
+  if (typeof value !== 'string') {
+    return value;
+  }
+  const text = normalizeTypedInput(value);
+  return /^-?(\d+\.?\d*|\.\d+)(e-\d+)?$/.test(text) ? Number(text) : parseTextParameter(text);
+}
+
+const criteria = searchCriteriaSchema.shape;
+
+export const areaQuerySchema = pageQuerySchema.extend({
+  lat: z.preprocess(parseNumberParameter, criteria.lat),
+  lng: z.preprocess(parseNumberParameter, criteria.lng),
+  radius: z.preprocess(parseNumberParameter, criteria.radius).optional(),
+});
+
+export const feedQuerySchema = areaQuerySchema
+  .extend({
+    category: z.preprocess(parseTextParameter, criteria.category).optional(),
+    mode: z.preprocess(parseTextParameter, criteria.mode).optional(),
+    min: z.preprocess(parseNumberParameter, criteria.min).optional(),
+    max: z.preprocess(parseNumberParameter, criteria.max).optional(),
+    q: criteria.q,
+    includeSaved: z
+      .stringbool()
+      .describe("Whether to keep the viewer's favourites. Defaults to true with q, and to false without")
+      .optional(),
+  })
+  .check(priceRangeCheck);
+export type FeedQuery = z.infer<typeof feedQuerySchema>;
+
+export const feedItemSchema = listingSchema
+  .extend({ distanceKm: z.number().describe('Between the centres of two geohash cells, unrounded') })
+  .meta({ id: 'FeedItem' });
+export type FeedItem = z.infer<typeof feedItemSchema>;
