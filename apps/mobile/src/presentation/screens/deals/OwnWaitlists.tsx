@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+// SCAFFOLD
+export function OwnWaitlists(): ReactElement | null {
+  return null;
+}
