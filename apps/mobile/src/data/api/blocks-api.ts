@@ -1,0 +1,36 @@
+import type { BlockedMember } from '@tebdila/domain/schemas/block';
+import type { Page } from '@tebdila/domain/schemas/common';
+
+import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
+
+const blocksApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listBlockedMembers: build.infiniteQuery<Page<BlockedMember>, void, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ pageParam }) => ({ url: '/blocks', params: { cursor: pageParam } }),
+      providesTags: ['Blocks'],
+    }),
+    setBlock: build.mutation<unknown, { userId: string; isBlocked: boolean }>({
+      query: ({ userId, isBlocked }) => ({ method: isBlocked ? 'PUT' : 'DELETE', url: `/blocks/${userId}` }),
+      invalidatesTags: (_result, error) =>
+        error
+          ? []
+          : [
+              'Account',
+              'Blocks',
+              'User',
+              'Listing',
+              'OwnListings',
+              'Feed',
+              'SwapMatches',
+              'Favourites',
+              'Offer',
+              'Waitlists',
+              'Conversation',
+              'Meeting',
+            ],
+    }),
+  }),
+});
+
+export const { useListBlockedMembersInfiniteQuery, useSetBlockMutation } = blocksApi;
