@@ -7,6 +7,8 @@ const PHOTO_NAME_SUFFIX = /-(\d+)x(\d+)-([0-9a-f]{6})\.jpg$/;
 export const PHOTO_RENDITIONS = ['card', 'thumbnail'] as const;
 export type PhotoRendition = (typeof PHOTO_RENDITIONS)[number];
 
+const RENDITION_SUFFIX = new RegExp(`\\.(${PHOTO_RENDITIONS.join('|')})\\.webp$`);
+
 export interface PhotoMetadata {
   width: number;
   height: number;
@@ -30,4 +32,9 @@ export function parsePhotoMetadata(url: string): PhotoMetadata | undefined {
 /** Maps the URL or storage key of an uploaded photo to that of its WebP rendition. */
 export function getRenditionPath(photoPath: string, rendition: PhotoRendition): string {
   return photoPath.replace(/\.jpg$/, `.${rendition}.webp`);
+}
+
+/** The inverse of `getRenditionPath`. Any other path is returned unchanged. */
+export function getOriginalPath(path: string): string {
+  return path.replace(RENDITION_SUFFIX, '.jpg');
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { coordinatesSchema, idSchema, timestampSchema } from './common';
+import { coordinatesSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { publicUserSchema } from './user';
 
 export const CATEGORIES = [
@@ -60,3 +60,14 @@ export const listingSummarySchema = listingSchema
   .extend({ photo: z.string().nullable(), status: z.enum([...LISTING_STATUSES, 'deleted']) })
   .meta({ id: 'ListingSummary' });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
+
+export const ownListingSchema = listingSchema
+  .extend({ pendingOfferCount: z.int() })
+  .meta({ id: 'OwnListing' });
+export type OwnListing = z.infer<typeof ownListingSchema>;
+
+export const ownListingsQuerySchema = pageQuerySchema.extend({ status: z.enum(LISTING_STATUSES).optional() });
+export type OwnListingsQuery = z.infer<typeof ownListingsQuerySchema>;
+
+export const listingCountsSchema = z.record(z.enum(LISTING_STATUSES), z.int());
+export type ListingCounts = z.infer<typeof listingCountsSchema>;

@@ -4,15 +4,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TYPE media_kind AS ENUM ('photo', 'voice', 'identity');
 
+    -- reference_check_at is when the cleanup job next looks for a reference. It is null once one was found.
     CREATE TABLE media (
       key text PRIMARY KEY,
       owner_id bigint NOT NULL REFERENCES users,
       kind media_kind NOT NULL,
       duration_sec integer,
+      reference_check_at timestamptz(3),
       created_at timestamptz(3) NOT NULL,
       CHECK ((kind = 'voice') = (duration_sec IS NOT NULL))
     );
     CREATE INDEX ON media (owner_id);
+    CREATE INDEX ON media (reference_check_at) WHERE reference_check_at IS NOT NULL;
 
     CREATE TYPE listing_category AS ENUM (
       'phones', 'computers', 'electronics', 'appliances', 'vehicles', 'vehicle_parts', 'home', 'fashion',

@@ -1,8 +1,11 @@
 import { DomainError } from '@tebdila/domain/errors';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Page } from '@tebdila/domain/schemas/common';
+import type { ListingCounts, ListingStatus } from '@tebdila/domain/schemas/listing';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Listings } from '../../database/generated-types';
+import { selectNewestFirstPage } from '../../database/pagination';
 import type { Transaction } from '../../database/transaction';
 
 const LISTING_COLUMNS = [
@@ -67,4 +70,86 @@ export function lockListings({ database }: Transaction, listingIds: string[]): P
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+}
+
+export function updateListing(
+  { database, now }: Transaction,
+  listingId: string,
+  changes: Updateable<Listings>,
+): Promise<ListingRow> {
+  return database
+    .updateTable('listings')
+    .set({ ...changes, updatedAt: now })
+    .where('id', '=', listingId)
+    .returning(LISTING_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Includes deleted listings. */
+export async function findListingIdByClientId(
+  { database }: Context,
+  key: { sellerId: string; clientId: string },
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('listings')
+    .select('id')
+    .where(builder => builder.and(key))
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export function listListingsBySeller(
+  { database }: Context,
+  sellerId: string,
+  { statuses, cursor }: { statuses: readonly ListingStatus[]; cursor: string | undefined },
+): Promise<Page<ListingRow>> {
+  const query = database
+    .selectFrom('listings')
+    .select(LISTING_COLUMNS)
+    .where('sellerId', '=', sellerId)
+    .where('status', 'in', statuses);
+  return selectNewestFirstPage(query, {
+    cursor,
+    timeColumn: 'createdAt',
+    idColumn: 'id',
+    getSortKey: row => ({ time: row.createdAt, id: row.id }),
+  });
+}
+
+export async function countListingsByStatus({ database }: Context, sellerId: string): Promise<ListingCounts> {
+  const rows = await database
+    .selectFrom('listings')
+    .select(['status', sql<number>`count(*)::integer`.as('listingCount')])
+    .where('sellerId', '=', sellerId)
+    .where('status', '<>', 'deleted')
+    .groupBy('status')
+    .execute();
+  const counts = Object.fromEntries(rows.map(row => [row.status, row.listingCount]));
+  return { active: 0, reserved: 0, sold: 0, archived: 0, ...counts };
+}
+
+/** Returns the ids of the seller, the members who have a chat about the listing, and those who wait for it. */
+export async function listListingParticipantIds({ database }: Context, listingId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('listings')
+    .select('sellerId as userId')
+    .where('id', '=', listingId)
+    .union(
+      database.selectFrom('conversations').select('buyerId as userId').where('listingId', '=', listingId),
+    )
+    .union(database.selectFrom('waitlistEntries').select('userId').where('listingId', '=', listingId))
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+export async function isListingSaved(
+  { database }: Context,
+  key: { userId: string; listingId: string },
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('favourites')
+    .select('listingId')
+    .where(builder => builder.and(key))
+    .executeTakeFirst();
+  return row !== undefined;
 }

@@ -1,0 +1,59 @@
+import type { Page } from '@tebdila/domain/schemas/common';
+import type { Listing, ListingCounts, ListingStatus, OwnListing } from '@tebdila/domain/schemas/listing';
+import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
+
+import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
+
+/** Everything that a change to one of the member's own listings can affect. */
+export const OWN_LISTING_TAGS = ['Listing', 'OwnListings', 'SwapMatches', 'Offer', 'Conversation'] as const;
+
+const listingsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getListing: build.query<ListingDetail, string>({
+      query: listingId => ({ url: `/listings/${listingId}` }),
+      providesTags: (_result, _error, listingId) => [{ type: 'Listing', id: listingId }],
+    }),
+    listOwnListings: build.infiniteQuery<Page<OwnListing>, ListingStatus, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: status, pageParam }) => ({
+        url: '/me/listings',
+        params: { status, cursor: pageParam },
+      }),
+      providesTags: ['OwnListings'],
+    }),
+    getOwnListingCounts: build.query<ListingCounts, void>({
+      query: () => ({ url: '/me/listing-counts' }),
+      providesTags: ['OwnListings'],
+    }),
+    listMemberListings: build.infiniteQuery<Page<Listing>, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: userId, pageParam }) => ({
+        url: `/users/${userId}/listings`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: (_result, _error, userId) => ['OwnListings', { type: 'User', id: userId }],
+    }),
+    archiveListing: build.mutation<ListingDetail, string>({
+      query: listingId => ({ method: 'POST', url: `/listings/${listingId}/archive` }),
+      invalidatesTags: OWN_LISTING_TAGS,
+    }),
+    republishListing: build.mutation<ListingDetail, string>({
+      query: listingId => ({ method: 'POST', url: `/listings/${listingId}/republish` }),
+      invalidatesTags: OWN_LISTING_TAGS,
+    }),
+    deleteListing: build.mutation<unknown, string>({
+      query: listingId => ({ method: 'DELETE', url: `/listings/${listingId}` }),
+      invalidatesTags: OWN_LISTING_TAGS,
+    }),
+  }),
+});
+
+export const {
+  useGetListingQuery,
+  useListOwnListingsInfiniteQuery,
+  useGetOwnListingCountsQuery,
+  useListMemberListingsInfiniteQuery,
+  useArchiveListingMutation,
+  useRepublishListingMutation,
+  useDeleteListingMutation,
+} = listingsApi;
