@@ -4,6 +4,10 @@ import { idSchema, timestampSchema } from './common';
 import { listingSummarySchema } from './listing';
 import { publicUserSchema } from './user';
 
+export const NOTIFICATION_TTL_DAYS = 90;
+
+const MAX_READ_ID_COUNT = 100;
+
 export const NOTIFICATION_TYPES = [
   'offer_received',
   'offer_countered',
@@ -50,3 +54,16 @@ export const notificationSchema = z
   })
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationSelectionSchema = z.object({
+  ids: z.array(idSchema).max(MAX_READ_ID_COUNT).optional().describe('Without it, every notification'),
+});
+export type NotificationSelection = z.infer<typeof notificationSelectionSchema>;
+
+export const unreadNotificationCountSchema = z.object({ unreadCount: z.int() });
+export type UnreadNotificationCount = z.infer<typeof unreadNotificationCountSchema>;
+
+export const pushTokenSchema = z.object({
+  token: z.string().regex(/^[!-~]{1,1024}$/, 'Expected 1 to 1024 printable ASCII characters'),
+});
+export type PushToken = z.infer<typeof pushTokenSchema>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { MAX_DISPLAY_NAME_LENGTH, MAX_REVIEW_STARS, MIN_DISPLAY_NAME_LENGTH } from '../limits';
 import { RELIABILITY_LEVELS } from '../reliability';
-import { idSchema, languageSchema, timestampSchema } from './common';
+import { idSchema, languageSchema, singleLineTextSchema, timestampSchema, wilayaSchema } from './common';
 
 /** What any member or visitor may see of a member. */
 export const publicUserSchema = z
@@ -22,11 +23,19 @@ export const publicUserSchema = z
   .meta({ id: 'PublicUser' });
 export type PublicUser = z.infer<typeof publicUserSchema>;
 
-export const alertSettingsSchema = z.object({
+export const memberProfileSchema = publicUserSchema
+  .extend({
+    starCounts: z.array(z.int()).length(MAX_REVIEW_STARS).describe('Review counts, from 1 star to 5 stars'),
+  })
+  .meta({ id: 'MemberProfile' });
+export type MemberProfile = z.infer<typeof memberProfileSchema>;
+
+const alertSettingsSchema = z.object({
   swapMatches: z.boolean(),
   savedSearches: z.boolean(),
   priceDrops: z.boolean(),
 });
+export type AlertSettings = z.infer<typeof alertSettingsSchema>;
 
 /** The signed-in member's own account. */
 export const accountSchema = publicUserSchema
@@ -47,3 +56,21 @@ export type Account = z.infer<typeof accountSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** Bidi controls are removed because they could reorder a sentence that holds the name. */
+const displayNameSchema = singleLineTextSchema
+  .overwrite(name => name.replace(/[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '').trim())
+  .min(MIN_DISPLAY_NAME_LENGTH, 'name_too_short')
+  .max(MAX_DISPLAY_NAME_LENGTH, 'name_too_long')
+  .refine(name => !/[\u2611\u2705\u2713\u2714]/.test(name), 'name_imitates_badge');
+
+export const profileFieldsSchema = z.object({ displayName: displayNameSchema, wilaya: wilayaSchema });
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+
+export const accountChangesSchema = profileFieldsSchema
+  .extend({ language: languageSchema, alerts: alertSettingsSchema.partial() })
+  .partial();
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+export const supportContactSchema = z.object({ email: z.string() });
+export type SupportContact = z.infer<typeof supportContactSchema>;

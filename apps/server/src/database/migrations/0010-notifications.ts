@@ -16,6 +16,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) NOT NULL
     );
     CREATE INDEX ON notifications (user_id, created_at DESC, id DESC);
+    CREATE INDEX ON notifications (user_id, conversation_id) WHERE NOT is_read;
+    CREATE INDEX ON notifications (saved_search_id) WHERE saved_search_id IS NOT NULL;
+    CREATE INDEX ON notifications (created_at);
+    CREATE UNIQUE INDEX notifications_one_message_per_conversation ON notifications (user_id, conversation_id)
+      WHERE type = 'message';
 
     CREATE TABLE push_tokens (
       token text PRIMARY KEY,

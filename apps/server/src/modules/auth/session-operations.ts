@@ -1,12 +1,17 @@
 import { DomainError } from '@tebdila/domain/errors';
 import { SESSION_IDLE_TTL_DAYS } from '@tebdila/domain/limits';
+import type { Session } from '@tebdila/domain/schemas/user';
 
 import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
 import { generateToken, hashText } from '../../hashing';
+import type { UserRow } from '../users/user-queries';
+import { buildAccount } from '../users/user-responses';
 import {
+  deleteSession,
   deleteSessionsByUser,
+  deleteSessionsUnusedSince,
   findSessionByTokenHash,
   insertSession,
   updateSessionLastUse,
@@ -21,6 +26,10 @@ export async function createSession(context: Context, userId: string): Promise<s
   const token = generateToken();
   await insertSession(context, { userId, tokenHash: hashText(token), lastUsedAt: context.clock.getNow() });
   return token;
+}
+
+export async function signInUser(context: Context, user: UserRow): Promise<Session> {
+  return { token: await createSession(context, user.id), user: await buildAccount(context, user) };
 }
 
 export async function authenticateToken(context: Context, token: string): Promise<Viewer> {
@@ -38,4 +47,14 @@ export async function authenticateToken(context: Context, token: string): Promis
 export async function revokeAllSessions(transaction: Transaction, userId: string): Promise<void> {
   const sessionIds = await deleteSessionsByUser(transaction, userId);
   transaction.runAfterCommit(() => transaction.events.disconnectSessions(sessionIds));
+}
+
+export async function revokeSession(context: Context, sessionId: string): Promise<void> {
+  await deleteSession(context, sessionId);
+  context.events.disconnectSessions([sessionId]);
+}
+
+export async function revokeExpiredSessions(context: Context): Promise<void> {
+  const cutoffTime = addDuration(context.clock.getNow(), { days: -SESSION_IDLE_TTL_DAYS });
+  context.events.disconnectSessions(await deleteSessionsUnusedSince(context, cutoffTime));
 }

@@ -42,3 +42,17 @@ export async function deleteSessionsByUser({ database }: Context, userId: string
   const rows = await database.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
   return rows.map(row => row.id);
 }
+
+export async function deleteSession({ database }: Context, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+/** Returns the ids of the deleted sessions. */
+export async function deleteSessionsUnusedSince({ database }: Context, time: Date): Promise<string[]> {
+  const rows = await database
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', time)
+    .returning('id')
+    .execute();
+  return rows.map(row => row.id);
+}

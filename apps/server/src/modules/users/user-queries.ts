@@ -1,3 +1,4 @@
+import { isEmailAddress } from '@tebdila/domain/schemas/auth';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 
 import type { Context } from '../../context';
@@ -30,8 +31,30 @@ export function getUserById({ database }: Context, userId: string): Promise<User
   return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
 }
 
+/** The lock mode does not block inserts that reference the user. */
+export function lockUser({ database }: Context, userId: string): Promise<UserRow> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+/** `contact` is a normalised phone number or e-mail address. */
+export function findUserByContact(
+  { database }: Pick<Context, 'database'>,
+  contact: string,
+): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where(isEmailAddress(contact) ? 'email' : 'phone', '=', contact)
+    .executeTakeFirst();
+}
+
 export function updateUser(
-  { database }: Context,
+  { database }: Pick<Context, 'database'>,
   userId: string,
   changes: Updateable<Users>,
 ): Promise<UserRow> {
@@ -48,5 +71,17 @@ export function listPublicUsersByIds({ database }: Context, userIds: string[]): 
     .selectFrom('users')
     .select(PUBLIC_USER_COLUMNS)
     .where('id', '=', sql<string>`ANY(${userIds})`)
+    .execute();
+}
+
+export function countReviewsByStars(
+  { database }: Context,
+  targetId: string,
+): Promise<{ stars: number; reviewCount: number }[]> {
+  return database
+    .selectFrom('reviews')
+    .select(['stars', sql<number>`count(*)::integer`.as('reviewCount')])
+    .where('targetId', '=', targetId)
+    .groupBy('stars')
     .execute();
 }

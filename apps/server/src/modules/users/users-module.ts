@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../feature-module';
+import { registerUserRoutes } from './user-routes';
 
-export const usersModule: FeatureModule = {};
+export const usersModule: FeatureModule = { registerRoutes: registerUserRoutes };

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationBell(): null {
+  return null;
+}

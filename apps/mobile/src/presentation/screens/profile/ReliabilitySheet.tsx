@@ -1,0 +1,9 @@
+import type { PublicUser } from '@tebdila/domain/schemas/user';
+
+// SCAFFOLD
+export function ReliabilitySheet(_props: {
+  member: Omit<PublicUser, 'verified'>;
+  onClose: () => void;
+}): null {
+  return null;
+}

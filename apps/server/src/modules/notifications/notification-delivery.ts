@@ -1,0 +1,100 @@
+import { NOTIFICATION_FALLBACK_DELAY_MINUTES } from '@tebdila/domain/limits';
+import { idSchema } from '@tebdila/domain/schemas/common';
+import type { Notification, NotificationType } from '@tebdila/domain/schemas/notification';
+import { formatNotificationText } from '@tebdila/locales/notification-text';
+import { getTranslator } from '@tebdila/locales/translator';
+import { z } from 'zod';
+
+import { addDuration } from '../../clock';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/transaction';
+import { defineJob, enqueueJob } from '../../jobs/job-queue';
+import { consumeSmsQuota } from '../auth/sms-quota';
+import { getUserById, type UserRow } from '../users/user-queries';
+import { findUnreadNotification, type NotificationRow } from './notification-queries';
+import { buildNotifications } from './notification-responses';
+import { findPushToken, listPushSessionIds } from './push-token-queries';
+
+/** With the queue's exponential backoff, the last attempt starts about 30 minutes after the first. */
+const MAX_DELIVERY_ATTEMPTS = 8;
+
+/** The types that start a deadline, which a member who has not opened the app would miss. */
+const FALLBACK_TYPES: NotificationType[] = ['waitlist_turn', 'offer_accepted'];
+
+const fallbackPayloadSchema = z.object({ notificationId: idSchema });
+const pushPayloadSchema = fallbackPayloadSchema.extend({ sessionId: idSchema });
+
+export const deliverPushJob = defineJob('deliver_push', pushPayloadSchema);
+export const deliverFallbackJob = defineJob('deliver_notification_fallback', fallbackPayloadSchema);
+
+interface Delivery {
+  recipient: UserRow;
+  notification: Notification;
+  text: string;
+}
+
+/** Returns undefined when the notification has been read or deleted since the job was queued. */
+async function prepareDelivery(context: Context, notificationId: string): Promise<Delivery | undefined> {
+  const row = await findUnreadNotification(context, notificationId);
+  if (!row) {
+    return undefined;
+  }
+  const recipient = await getUserById(context, row.userId);
+  const [notification] = await buildNotifications(context, [row]);
+  return (
+    notification && {
+      recipient,
+      notification,
+      text: formatNotificationText(notification, recipient.language),
+    }
+  );
+}
+
+export async function enqueueDeliveries(transaction: Transaction, row: NotificationRow): Promise<void> {
+  const options = { maxAttempts: MAX_DELIVERY_ATTEMPTS };
+  if (transaction.pushGateway) {
+    // One job per device, so that a retry for one device does not repeat the push on the others.
+    for (const sessionId of await listPushSessionIds(transaction, row.userId)) {
+      await enqueueJob(transaction, deliverPushJob, { notificationId: row.id, sessionId }, options);
+    }
+  }
+  if (FALLBACK_TYPES.includes(row.type)) {
+    const runAt = addDuration(transaction.now, { minutes: NOTIFICATION_FALLBACK_DELAY_MINUTES });
+    await enqueueJob(transaction, deliverFallbackJob, { notificationId: row.id }, { ...options, runAt });
+  }
+}
+
+export async function deliverPush(
+  context: Context,
+  { notificationId, sessionId }: z.infer<typeof pushPayloadSchema>,
+): Promise<void> {
+  const token = await findPushToken(context, sessionId);
+  const delivery = await prepareDelivery(context, notificationId);
+  if (token === undefined || !delivery) {
+    return;
+  }
+  const { recipient, notification, text } = delivery;
+  await context.pushGateway?.sendPush({
+    token,
+    title: getTranslator(recipient.language)('app.name'),
+    body: text,
+    data: { userId: recipient.id, notification: JSON.stringify(notification) },
+  });
+}
+
+export async function deliverFallback(
+  context: Context,
+  { notificationId }: z.infer<typeof fallbackPayloadSchema>,
+): Promise<void> {
+  const delivery = await prepareDelivery(context, notificationId);
+  if (!delivery) {
+    return;
+  }
+  const { phone, email, emailConfirmedAt, language } = delivery.recipient;
+  const text = getTranslator(language)('notifications.fallbackText', { sentence: delivery.text });
+  if (phone !== null && (await consumeSmsQuota(context, 'notification'))) {
+    await context.smsGateway.sendSms({ to: phone, text });
+  } else if (email !== null && emailConfirmedAt !== null) {
+    await context.mailer.sendMail({ to: email, subject: delivery.text, text });
+  }
+}
