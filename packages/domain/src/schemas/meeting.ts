@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './common';
+import { MAX_MEETING_PLACE_LENGTH } from '../limits';
+import { idSchema, singleLineTextSchema, timestampSchema } from './common';
 
 export const meetingSchema = z
   .object({
@@ -13,3 +14,17 @@ export const meetingSchema = z
   })
   .meta({ id: 'Meeting' });
 export type Meeting = z.infer<typeof meetingSchema>;
+
+export const meetingPlaceSchema = singleLineTextSchema
+  .min(1, 'meeting_place_required')
+  .max(MAX_MEETING_PLACE_LENGTH, 'meeting_place_too_long');
+
+export const newMeetingSchema = z.object({
+  conversationId: idSchema,
+  at: z.iso
+    .datetime({ offset: true })
+    .transform(time => new Date(time).toISOString())
+    .pipe(timestampSchema),
+  place: meetingPlaceSchema,
+});
+export type NewMeeting = z.infer<typeof newMeetingSchema>;

@@ -1,0 +1,56 @@
+import type { Page } from '@tebdila/domain/schemas/common';
+import type {
+  Conversation,
+  ConversationFilter,
+  UnreadMessageCount,
+} from '@tebdila/domain/schemas/conversation';
+
+import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
+
+export const UNREAD_COUNT_TAG = { type: 'Conversation', id: 'unreadCount' } as const;
+
+/** A conversation shows its listing's status, and a block makes it read-only. */
+function getDependencyTags(conversations: Conversation[]): ('Blocks' | { type: 'Listing'; id: string })[] {
+  return ['Blocks', ...conversations.map(({ listingId }) => ({ type: 'Listing' as const, id: listingId }))];
+}
+
+export const conversationsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listConversations: build.infiniteQuery<Page<Conversation>, ConversationFilter, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: filter, pageParam: cursor }) => ({
+        url: '/conversations',
+        params: { filter, cursor },
+      }),
+      providesTags: (result, _error, filter) => [
+        { type: 'Conversation', id: filter },
+        ...getDependencyTags(result?.pages.flatMap(page => page.items) ?? []),
+      ],
+    }),
+    getConversation: build.query<Conversation, string>({
+      query: conversationId => ({ url: `/conversations/${conversationId}` }),
+      providesTags: (result, _error, id) => [
+        { type: 'Conversation', id },
+        ...getDependencyTags(result ? [result] : []),
+      ],
+    }),
+    getUnreadMessageCount: build.query<UnreadMessageCount, void>({
+      query: () => ({ url: '/conversations/unread-count' }),
+      providesTags: [UNREAD_COUNT_TAG],
+    }),
+    openConversation: build.mutation<Conversation, string>({
+      query: listingId => ({ method: 'POST', url: '/conversations', data: { listingId } }),
+      invalidatesTags: [
+        { type: 'Conversation', id: 'all' },
+        { type: 'Conversation', id: 'buying' },
+      ],
+    }),
+  }),
+});
+
+export const {
+  useListConversationsInfiniteQuery,
+  useGetConversationQuery,
+  useGetUnreadMessageCountQuery,
+  useOpenConversationMutation,
+} = conversationsApi;
