@@ -1,4 +1,8 @@
 import type { Transaction } from '../../database/transaction';
+import { deleteMedia, scheduleReferenceCheck } from '../media/media-deletion';
+import { closeDealsOfListing } from '../reservations/deal-effects';
+import { lockListingWithDeals } from '../reservations/deal-locks';
+import { emitListingUpdate } from './listing-events';
 import { updateListing, type ListingRow } from './listing-queries';
 
 interface Removal {
@@ -6,11 +10,35 @@ interface Removal {
   cause: 'owner' | 'moderation';
 }
 
-// SCAFFOLD
-export function takeDownListing(
+/** Returns the keys that the deleted listing keeps: its chats show the cover, unless a reviewer removed it. */
+async function releasePhotos(
+  transaction: Transaction,
+  photoKeys: string[],
+  cause: Removal['cause'],
+): Promise<string[]> {
+  if (cause === 'moderation') {
+    await deleteMedia(transaction, photoKeys);
+    return [];
+  }
+  await scheduleReferenceCheck(transaction, photoKeys.slice(1));
+  return photoKeys.slice(0, 1);
+}
+
+/** Ends the listing's offers, reservation and waiting list. Throws `listing_not_found` if it is already deleted. */
+export async function takeDownListing(
   transaction: Transaction,
   listingId: string,
-  { status }: Removal,
+  { status, cause }: Removal,
 ): Promise<ListingRow> {
-  return updateListing(transaction, listingId, { status, reservationId: null, reservedUntil: null });
+  const listing = await lockListingWithDeals(transaction, listingId);
+  await emitListingUpdate(transaction, listingId);
+  await closeDealsOfListing(transaction, listingId, cause);
+  const photoKeys =
+    status === 'deleted' ? await releasePhotos(transaction, listing.photoKeys, cause) : listing.photoKeys;
+  return updateListing(transaction, listingId, {
+    status,
+    photoKeys,
+    reservationId: null,
+    reservedUntil: null,
+  });
 }

@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../feature-module';
+import { registerListingRoutes } from './listing-routes';
 
-export const listingsModule: FeatureModule = {};
+export const listingsModule: FeatureModule = { registerRoutes: registerListingRoutes };
