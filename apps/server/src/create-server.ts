@@ -9,9 +9,10 @@ import { registerHttpPlugins } from './http/http-plugins';
 import { startJobRunner } from './jobs/job-runner';
 import { FEATURE_MODULES } from './modules/feature-modules';
 import { createRateLimiter } from './rate-limiter';
+import { createClusterChannel } from './socket/cluster-channel';
 import { createEventPublisher } from './socket/event-publisher';
 import { acceptSocketConnections } from './socket/socket-connections';
-import { createSocketServer } from './socket/socket-server';
+import { createSocketServer, type SocketServer } from './socket/socket-server';
 
 export interface ServerOptions extends ServerDependencies {
   /** Connections to a migrated database. The caller ends the pool after `close`. */
@@ -20,6 +21,7 @@ export interface ServerOptions extends ServerDependencies {
 
 export interface Server {
   app: HttpApp;
+  socketServer: SocketServer;
   context: Context;
   routes: RouteOptions[];
   startJobRunner(): Promise<void>;
@@ -30,10 +32,11 @@ export interface Server {
 export async function createServer({ pool, ...dependencies }: ServerOptions): Promise<Server> {
   const app = createHttpApp(dependencies);
   const socketServer = createSocketServer(app);
+  const clusterChannel = createClusterChannel(socketServer, pool, dependencies.logger);
   const context: Context = {
     ...dependencies,
     database: createDatabase(pool),
-    events: createEventPublisher(socketServer),
+    events: createEventPublisher(socketServer, clusterChannel),
     rateLimiter: createRateLimiter(pool),
   };
 
@@ -51,6 +54,7 @@ export async function createServer({ pool, ...dependencies }: ServerOptions): Pr
   let jobRunner: Runner | undefined;
   return {
     app,
+    socketServer,
     context,
     routes,
     async startJobRunner() {
@@ -58,6 +62,7 @@ export async function createServer({ pool, ...dependencies }: ServerOptions): Pr
     },
     async close() {
       await Promise.all([app.close(), jobRunner?.stop()]);
+      await clusterChannel.close();
     },
   };
 }

@@ -2,33 +2,34 @@ import closeWithGrace from 'close-with-grace';
 
 import { systemClock } from './clock';
 import { createServer } from './create-server';
-import { createPool } from './database/connection';
+import { createPool, SERVING_TIMEOUTS } from './database/connection';
 import { migrateDatabase } from './database/migrate';
-import { readEnvironment, serverEnvironmentSchema } from './environment';
-import { createHttpPushGateway, createHttpSmsGateway } from './gateways/http-gateways';
-import { createSmtpMailer } from './gateways/smtp-mailer';
-import { createLocalStorage } from './gateways/storage';
+import { readServerEnvironment } from './environment';
+import { createGateways } from './gateways/configured-gateways';
 import { createLogger } from './logger';
+import { createMetricsApp } from './metrics';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
-const environment = readEnvironment(serverEnvironmentSchema);
+const environment = readServerEnvironment();
 const logger = createLogger(environment.LOG_LEVEL);
-const pool = createPool(environment.DATABASE_URL, logger);
-await migrateDatabase(pool);
 
-const { PUSH_GATEWAY_URL: pushUrl, PUSH_GATEWAY_TOKEN: pushToken } = environment;
+// Migrations have their own pool, because building an index can exceed the statement timeout.
+const migrationPool = createPool(environment.DATABASE_URL, logger);
+try {
+  await migrateDatabase(migrationPool);
+  await migrationPool.end();
+} catch (error) {
+  logger.fatal({ err: error }, 'Cannot migrate the database at DATABASE_URL');
+  process.exit(1);
+}
+
+const pool = createPool(environment.DATABASE_URL, logger, SERVING_TIMEOUTS);
 const server = await createServer({
   pool,
   logger,
   clock: systemClock,
-  storage: createLocalStorage(environment.MEDIA_DIRECTORY),
-  smsGateway: createHttpSmsGateway({
-    url: environment.SMS_GATEWAY_URL,
-    token: environment.SMS_GATEWAY_TOKEN,
-  }),
-  mailer: createSmtpMailer({ url: environment.SMTP_URL, from: environment.MAIL_FROM }),
-  pushGateway: pushUrl && pushToken ? createHttpPushGateway({ url: pushUrl, token: pushToken }) : undefined,
+  ...(await createGateways(environment)),
   settings: {
     publicUrl: environment.PUBLIC_URL,
     supportEmail: environment.SUPPORT_EMAIL,
@@ -43,5 +44,8 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) =
   await pool.end();
 });
 
+if (environment.METRICS_PORT !== undefined) {
+  await createMetricsApp(server, pool).listen({ host: environment.HOST, port: environment.METRICS_PORT });
+}
 await server.startJobRunner();
 await server.app.listen({ host: environment.HOST, port: environment.PORT });

@@ -1,5 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
+import { Pool, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
 import type { DB } from './generated-types';
@@ -9,11 +9,16 @@ export type Database = Kysely<DB>;
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 5000;
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+/** `query_timeout` runs in this process, so it also ends a query whose server no longer answers. */
+export const SERVING_TIMEOUTS: PoolConfig = { statement_timeout: 10_000, query_timeout: 12_000 };
+
+export function createPool(databaseUrl: string, logger: Logger, overrides: PoolConfig = {}): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    ...overrides,
   });
 
   // A dropped connection emits "error" on its client, and also on the pool while it is idle. An "error" event

@@ -16,7 +16,7 @@ const NETWORK_ERROR_CODES = new Set([
 
 /** pg raises its own connection errors without a code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function isDeadlockError(error: unknown): boolean {
   return error instanceof DatabaseError && error.code === DEADLOCK_DETECTED;

@@ -1,8 +1,9 @@
 import type { ServerEventName, ServerEventPayloads } from '@tebdila/domain/socket-events';
 
-import type { SocketServer } from './socket-server';
+import type { ClusterChannel } from './cluster-channel';
+import { runLocalCommand, type SocketCommand, type SocketServer } from './socket-server';
 
-/** Inside a transaction, call these from `runAfterCommit`. */
+/** Reaches the sockets of every server process. Inside a transaction, call these from `runAfterCommit`. */
 export interface EventPublisher {
   emitToUsers<Name extends ServerEventName>(
     userIds: string[],
@@ -20,18 +21,22 @@ export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
-export function createEventPublisher(socketServer: SocketServer): EventPublisher {
-  // Socket.IO treats an empty list of rooms as every socket, hence the length checks.
+export function createEventPublisher(
+  socketServer: SocketServer,
+  clusterChannel: ClusterChannel,
+): EventPublisher {
+  function runCommand(command: SocketCommand): void {
+    // Socket.IO treats an empty list of rooms as every socket.
+    if (command.rooms.length > 0) {
+      runLocalCommand(socketServer, command);
+      clusterChannel.sendCommand(command);
+    }
+  }
+
   return {
-    emitToUsers(userIds, name, payload) {
-      if (userIds.length > 0) {
-        socketServer.to(userIds.map(getUserRoom)).emit<string>(name, payload);
-      }
-    },
-    disconnectSessions(sessionIds) {
-      if (sessionIds.length > 0) {
-        socketServer.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
-      }
-    },
+    emitToUsers: (userIds, name, payload) =>
+      runCommand({ type: 'emit', rooms: userIds.map(getUserRoom), name, payload }),
+    disconnectSessions: sessionIds =>
+      runCommand({ type: 'disconnect', rooms: sessionIds.map(getSessionRoom) }),
   };
 }

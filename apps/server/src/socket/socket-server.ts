@@ -11,8 +11,23 @@ interface SocketData {
 /** Payloads from a client are unvalidated. */
 type ClientEvents = Record<string, (payload: unknown) => void>;
 
-export type SocketServer = Server<ClientEvents, DefaultEventsMap, DefaultEventsMap, SocketData>;
-export type UserSocket = Socket<ClientEvents, DefaultEventsMap, DefaultEventsMap, SocketData>;
+/** An action on the sockets in `rooms`, which each process runs on its own sockets. */
+export type SocketCommand =
+  { type: 'emit'; rooms: string[]; name: string; payload: unknown } | { type: 'disconnect'; rooms: string[] };
+
+interface ClusterHeader {
+  processId: string;
+  /** The number of batches that the process has sent. */
+  sentCount: number;
+}
+
+interface ClusterEvents {
+  batch: (batch: ClusterHeader & { commands: SocketCommand[] }) => void;
+  heartbeat: (header: ClusterHeader) => void;
+}
+
+export type SocketServer = Server<ClientEvents, DefaultEventsMap, ClusterEvents, SocketData>;
+export type UserSocket = Socket<ClientEvents, DefaultEventsMap, ClusterEvents, SocketData>;
 
 export function createSocketServer(app: FastifyInstance): SocketServer {
   const socketServer: SocketServer = new Server(app.server, {
@@ -27,4 +42,13 @@ export function createSocketServer(app: FastifyInstance): SocketServer {
     done();
   });
   return socketServer;
+}
+
+export function runLocalCommand(socketServer: SocketServer, command: SocketCommand): void {
+  const sockets = socketServer.local.in(command.rooms);
+  if (command.type === 'emit') {
+    sockets.emit(command.name, command.payload);
+  } else {
+    sockets.disconnectSockets(true);
+  }
 }
