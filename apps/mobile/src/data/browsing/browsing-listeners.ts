@@ -1,4 +1,71 @@
-import type { StartListening } from '../store/store-types';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { HIDE_TTL_DAYS } from '@tebdila/domain/limits';
+import dayjs from 'dayjs';
 
-// SCAFFOLD
-export function registerBrowsingListeners(_startListening: StartListening): void {}
+import { favouritesApi } from '../api/favourites-api';
+import { endSession } from '../session/session-slice';
+import { enterForeground, startApp } from '../store/lifecycle-slice';
+import type { StartListening } from '../store/store-types';
+import { selectOwnSwipes } from './browsing-selectors';
+import { clearSwipeHistory, removeNearbyItem } from './decks-slice';
+import { selectNextSwipeToSend, sendSwipe } from './swipe-delivery';
+import { removeSwipes } from './swipes-slice';
+
+const DEFAULT_RETRY_DELAY_SEC = 10;
+
+export function registerBrowsingListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state) => selectNextSwipeToSend(state) !== undefined,
+    effect: async (_action, { dispatch, getState, condition, subscribe, unsubscribe }) => {
+      // One instance runs at a time, so that the swipes reach the server in order.
+      unsubscribe();
+      try {
+        let swipe = selectNextSwipeToSend(getState());
+        while (swipe) {
+          const error = await dispatch(sendSwipe(swipe));
+          if (error && selectNextSwipeToSend(getState())) {
+            const retryDelayMs = (error.retryAfterSec ?? DEFAULT_RETRY_DELAY_SEC) * 1000;
+            await condition((_nextAction, state) => !selectNextSwipeToSend(state), retryDelayMs);
+          }
+          swipe = selectNextSwipeToSend(getState());
+        }
+      } finally {
+        subscribe();
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(startApp, enterForeground),
+    effect: (_action, { dispatch, getState }) => {
+      const cutoffMs = dayjs().subtract(HIDE_TTL_DAYS, 'day').valueOf();
+      const { queue } = getState().browsing.swipes;
+      dispatch(removeSwipes(queue.filter(swipe => swipe.type === 'hide' && swipe.createdAtMs <= cutoffMs)));
+    },
+  });
+
+  startListening({
+    actionCreator: startApp,
+    effect: (_action, { dispatch }) => {
+      dispatch(clearSwipeHistory());
+    },
+  });
+
+  // After a 401 the swipes stay, for the same member's next sign-in.
+  startListening({
+    actionCreator: endSession,
+    effect: (_action, { dispatch, getOriginalState }) => {
+      dispatch(removeSwipes(selectOwnSwipes(getOriginalState())));
+    },
+  });
+
+  startListening({
+    matcher: favouritesApi.endpoints.setFavourite.matchFulfilled,
+    effect: ({ meta }, { dispatch }) => {
+      const { listingId, isFavourite } = meta.arg.originalArgs;
+      if (isFavourite) {
+        dispatch(removeNearbyItem(listingId));
+      }
+    },
+  });
+}

@@ -1,0 +1,116 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Page } from '@tebdila/domain/schemas/common';
+import type { FeedItem } from '@tebdila/domain/schemas/feed';
+import type { SwapMatch } from '@tebdila/domain/schemas/swap-match';
+
+import type { Cursor } from '../api/base-api';
+import { isSessionClearingAction } from '../session/session-slice';
+import type { SwipeType } from './swipes-slice';
+
+/** More than a user can swipe while one request is in flight. */
+const MAX_REMOVED_IDS = 100;
+
+export const DECK_NAMES = ['nearby', 'matches'] as const;
+export type DeckName = (typeof DECK_NAMES)[number];
+
+export type DeckItem = FeedItem | SwapMatch;
+
+export interface Swipe {
+  item: DeckItem;
+  type: SwipeType;
+}
+
+/** A deck is a queue: a swipe removes its head, so its size does not grow with the length of a session. */
+export interface Deck {
+  /** Identifies the location and filters that `items` were loaded for. */
+  criteriaKey: string | null;
+  items: DeckItem[];
+  nextCursor: Cursor;
+  lastSwipe: Swipe | null;
+  /** The latest listings to leave the deck. A response that was already in flight can still hold them. */
+  removedIds: string[];
+}
+
+export interface ReceivedPage {
+  deckName: DeckName;
+  criteriaKey: string;
+  cursor: Cursor;
+  page: Page<DeckItem>;
+}
+
+const EMPTY_DECK: Deck = { criteriaKey: null, items: [], nextCursor: null, lastSwipe: null, removedIds: [] };
+
+const initialState: Record<DeckName, Deck> = { nearby: EMPTY_DECK, matches: EMPTY_DECK };
+
+function removeItem(deck: Deck, listingId: string): void {
+  deck.items = deck.items.filter(item => item.id !== listingId);
+  deck.removedIds = [...deck.removedIds, listingId].slice(-MAX_REMOVED_IDS);
+}
+
+/** The top card can be under the user's finger, so a reload updates its fields and never replaces it. */
+function keepTopItem(deck: Deck, reloadedItems: DeckItem[]): void {
+  deck.items = deck.items
+    .slice(0, 1)
+    .map(topItem => reloadedItems.find(item => item.id === topItem.id) ?? topItem);
+}
+
+function appendPage(deck: Deck, page: Page<DeckItem>): void {
+  const excludedIds = new Set([...deck.removedIds, ...deck.items.map(item => item.id)]);
+  deck.items.push(...page.items.filter(item => !excludedIds.has(item.id)));
+  deck.nextCursor = page.nextCursor;
+}
+
+export const decksSlice = createSlice({
+  name: 'decks',
+  initialState,
+  reducers: {
+    addDeckPage(state, { payload: { deckName, criteriaKey, cursor, page } }: PayloadAction<ReceivedPage>) {
+      const deck = state[deckName];
+      const hasSameCriteria = deck.criteriaKey === criteriaKey;
+      if (cursor !== null) {
+        if (hasSameCriteria && cursor === deck.nextCursor) {
+          appendPage(deck, page);
+        }
+        return;
+      }
+      if (hasSameCriteria) {
+        keepTopItem(deck, page.items);
+      } else {
+        Object.assign(deck, { criteriaKey, items: [], lastSwipe: null });
+      }
+      appendPage(deck, page);
+    },
+    applySwipe(state, { payload: { deckName, swipe } }: PayloadAction<{ deckName: DeckName; swipe: Swipe }>) {
+      state[deckName].lastSwipe = swipe;
+      removeItem(state.nearby, swipe.item.id);
+      // A listing that is saved from the nearby deck is still a match, and becomes a mutual one.
+      if (deckName === 'matches' || swipe.type === 'hide') {
+        removeItem(state.matches, swipe.item.id);
+      }
+    },
+    revertLastSwipe(state, { payload: deckName }: PayloadAction<DeckName>) {
+      const item = state[deckName].lastSwipe?.item;
+      if (!item) {
+        return;
+      }
+      state[deckName].items.unshift(item);
+      state[deckName].lastSwipe = null;
+      for (const deck of Object.values(state)) {
+        deck.removedIds = deck.removedIds.filter(id => id !== item.id);
+      }
+    },
+    removeNearbyItem(state, { payload: listingId }: PayloadAction<string>) {
+      removeItem(state.nearby, listingId);
+    },
+    clearSwipeHistory(state) {
+      for (const deck of Object.values(state)) {
+        deck.lastSwipe = null;
+        deck.removedIds = [];
+      }
+    },
+  },
+  extraReducers: builder => builder.addMatcher(isSessionClearingAction, () => initialState),
+});
+
+export const { addDeckPage, applySwipe, revertLastSwipe, removeNearbyItem, clearSwipeHistory } =
+  decksSlice.actions;
