@@ -4,7 +4,7 @@ import { idSchema, type Page } from '@tebdila/domain/schemas/common';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 
-/** The sort key of a row in a newest-first list. `id` breaks ties. */
+/** The sort key of a row in a list. `id` breaks ties. */
 interface SortKey {
   time: Date;
   id: string;
@@ -31,20 +31,22 @@ function parseCursor(cursor: string): SortKey {
   return { time: new Date(Number(parts[0])), id: parts[1] };
 }
 
-/** Orders `query` newest first and returns the page after `options.cursor`, by keyset pagination. */
-export async function selectNewestFirstPage<Tables, TableName extends keyof Tables, Row>(
+/** Orders `query` by time and returns the page after `options.cursor`, by keyset pagination. */
+async function selectPage<Tables, TableName extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, TableName, Row>,
   options: NoInfer<PageOptions<Tables, TableName, Row>>,
+  direction: 'asc' | 'desc',
 ): Promise<Page<Row>> {
   const timeColumn = sql.ref(options.timeColumn);
   const idColumn = sql.ref(options.idColumn);
   let pageQuery = query
-    .orderBy(timeColumn, 'desc')
-    .orderBy(idColumn, 'desc')
+    .orderBy(timeColumn, direction)
+    .orderBy(idColumn, direction)
     .limit(PAGE_SIZE + 1);
   if (options.cursor !== undefined) {
     const { time, id } = parseCursor(options.cursor);
-    pageQuery = pageQuery.where(sql<boolean>`(${timeColumn}, ${idColumn}) < (${time}, ${id})`);
+    const operator = direction === 'asc' ? sql`>` : sql`<`;
+    pageQuery = pageQuery.where(sql<boolean>`(${timeColumn}, ${idColumn}) ${operator} (${time}, ${id})`);
   }
 
   const rows: Row[] = await pageQuery.execute();
@@ -52,4 +54,18 @@ export async function selectNewestFirstPage<Tables, TableName extends keyof Tabl
   const lastItem = items.at(-1);
   const hasNextPage = rows.length > PAGE_SIZE && lastItem !== undefined;
   return { items, nextCursor: hasNextPage ? formatCursor(options.getSortKey(lastItem)) : null };
+}
+
+export function selectNewestFirstPage<Tables, TableName extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, TableName, Row>,
+  options: NoInfer<PageOptions<Tables, TableName, Row>>,
+): Promise<Page<Row>> {
+  return selectPage(query, options, 'desc');
+}
+
+export function selectOldestFirstPage<Tables, TableName extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, TableName, Row>,
+  options: NoInfer<PageOptions<Tables, TableName, Row>>,
+): Promise<Page<Row>> {
+  return selectPage(query, options, 'asc');
 }

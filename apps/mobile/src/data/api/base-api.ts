@@ -23,6 +23,7 @@ export const baseApi = createApi({
     'Favourites',
     'SavedSearches',
     'Offer',
+    'Reservation',
     'Waitlists',
     'Reviews',
     'Conversation',

@@ -10,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiRequest = Pick<
   AxiosRequestConfig<unknown>,
-  'method' | 'params' | 'data' | 'headers' | 'timeout' | 'signal' | 'onUploadProgress'
+  'method' | 'params' | 'data' | 'headers' | 'timeout' | 'responseType' | 'signal' | 'onUploadProgress'
 > & { url: string };
 
 export type ApiResult<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };

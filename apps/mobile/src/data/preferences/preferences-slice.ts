@@ -23,6 +23,8 @@ interface PreferencesState {
   location: UserLocation | null;
   /** Set while the app restarts to change its layout direction. Holds the screens to reopen. */
   directionRestart: { routes: SavedRoute[] } | null;
+  /** The listing of a link that opened the app. It waits here until onboarding, which can restart the app, ends. */
+  linkedListingId?: string | null;
 }
 
 const initialState: PreferencesState = {

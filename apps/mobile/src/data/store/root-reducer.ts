@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/base-api';
 import { browsingSlice } from '../browsing/browsing-slice';
 import { connectionSlice } from '../connection/connection-slice';
+import { dealsSlice } from '../deals/deals-slice';
 import { draftsSlice } from '../drafts/drafts-slice';
 import { outboxSlice } from '../outbox/outbox-slice';
 import { preferencesSlice } from '../preferences/preferences-slice';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   preferencesSlice,
   browsingSlice,
+  dealsSlice,
   draftsSlice,
   outboxSlice,
 );

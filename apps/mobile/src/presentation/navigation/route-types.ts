@@ -35,8 +35,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: { savedSearchId: string } | undefined;
   ListingDetail: { listingId: string };
-  /** `isPrivate` sends the session token with each image request. */
-  PhotoViewer: { urls: string[]; initialIndex: number; isPrivate?: boolean };
+  PhotoViewer: { urls: string[]; initialIndex: number };
   MemberProfile: { userId: string; tab?: 'listings' | 'reviews' };
   Settings: undefined;
   SafetyTips: undefined;
