@@ -79,6 +79,8 @@ export const outboxSlice = createSlice({
     selectOutboxMessages: state => state.messages,
     selectUnsentMessageCount: (state, userId: string | null) =>
       state.messages.filter(message => message.userId === userId).length,
+    selectOutboxFileNames: state =>
+      state.messages.flatMap(({ content }) => (content.type === 'text' ? [] : content.fileName)),
     selectComposerText: (state, scope: OutboxScope) =>
       state.composerTexts.find(entry => isInScope(entry, scope))?.text ?? '',
   },
@@ -91,4 +93,5 @@ export const {
   setComposerText,
   clearComposerTexts,
 } = outboxSlice.actions;
-export const { selectOutboxMessages, selectUnsentMessageCount, selectComposerText } = outboxSlice.selectors;
+export const { selectOutboxMessages, selectUnsentMessageCount, selectOutboxFileNames, selectComposerText } =
+  outboxSlice.selectors;

@@ -1,9 +1,9 @@
 import type { MessagePayload } from '@tebdila/domain/schemas/message';
 
+import { createLookup } from '../../database/lookup';
 import type { Transaction } from '../../database/transaction';
-import { incrementSequenceNumber } from './conversation-queries';
-import { insertMessage } from './message-queries';
-import { buildMessage } from './message-responses';
+import { appendMessages } from './append-messages';
+import { lockConversations } from './conversation-queries';
 
 interface ServerMessage {
   conversationId: string;
@@ -15,16 +15,10 @@ interface ServerMessage {
 
 /** Stores a card or system message, and emits it to both members after the commit. */
 export async function appendServerMessage(transaction: Transaction, message: ServerMessage): Promise<void> {
-  const { buyerId, sellerId, lastSequenceNumber } = await incrementSequenceNumber(
+  const conversations = await lockConversations(transaction, [message.conversationId]);
+  await appendMessages(
     transaction,
-    message.conversationId,
-  );
-  const row = await insertMessage(transaction, {
-    ...message,
-    sequenceNumber: lastSequenceNumber,
-    sentAt: transaction.now,
-  });
-  transaction.runAfterCommit(() =>
-    transaction.events.emitToUsers([buyerId, sellerId], 'message:new', buildMessage(transaction, row)),
+    [{ ...message, clientId: null, body: null, mediaKey: null, durationSec: null }],
+    createLookup('conversations', conversations),
   );
 }

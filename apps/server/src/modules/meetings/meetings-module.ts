@@ -1,3 +1,8 @@
 import type { FeatureModule } from '../feature-module';
+import { meetingReminderHandler } from './meeting-reminders';
+import { registerMeetingRoutes } from './meeting-routes';
 
-export const meetingsModule: FeatureModule = {};
+export const meetingsModule: FeatureModule = {
+  registerRoutes: registerMeetingRoutes,
+  jobHandlers: [meetingReminderHandler],
+};

@@ -1,0 +1,23 @@
+import { DomainError } from '@tebdila/domain/errors';
+
+import type { ConversationAccess } from './conversation-queries';
+
+export function getConversationRoom(conversationId: string): string {
+  return `conversation:${conversationId}`;
+}
+
+export function getOtherMemberId(
+  { buyerId, sellerId }: Pick<ConversationAccess, 'buyerId' | 'sellerId'>,
+  userId: string,
+): string {
+  return userId === buyerId ? sellerId : buyerId;
+}
+
+export function assertConversationWritable({ id, readOnlyReason }: ConversationAccess): void {
+  if (readOnlyReason !== null) {
+    throw new DomainError(
+      'conversation_read_only',
+      `Conversation ${id} has readOnlyReason "${readOnlyReason}"`,
+    );
+  }
+}

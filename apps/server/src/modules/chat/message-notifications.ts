@@ -1,0 +1,29 @@
+import type { Lookup } from '../../database/lookup';
+import type { Transaction } from '../../database/transaction';
+import { createNotification } from '../notifications/create-notification';
+import type { NewNotification } from '../notifications/notification-queries';
+import type { ConversationAccess } from './conversation-queries';
+import { getOtherMemberId } from './conversation-rules';
+
+/** Requests one notification for each recipient and conversation, however many messages they have in `messages`. */
+export async function notifyMessageRecipients(
+  transaction: Transaction,
+  messages: { conversationId: string; senderId: string }[],
+  getConversation: Lookup<ConversationAccess>,
+): Promise<void> {
+  const notificationsByRecipient = new Map<string, NewNotification>();
+  for (const { conversationId, senderId } of messages) {
+    const conversation = getConversation(conversationId);
+    const userId = getOtherMemberId(conversation, senderId);
+    notificationsByRecipient.set(`${conversationId}:${userId}`, {
+      userId,
+      type: 'message',
+      actorId: senderId,
+      listingId: conversation.listingId,
+      conversationId,
+    });
+  }
+  for (const notification of notificationsByRecipient.values()) {
+    await createNotification(transaction, notification);
+  }
+}
