@@ -1,6 +1,7 @@
 import type { ErrorCode } from './errors';
-import { REVIEW_WINDOW_DAYS } from './limits';
+import { MAX_WAITLIST_SIZE, REVIEW_WINDOW_DAYS } from './limits';
 import type { DealActor } from './offer-rules';
+import type { ListingDetail } from './schemas/listing-detail';
 import type { Reservation } from './schemas/reservation';
 
 const MS_PER_DAY = 86_400_000;
@@ -49,4 +50,18 @@ export function getAllowedReservationActions(
   return RESERVATION_ACTIONS.filter(
     action => findReservationRefusal(reservation, action, actor) === undefined,
   );
+}
+
+/** Returns the error code that refuses a new waiting-list entry for the buyer `userId`, or undefined. */
+export function findWaitlistRefusal(
+  listing: Pick<ListingDetail, 'reservedFor' | 'waitlistCount'> & { status: string },
+  userId: string | null,
+): ErrorCode | undefined {
+  if (listing.status !== 'reserved') {
+    return 'listing_not_reserved';
+  }
+  if (userId !== null && listing.reservedFor === userId) {
+    return 'reservation_already_held';
+  }
+  return listing.waitlistCount >= MAX_WAITLIST_SIZE ? 'waitlist_full' : undefined;
 }

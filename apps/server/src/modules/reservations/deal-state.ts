@@ -1,19 +1,51 @@
+import { getOtherPartyId } from '@tebdila/domain/offer-rules';
 import type { DealState } from '@tebdila/domain/schemas/deal-state';
+import type { Reservation } from '@tebdila/domain/schemas/reservation';
 
 import type { Context } from '../../context';
 import type { ListingRow } from '../listings/listing-queries';
+import { findPendingOffer } from '../offers/offer-queries';
+import { listWaitlistEntries } from '../waitlist/waitlist-queries';
+import { findReservationOfParty } from './reservation-queries';
+import { buildReservation } from './reservation-responses';
 
-// SCAFFOLD
-export async function loadDealState(
-  _context: Context,
-  _listing: ListingRow,
-  _viewerId: string | null,
-): Promise<DealState> {
-  return { reservedFor: null, reservationId: null, waitlist: [], waitlistCount: 0, waitlistPosition: null };
+export { countPendingOffers } from '../offers/offer-queries';
+
+async function loadOwnReservation(
+  context: Context,
+  listing: ListingRow,
+  viewerId: string,
+): Promise<Reservation | undefined> {
+  if (listing.reservationId === null) {
+    return undefined;
+  }
+  const row = await findReservationOfParty(context, viewerId, listing.reservationId);
+  return row && buildReservation(context, viewerId, row);
 }
-export async function countPendingOffers(
-  _context: Context,
-  _listingIds: string[],
-): Promise<Map<string, number>> {
-  return new Map();
+
+export async function loadDealState(
+  context: Context,
+  listing: ListingRow,
+  viewerId: string | null,
+): Promise<DealState> {
+  const entries = listing.status === 'reserved' ? await listWaitlistEntries(context, listing.id) : [];
+  const waitlistState = {
+    waitlist: viewerId === listing.sellerId ? entries.map(entry => entry.userId) : [],
+    waitlistCount: entries.length,
+    waitlistPosition: entries.find(entry => entry.userId === viewerId)?.position ?? null,
+  };
+  if (viewerId === null) {
+    return { ...waitlistState, reservedFor: null, reservationId: null };
+  }
+
+  const reservation = await loadOwnReservation(context, listing, viewerId);
+  const pendingOffer = await findPendingOffer(context, { listingId: listing.id, buyerId: viewerId });
+  return {
+    ...waitlistState,
+    reservation,
+    reservationId: reservation?.id ?? null,
+    // An offered item of a swap is reserved for the seller of the target listing.
+    reservedFor: reservation ? getOtherPartyId(reservation, listing.sellerId) : null,
+    pendingOfferId: pendingOffer?.id,
+  };
 }

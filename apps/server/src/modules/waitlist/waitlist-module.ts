@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../feature-module';
+import { registerWaitlistRoutes } from './waitlist-routes';
 
-export const waitlistModule: FeatureModule = {};
+export const waitlistModule: FeatureModule = { registerRoutes: registerWaitlistRoutes };
