@@ -5,6 +5,7 @@ const TRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@reduxjs',
+  '@sentry/react-native',
   'immer',
   'react-redux',
   'redux-remember',

@@ -1,4 +1,5 @@
 import type { Disk } from 'flydrive';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Clock } from './clock';
@@ -30,6 +31,8 @@ export interface ServerDependencies {
 /** The first argument of every operation. */
 export interface Context extends ServerDependencies {
   database: Database;
+  /** For named prepared statements, which Kysely cannot send. It is not part of an open transaction. */
+  pool: Pool;
   events: EventPublisher;
   rateLimiter: RateLimiter;
 }

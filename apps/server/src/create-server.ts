@@ -36,6 +36,7 @@ export async function createServer({ pool, ...dependencies }: ServerOptions): Pr
   const context: Context = {
     ...dependencies,
     database: createDatabase(pool),
+    pool,
     events: createEventPublisher(socketServer, clusterChannel),
     rateLimiter: createRateLimiter(pool),
   };
