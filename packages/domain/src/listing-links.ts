@@ -1,6 +1,7 @@
 import { idSchema } from './schemas/common';
 
-const APP_LINK_PREFIX = 'tebdila://listing/';
+export const APP_URL = 'tebdila://';
+const APP_LINK_PREFIX = `${APP_URL}listing/`;
 
 /** The address of a listing's web page, which members share. */
 export function buildListingPageUrl(serverUrl: string, listingId: string): string {

@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../feature-module';
+import { registerListingPageRoutes } from './listing-page-routes';
 
-export const listingPageModule: FeatureModule = {};
+export const listingPageModule: FeatureModule = { registerRoutes: registerListingPageRoutes };

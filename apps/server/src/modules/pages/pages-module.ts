@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../feature-module';
+import { registerPageRoutes } from './page-routes';
 
-export const pagesModule: FeatureModule = {};
+export const pagesModule: FeatureModule = { registerRoutes: registerPageRoutes };

@@ -5,7 +5,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Verifications } from '../../database/generated-types';
-import { selectNewestFirstPage } from '../../database/pagination';
+import { selectOldestFirstPage } from '../../database/pagination';
 
 const EXPIRY_BATCH_SIZE = 100;
 
@@ -64,7 +64,7 @@ export function listVerificationsForReviewer(
     .selectAll()
     .where('status', '=', status)
     .where('userId', '<>', reviewerId);
-  return selectNewestFirstPage(query, {
+  return selectOldestFirstPage(query, {
     cursor,
     timeColumn: 'createdAt',
     idColumn: 'id',
