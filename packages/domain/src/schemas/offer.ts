@@ -6,7 +6,7 @@ import { listingSummarySchema } from './listing';
 import { reservationSchema } from './reservation';
 import { publicUserSchema } from './user';
 
-const OFFER_TYPES = ['cash', 'swap'] as const;
+export const OFFER_TYPES = ['cash', 'swap'] as const;
 export type OfferType = (typeof OFFER_TYPES)[number];
 
 const OFFER_STATUSES = ['pending', 'countered', 'accepted', 'declined', 'withdrawn', 'expired'] as const;
