@@ -15,6 +15,10 @@
         margin: 0;
         overflow: clip;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -5,6 +5,7 @@ import { browsingSlice } from '../browsing/browsing-slice';
 import { connectionSlice } from '../connection/connection-slice';
 import { dealsSlice } from '../deals/deals-slice';
 import { draftsSlice } from '../drafts/drafts-slice';
+import { notificationsSlice } from '../notifications/notifications-slice';
 import { outboxSlice } from '../outbox/outbox-slice';
 import { preferencesSlice } from '../preferences/preferences-slice';
 import { sessionSlice } from '../session/session-slice';
@@ -23,5 +24,6 @@ export const rootReducer = combineSlices(
   browsingSlice,
   dealsSlice,
   draftsSlice,
+  notificationsSlice,
   outboxSlice,
 );
