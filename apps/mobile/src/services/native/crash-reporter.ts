@@ -5,15 +5,11 @@ import type { CrashReporter } from '../device-services';
 /** URLs, e-mail addresses, coordinates and tokens, which a library may quote in an error message. */
 const SENSITIVE_TEXT = /\w+:\/\/\S+|\S+@\S+|\d+\.\d{2,}|[\w-]{32,}/g;
 
-function redactEvent(event: ErrorEvent): ErrorEvent | null {
-  const exceptions = event.exception?.values;
-  if (!exceptions) {
-    return null;
-  }
+function redactEvent(event: ErrorEvent): ErrorEvent {
   return {
     ...event,
     exception: {
-      values: exceptions.map(exception => ({
+      values: event.exception?.values?.map(exception => ({
         ...exception,
         value: exception.value?.replace(SENSITIVE_TEXT, '[redacted]'),
       })),
