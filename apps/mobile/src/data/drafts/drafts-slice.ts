@@ -1,16 +1,133 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-// SCAFFOLD
-const initialState: { items: { userId: string }[] } = { items: [] };
+import type { ApiError } from '../api/api-error';
+import { resumeOnlineWork } from '../connection/connection-slice';
+import { selectUserId } from '../session/session-slice';
+import { startApp } from '../store/lifecycle-slice';
+import type { DraftValues } from './draft-values';
+
+export const MAX_DRAFTS_PER_USER = 20;
+
+export interface DraftContent {
+  /** Sent as `clientId`, which makes publishing idempotent. */
+  id: string;
+  userId: string;
+  /** The listing that the draft edits. Null for a new listing. */
+  listingId: string | null;
+  values: DraftValues;
+}
+
+export interface Draft extends DraftContent {
+  status: 'editing' | 'queued' | 'failed';
+  /** Set while `status` is `failed`. */
+  error: ApiError | null;
+  /** The URL of each photo that is already on the server, by file name. */
+  uploadedUrls: Record<string, string>;
+  /** True when the draft was edited after a submission, which the server may have received. */
+  wasReopened: boolean;
+}
+
+interface UploadProgress {
+  fileName: string;
+  fraction: number;
+}
+
+interface Publication {
+  draftId: string;
+  listingId: string;
+}
+
+interface DraftsState {
+  /** Newest first. */
+  items: Draft[];
+  uploadProgress: UploadProgress | null;
+  /** What the latest drafts became, for a form that is still open. */
+  publications: Publication[];
+}
+
+const initialState: DraftsState = { items: [], uploadProgress: null, publications: [] };
+
+function findDraft(state: DraftsState, draftId: string): Draft | undefined {
+  return state.items.find(draft => draft.id === draftId);
+}
+
+/** Ignores a draft that was deleted while its request was in flight. */
+function updateDraft(state: DraftsState, draftId: string, changes: Partial<Draft>): void {
+  Object.assign(findDraft(state, draftId) ?? {}, changes);
+}
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
-  reducers: {},
+  reducers: {
+    saveDraft(state, { payload: content }: PayloadAction<DraftContent>) {
+      const draft = findDraft(state, content.id);
+      if (draft) {
+        draft.values = content.values;
+      } else {
+        state.items.unshift({
+          ...content,
+          status: 'editing',
+          error: null,
+          uploadedUrls: {},
+          wasReopened: false,
+        });
+      }
+    },
+    queueDraft(state, { payload: draftId }: PayloadAction<string>) {
+      updateDraft(state, draftId, { status: 'queued', error: null });
+    },
+    reopenDraft(state, { payload: draftId }: PayloadAction<string>) {
+      updateDraft(state, draftId, { status: 'editing', error: null, wasReopened: true });
+    },
+    markDraftFailed(state, { payload }: PayloadAction<{ draftId: string; error: ApiError }>) {
+      updateDraft(state, payload.draftId, { status: 'failed', error: payload.error });
+    },
+    setUploadedUrls(state, { payload }: PayloadAction<Pick<Draft, 'id' | 'uploadedUrls'>>) {
+      updateDraft(state, payload.id, { uploadedUrls: payload.uploadedUrls });
+    },
+    setUploadProgress(state, { payload }: PayloadAction<UploadProgress | null>) {
+      state.uploadProgress = payload;
+    },
+    completeDraft(state, { payload }: PayloadAction<Publication>) {
+      state.items = state.items.filter(draft => draft.id !== payload.draftId);
+      state.publications = [payload, ...state.publications].slice(0, MAX_DRAFTS_PER_USER);
+    },
+    deleteDrafts(state, { payload: draftIds }: PayloadAction<string[]>) {
+      state.items = state.items.filter(draft => !draftIds.includes(draft.id));
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(startApp, resumeOnlineWork), state => {
+      for (const draft of state.items.filter(({ error }) => error?.isRecoverable)) {
+        updateDraft(state, draft.id, { status: 'queued', error: null });
+      }
+    }),
   selectors: {
+    selectDraft: findDraft,
     selectDraftCount: (state, userId: string | null) =>
       state.items.filter(draft => draft.userId === userId).length,
+    selectUploadProgress: state => state.uploadProgress,
+    selectPublishedListingId: (state, draftId: string) =>
+      state.publications.find(publication => publication.draftId === draftId)?.listingId,
   },
 });
 
-export const { selectDraftCount } = draftsSlice.selectors;
+export const {
+  saveDraft,
+  queueDraft,
+  reopenDraft,
+  markDraftFailed,
+  setUploadedUrls,
+  setUploadProgress,
+  completeDraft,
+  deleteDrafts,
+} = draftsSlice.actions;
+export const { selectDraft, selectDraftCount, selectUploadProgress, selectPublishedListingId } =
+  draftsSlice.selectors;
+
+/** The drafts of the signed-in member, newest first. */
+export const selectOwnDrafts = createSelector(
+  [(state: { drafts: DraftsState }) => state.drafts.items, selectUserId],
+  (drafts, userId) => drafts.filter(draft => draft.userId === userId),
+);

@@ -1,4 +1,115 @@
-// SCAFFOLD
-export function PhotoViewerScreen(): null {
-  return null;
+import { parsePhotoMetadata } from '@tebdila/domain/photo-urls';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/base/IconButton';
+import { Tag } from '../../components/base/Tag';
+import { Touchable } from '../../components/base/Touchable';
+import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
+import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
+import { Photo } from '../../components/listing/Photo';
+import { Thumbnail } from '../../components/listing/Thumbnail';
+import { useSafeBottom } from '../../hooks/use-bottom-inset';
+import type { ScreenProps } from '../../navigation/route-types';
+import { RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { ThemeContext, THEMES } from '../../theme/theme';
+import { PhotoPager } from './PhotoPager';
+import { usePhotoZoom } from './use-photo-zoom';
+
+/** The card rendition, which is usually cached, shows while the current photo's original loads over it. */
+function renderFullPhoto(url: string, isCurrent: boolean): ReactElement {
+  const hasRenditions = parsePhotoMetadata(url) !== undefined;
+  return (
+    <>
+      <Photo url={url} rendition="card" resizeMode="contain" style={StyleSheet.absoluteFill} />
+      {isCurrent && hasRenditions && (
+        <Photo url={url} rendition="original" resizeMode="contain" style={StyleSheet.absoluteFill} />
+      )}
+    </>
+  );
 }
+
+export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { urls, initialIndex } = route.params;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const safeBottom = useSafeBottom();
+  const [index, setIndex] = useState(initialIndex);
+  const { gesture, animatedStyle, isZoomed, zoomIn, zoomOut } = usePhotoZoom(
+    parsePhotoMetadata(urls[index] ?? ''),
+  );
+  const total = urls.length;
+
+  function selectPhoto(photoIndex: number): void {
+    zoomOut();
+    setIndex(photoIndex);
+  }
+
+  return (
+    <ThemeContext value={THEMES.media}>
+      <Screen isUnderStatusBar>
+        <GestureDetector gesture={gesture}>
+          <View style={styles.viewport}>
+            <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+              <PhotoPager
+                urls={urls}
+                index={index}
+                onIndexChange={setIndex}
+                renderPhoto={renderFullPhoto}
+                isDisabled={isZoomed}
+              />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+
+        <Row style={[styles.toolbar, { top: insets.top + SPACING.sm }]}>
+          <IconButton icon="x" variant="scrim" label={t('common.close')} onPress={navigation.goBack} />
+          {total > 1 && <Tag tone="scrim" label={t('photos.counter', { position: index + 1, total })} />}
+          <IconButton
+            icon={isZoomed ? 'zoom-out' : 'zoom-in'}
+            variant="scrim"
+            label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+            onPress={isZoomed ? zoomOut : zoomIn}
+          />
+        </Row>
+
+        {total > 1 && (
+          <View style={[styles.thumbnails, { bottom: safeBottom }]}>
+            <HorizontalScroll role="tablist">
+              {urls.map((url, photoIndex) => (
+                <Touchable
+                  key={photoIndex}
+                  role="tab"
+                  aria-label={t('photos.position', { position: photoIndex + 1, total })}
+                  aria-selected={photoIndex === index}
+                  onPress={() => selectPhoto(photoIndex)}
+                  style={[styles.thumbnail, photoIndex === index && styles.selectedThumbnail]}
+                >
+                  <Thumbnail url={url} />
+                </Touchable>
+              ))}
+            </HorizontalScroll>
+          </View>
+        )}
+      </Screen>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  toolbar: {
+    position: 'absolute',
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
+    justifyContent: 'space-between',
+  },
+  thumbnails: { position: 'absolute', alignSelf: 'center', maxWidth: '100%' },
+  thumbnail: { borderRadius: RADII.field, borderWidth: 2, borderColor: THEMES.media.colors.transparent },
+  selectedThumbnail: { borderColor: THEMES.media.colors.white },
+});

@@ -1,0 +1,136 @@
+import {
+  createCashOffer,
+  joinWaitlist,
+  reserveListing,
+  sellListing,
+} from '@tebdila/server/test/deal-factory';
+import { createUser } from '@tebdila/server/test/user-factory';
+
+import { getButton, test } from '../support/fixtures';
+import { fillItemStep } from '../support/listing-form';
+import { createSampleListing } from '../support/photos';
+import { captureScreen, failRequests, stallRequests } from '../support/screens';
+
+const TRUSTED_SELLER = {
+  verified: 'approved',
+  ratingSum: 132,
+  ratingCount: 27,
+  completedDeals: 30,
+  avgReplyMinutes: 12,
+} as const;
+const LONGEST_FIELDS = {
+  title: 'Toyota Fortuner 2.8 D-4D boîte automatique toutes options première main, 2021 TBE'.slice(0, 80),
+  priceDzd: 500_000_000,
+};
+
+function getDetailRoute(listing: { id: string }) {
+  return { name: 'ListingDetail', params: { listingId: listing.id } };
+}
+
+test('listing detail', async ({ server, openPhone, t }) => {
+  const seller = await createUser(server, TRUSTED_SELLER);
+  await createSampleListing(await createUser(server), 'phone', { title: 'Google Pixel 7 Pro' });
+  const listing = await createSampleListing(seller, 'phone', {
+    photoCount: 4,
+    condition: 'like_new',
+    swapWishes: 'A laptop or a recent console',
+    wishCategories: ['computers', 'electronics'],
+    description:
+      'Bought last year, always in a case.\nBattery at 94%. Comes with its box, cable and receipt.',
+  });
+  const phone = await openPhone({ route: getDetailRoute(listing) });
+  await phone.getByText(t('grid.similar')).waitFor();
+  await captureScreen(phone, 'visitor');
+
+  await getButton(phone, t('photos.openFullScreen')).click();
+  await phone.getByRole('tab', { name: t('photos.position', { position: 3, total: 4 }) }).click();
+  await captureScreen(phone, 'viewer');
+  await getButton(phone, t('photos.zoomIn')).click();
+  await captureScreen(phone, 'viewer-zoomed');
+  await getButton(phone, t('common.close')).click();
+
+  await phone.getByText('Google Pixel 7 Pro').last().scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'scrolled');
+
+  await getButton(phone, t('common.moreOptions')).click();
+  await getButton(phone, t('report.titles.listing')).hover();
+  await captureScreen(phone, 'menu');
+});
+
+test('listing detail of a deal', async ({ server, openPhone, t }) => {
+  const [seller, buyer, user] = await Promise.all([
+    createUser(server, TRUSTED_SELLER),
+    createUser(server),
+    createUser(server),
+  ]);
+  const reservedListing = await createSampleListing(seller, 'sofa');
+  await reserveListing(seller, buyer, reservedListing);
+  await joinWaitlist(await createUser(server), reservedListing);
+  const soldListing = await createSampleListing(seller, 'car', { ...LONGEST_FIELDS, wilaya: 34 });
+  await sellListing(seller, buyer, soldListing);
+
+  for (const [name, listing] of Object.entries({ reserved: reservedListing, sold: soldListing })) {
+    const phone = await openPhone({ user, route: getDetailRoute(listing) });
+    await getButton(phone, t('photos.openFullScreen')).waitFor();
+    await captureScreen(phone, name);
+  }
+});
+
+test('listing detail without content', async ({ openPhone, t }) => {
+  const phone = await openPhone({
+    route: getDetailRoute({ id: '1' }),
+    beforeLoad: page => failRequests(page, '/listings/1'),
+  });
+  await phone.getByText(t('states.errorTitle')).waitFor();
+  await captureScreen(phone, 'error');
+
+  await stallRequests(phone, '/listings/1');
+  await getButton(phone, t('common.retry')).click();
+  await phone.getByRole('progressbar').waitFor();
+  await captureScreen(phone, 'loading');
+
+  await phone.unrouteAll();
+  await phone.getByText(t('listingDetail.unavailableTitle')).waitFor();
+  await captureScreen(phone, 'deleted');
+});
+
+test('my listings', async ({ server, openPhone, t }) => {
+  const [user, buyer] = await Promise.all([createUser(server), createUser(server)]);
+  await createSampleListing(user, 'car', LONGEST_FIELDS);
+  await createSampleListing(user, 'shoes');
+  const listing = await createSampleListing(user, 'laptop', { swapWishes: 'iPhone 14' });
+  await createCashOffer(buyer, listing);
+  const archivedListing = await createSampleListing(user, 'scooter', { mode: 'swap' });
+  await user.post(`/listings/${archivedListing.id}/archive`);
+  const phone = await openPhone({ user, route: { name: 'MyListings', params: {} } });
+  await getButton(phone, t('myListings.create')).click();
+  await fillItemStep(phone, t, { photoCount: 1 });
+  await getButton(phone, t('common.close')).click();
+  await getButton(phone, t('drafts.keep')).click();
+  await phone.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen(phone, 'active');
+
+  await getButton(phone, t('myListings.openMenu', { title: listing.title })).click();
+  await getButton(phone, t('common.delete')).hover();
+  await captureScreen(phone, 'menu');
+  await getButton(phone, t('common.delete')).click();
+  await getButton(phone, t('common.cancel')).hover();
+  await captureScreen(phone, 'delete');
+  await getButton(phone, t('common.cancel')).click();
+
+  await phone.getByRole('button', { name: listing.title }).first().click();
+  await getButton(phone, t('ownListing.swapMatches')).waitFor();
+  await captureScreen(phone, 'owner-detail');
+  await getButton(phone, t('common.back')).click();
+
+  await phone.getByRole('tab', { name: t('listingStatuses.reserved') }).click();
+  await phone.getByText(t('myListings.emptyTitles.reserved')).waitFor();
+  await captureScreen(phone, 'empty');
+
+  await phone.getByRole('tab', { name: t('listingStatuses.archived') }).click();
+  await phone.getByText(archivedListing.title).waitFor();
+  await phone.context().setOffline(true);
+  await phone.getByText(archivedListing.title).click();
+  await phone.getByText(t('listingDetail.offlineCopy')).waitFor();
+  await captureScreen(phone, 'archived-offline');
+});
