@@ -4,6 +4,11 @@ import type { Mailer } from './gateway-types';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** An SMTP server repeats the recipient in its refusal, and the job queue stores and logs the error's message. */
+function redactAddresses(error: unknown): Error {
+  return new Error(`SMTP delivery failed: ${String(error).replace(/\S+@\S+/g, '<address>')}`);
+}
+
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
@@ -13,7 +18,9 @@ export function createSmtpMailer({ url, from }: { url: string; from: string }): 
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch((error: unknown) => {
+        throw redactAddresses(error);
+      });
     },
   };
 }

@@ -90,8 +90,8 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 export const emailCodeRequestSchema = z.object({ email: emailSchema });
 export type EmailCodeRequest = z.infer<typeof emailCodeRequestSchema>;
 
-export const emailVerificationSchema = z.object({ code: codeSchema });
-export type EmailVerification = z.infer<typeof emailVerificationSchema>;
+export const codeEntrySchema = z.object({ code: codeSchema });
+export type CodeEntry = z.infer<typeof codeEntrySchema>;
 
 export const passwordResetSchema = z.object({
   email: emailSchema,

@@ -67,3 +67,19 @@ export const pushTokenSchema = z.object({
   token: z.string().regex(/^[!-~]{1,1024}$/, 'Expected 1 to 1024 printable ASCII characters'),
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
+
+const notificationJsonCodec = z.codec(z.string(), notificationSchema, {
+  encode: notification => JSON.stringify(notification),
+  decode: (json, context) => {
+    try {
+      // The codec validates the result against `notificationSchema`.
+      return JSON.parse(json) as Notification;
+    } catch {
+      context.issues.push({ code: 'invalid_format', format: 'json', input: json });
+      return z.NEVER;
+    }
+  },
+});
+
+/** The `data` of a push. Push vendors carry string values only. */
+export const pushDataCodec = z.object({ userId: idSchema, notification: notificationJsonCodec });

@@ -74,3 +74,13 @@ export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export const supportContactSchema = z.object({ email: z.string() });
 export type SupportContact = z.infer<typeof supportContactSchema>;
+
+/** A pending submission is lost too, because a reviewer may already be comparing it with the previous name. */
+export function isVerificationLostByRename(
+  account: Pick<Account, 'displayName' | 'verified'>,
+  displayName: string,
+): boolean {
+  return (
+    displayName !== account.displayName && (account.verified === 'approved' || account.verified === 'pending')
+  );
+}

@@ -3,7 +3,7 @@ import {
   credentialsSchema,
   emailCodeRequestSchema,
   emailRegistrationSchema,
-  emailVerificationSchema,
+  codeEntrySchema,
   passwordResetSchema,
   smsCodeRequestSchema,
   smsRegistrationSchema,
@@ -146,7 +146,7 @@ function registerEmailConfirmationRoutes(app: HttpApp, context: Context): void {
       config: { access: 'member' },
       schema: {
         summary: 'Confirm the e-mail address',
-        body: emailVerificationSchema,
+        body: codeEntrySchema,
         response: { 200: accountSchema },
       },
     },

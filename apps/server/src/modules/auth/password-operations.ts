@@ -11,6 +11,7 @@ import type { Session } from '@tebdila/domain/schemas/user';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { findUserByContact, insertUser, lockUser, updateUser } from '../users/user-queries';
+import { eraseVerifications } from '../verifications/verification-erasure';
 import { createCodeExpiredError, redeemCode, requestCode } from './code-operations';
 import { lockAvailableEmail } from './email-availability';
 import { revokeAllSessions, signInUser } from './session-operations';
@@ -72,7 +73,7 @@ export async function resetPassword(
       }
       // Whoever registered an unconfirmed address may not be its owner, who must not inherit that person's identity.
       if (user.emailConfirmedAt === null) {
-        // SCAFFOLD eraseVerifications
+        await eraseVerifications(transaction, user.id);
       }
       await revokeAllSessions(transaction, user.id);
       const updatedUser = await updateUser(transaction, user.id, {

@@ -1,6 +1,10 @@
 import { NOTIFICATION_FALLBACK_DELAY_MINUTES } from '@tebdila/domain/limits';
 import { idSchema } from '@tebdila/domain/schemas/common';
-import type { Notification, NotificationType } from '@tebdila/domain/schemas/notification';
+import {
+  pushDataCodec,
+  type Notification,
+  type NotificationType,
+} from '@tebdila/domain/schemas/notification';
 import { formatNotificationText } from '@tebdila/locales/notification-text';
 import { getTranslator } from '@tebdila/locales/translator';
 import { z } from 'zod';
@@ -13,10 +17,10 @@ import { consumeSmsQuota } from '../auth/sms-quota';
 import { getUserById, type UserRow } from '../users/user-queries';
 import { findUnreadNotification, type NotificationRow } from './notification-queries';
 import { buildNotifications } from './notification-responses';
-import { findPushToken, listPushSessionIds } from './push-token-queries';
+import { findPushToken, listPushSessions } from './push-token-queries';
 
 /** With the queue's exponential backoff, the last attempt starts about 30 minutes after the first. */
-const MAX_DELIVERY_ATTEMPTS = 8;
+const DELIVERY_OPTIONS = { maxAttempts: 8 };
 
 /** The types that start a deadline, which a member who has not opened the app would miss. */
 const FALLBACK_TYPES: NotificationType[] = ['waitlist_turn', 'offer_accepted'];
@@ -50,17 +54,26 @@ async function prepareDelivery(context: Context, notificationId: string): Promis
   );
 }
 
-export async function enqueueDeliveries(transaction: Transaction, row: NotificationRow): Promise<void> {
-  const options = { maxAttempts: MAX_DELIVERY_ATTEMPTS };
-  if (transaction.pushGateway) {
-    // One job per device, so that a retry for one device does not repeat the push on the others.
-    for (const sessionId of await listPushSessionIds(transaction, row.userId)) {
-      await enqueueJob(transaction, deliverPushJob, { notificationId: row.id, sessionId }, options);
+/** One job per device, so that a retry for one device does not repeat the push on the others. */
+async function enqueuePushes(transaction: Transaction, rows: NotificationRow[]): Promise<void> {
+  const sessions = await listPushSessions(
+    transaction,
+    rows.map(row => row.userId),
+  );
+  for (const { userId, sessionId } of sessions) {
+    for (const { id: notificationId } of rows.filter(row => row.userId === userId)) {
+      await enqueueJob(transaction, deliverPushJob, { notificationId, sessionId }, DELIVERY_OPTIONS);
     }
   }
-  if (FALLBACK_TYPES.includes(row.type)) {
-    const runAt = addDuration(transaction.now, { minutes: NOTIFICATION_FALLBACK_DELAY_MINUTES });
-    await enqueueJob(transaction, deliverFallbackJob, { notificationId: row.id }, { ...options, runAt });
+}
+
+export async function enqueueDeliveries(transaction: Transaction, rows: NotificationRow[]): Promise<void> {
+  if (transaction.pushGateway) {
+    await enqueuePushes(transaction, rows);
+  }
+  const runAt = addDuration(transaction.now, { minutes: NOTIFICATION_FALLBACK_DELAY_MINUTES });
+  for (const { id: notificationId } of rows.filter(row => FALLBACK_TYPES.includes(row.type))) {
+    await enqueueJob(transaction, deliverFallbackJob, { notificationId }, { ...DELIVERY_OPTIONS, runAt });
   }
 }
 
@@ -78,7 +91,7 @@ export async function deliverPush(
     token,
     title: getTranslator(recipient.language)('app.name'),
     body: text,
-    data: { userId: recipient.id, notification: JSON.stringify(notification) },
+    data: pushDataCodec.encode({ userId: recipient.id, notification }),
   });
 }
 

@@ -20,25 +20,33 @@ export interface NewNotification {
 }
 
 /**
- * A user has one `message` notification per conversation. While it is unread, nothing is written and the result is
- * undefined. Once it is read, the next message replaces it under a new id.
+ * Returns the rows that it wrote. A user has one `message` notification per conversation: while that is unread
+ * nothing is written, and once it is read the next one replaces it under a new id. `notifications` must not hold
+ * two of them for one user and conversation.
  */
-export function upsertNotification(
+export async function upsertNotifications(
   { database, now }: Transaction,
-  notification: NewNotification,
-): Promise<NotificationRow | undefined> {
-  return database
-    .insertInto('notifications')
-    .values({ ...notification, createdAt: now })
-    .onConflict(conflict =>
-      conflict
-        .columns(['userId', 'conversationId'])
-        .where('type', '=', sql.lit('message'))
-        .doUpdateSet(builder => ({ id: builder.ref('excluded.id'), isRead: false, createdAt: now }))
-        .where('notifications.isRead', '=', true),
+  notifications: NewNotification[],
+): Promise<NotificationRow[]> {
+  // NOT EXISTS skips an unread row without the row lock that ON CONFLICT would take.
+  const { rows } = await sql<NotificationRow>`
+    INSERT INTO notifications
+      (user_id, type, actor_id, listing_id, conversation_id, offer_id, saved_search_id, created_at)
+    SELECT input.*, ${now}::timestamptz
+    FROM json_to_recordset(${JSON.stringify(notifications)}) AS input (
+      "userId" bigint, type text, "actorId" bigint, "listingId" bigint,
+      "conversationId" bigint, "offerId" bigint, "savedSearchId" bigint
     )
-    .returningAll()
-    .executeTakeFirst();
+    WHERE NOT EXISTS (
+      SELECT FROM notifications AS stored
+      WHERE input.type = 'message' AND stored.type = 'message' AND NOT stored.is_read
+        AND stored.user_id = input."userId" AND stored.conversation_id = input."conversationId"
+    )
+    ON CONFLICT (user_id, conversation_id) WHERE type = 'message'
+    DO UPDATE SET id = excluded.id, is_read = false, created_at = excluded.created_at
+    RETURNING *
+  `.execute(database);
+  return rows;
 }
 
 export function findUnreadNotification(

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../../context';
 import type { PushTokens } from '../../database/generated-types';
 import type { Transaction } from '../../database/transaction';
@@ -17,14 +19,16 @@ export async function replacePushToken(
     .execute();
 }
 
-export async function listPushSessionIds({ database }: Context, userId: string): Promise<string[]> {
-  const rows = await database
+export function listPushSessions(
+  { database }: Context,
+  userIds: string[],
+): Promise<{ userId: string; sessionId: string }[]> {
+  return database
     .selectFrom('pushTokens')
     .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-    .select('sessionId')
-    .where('userId', '=', userId)
+    .select(['userId', 'sessionId'])
+    .where('userId', '=', sql<string>`ANY(${userIds})`)
     .execute();
-  return rows.map(row => row.sessionId);
 }
 
 export async function findPushToken({ database }: Context, sessionId: string): Promise<string | undefined> {

@@ -1,3 +1,4 @@
+import { DomainError } from '@tebdila/domain/errors';
 import { isEmailAddress } from '@tebdila/domain/schemas/auth';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 
@@ -29,6 +30,15 @@ export function insertUser({ database }: Context, user: Insertable<Users>): Prom
 /** For an id that is known to exist, such as the viewer's or a foreign key. */
 export function getUserById({ database }: Context, userId: string): Promise<UserRow> {
   return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+}
+
+/** For an id from a request. */
+export async function getExistingUser({ database }: Context, userId: string): Promise<UserRow> {
+  const row = await database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (!row || row.deletedAt !== null) {
+    throw new DomainError('user_not_found', `User ${userId} does not exist or is deleted`);
+  }
+  return row;
 }
 
 /** The lock mode does not block inserts that reference the user. */
