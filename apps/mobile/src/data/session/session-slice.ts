@@ -7,6 +7,8 @@ export interface SessionState {
   account: Account | null;
   /** True from a 401 until the sign-in screen has opened. */
   hasExpired?: boolean;
+  /** The token of a signed-out session, kept until the server has revoked it. */
+  unrevokedToken?: string | null;
 }
 
 const initialState: SessionState = { token: null, account: null };
@@ -31,6 +33,9 @@ export const sessionSlice = createSlice({
     },
     /** The user signed out or deleted the account. Their drafts and outbox are erased too. */
     endSession: () => initialState,
+    setUnrevokedToken(state, { payload: token }: PayloadAction<string | null>) {
+      state.unrevokedToken = token;
+    },
   },
   selectors: {
     selectAccount: state => state.account,
@@ -39,8 +44,14 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { startSession, setAccount, expireSession, acknowledgeSessionExpiry, endSession } =
-  sessionSlice.actions;
+export const {
+  startSession,
+  setAccount,
+  expireSession,
+  acknowledgeSessionExpiry,
+  endSession,
+  setUnrevokedToken,
+} = sessionSlice.actions;
 export const { selectAccount, selectUserId, selectIsSignedIn } = sessionSlice.selectors;
 
 export const isSessionClearingAction = isAnyOf(expireSession, endSession);
