@@ -1,19 +1,21 @@
 import { z } from 'zod';
 
+import { UNLIMITED_RADIUS_KM } from '../geo-bounds';
 import { MAX_QUERY_LENGTH } from '../limits';
 import { normalizeTypedInput } from '../text';
 import { coordinatesSchema, pageQuerySchema, singleLineTextSchema } from './common';
 import { CATEGORIES, LISTING_MODES, listingSchema } from './listing';
 
-/** Half the circumference of the Earth. */
-const MAX_RADIUS_KM = 20_016;
+export const MAX_SIMILAR_LISTINGS = 10;
+export const SIMILAR_LISTING_RADIUS_KM = 100;
+
 /** The largest PostgreSQL integer. A bound above the highest valid price is not an error. */
 const MAX_PRICE_BOUND_DZD = 2_147_483_647;
 
 const radiusSchema = z
   .number()
   .positive()
-  .max(MAX_RADIUS_KM)
+  .max(UNLIMITED_RADIUS_KM)
   .describe('In km. Without it, the whole country');
 const priceBoundSchema = z.int().min(0).max(MAX_PRICE_BOUND_DZD).describe('In dinars, inclusive');
 
@@ -71,6 +73,9 @@ export const feedQuerySchema = areaQuerySchema
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 
 export const feedItemSchema = listingSchema
-  .extend({ distanceKm: z.number().describe('Between the centres of two geohash cells, unrounded') })
+  .extend({
+    distanceKm: z.number().describe('Between the centres of two geohash cells, unrounded'),
+    isFavourite: z.boolean(),
+  })
   .meta({ id: 'FeedItem' });
 export type FeedItem = z.infer<typeof feedItemSchema>;

@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../feature-module';
+import { registerFeedRoutes } from './feed-routes';
 
-export const feedModule: FeatureModule = {};
+export const feedModule: FeatureModule = { registerRoutes: registerFeedRoutes };

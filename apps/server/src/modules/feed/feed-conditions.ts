@@ -1,0 +1,84 @@
+import type { Coordinates } from '@tebdila/domain/geo';
+import { MAX_PRICE_DZD, MIN_PRICE_DZD } from '@tebdila/domain/limits';
+import { LISTING_MODES } from '@tebdila/domain/schemas/listing';
+import type { TextQuery } from '@tebdila/domain/search/text-query';
+import { sql, type RawBuilder } from 'kysely';
+
+import type { ListingStatus } from '../../database/generated-types';
+import { selectUserIdsBlockedEitherWay } from '../blocks/block-queries';
+import type { FeedPosition, FeedSearch } from './feed-search';
+
+// PostgreSQL hashes each NOT IN subquery once per statement. NOT EXISTS would probe an index for every row.
+
+export type Condition = RawBuilder<boolean>;
+
+export function isShownInFeed({ status }: { status: ListingStatus }): boolean {
+  return status === 'active' || status === 'reserved';
+}
+
+/** The distance from `origin` to the columns `lat` and `lng`. */
+export function buildDistanceExpression(origin: Coordinates): RawBuilder<number> {
+  return sql`calculate_distance_km(${origin.lat}, ${origin.lng}, lat, lng)`;
+}
+
+function joinConditions(conditions: Condition[]): Condition {
+  return sql`${sql.join(conditions, sql` AND `)}`;
+}
+
+/** Excludes the viewer's own listings, and those across a block. Reads the column `seller_id`. */
+export function buildSellerCondition(viewerId: string): Condition {
+  return sql`seller_id <> ${viewerId} AND seller_id NOT IN ${selectUserIdsBlockedEitherWay(viewerId)}`;
+}
+
+/** Excludes what the viewer must not or need not see. Reads the columns `id` and `seller_id`. */
+export function buildViewerCondition(
+  viewerId: string,
+  { now, includeSaved }: { now: Date; includeSaved: boolean },
+): Condition {
+  const conditions: Condition[] = [
+    sql`id NOT IN (SELECT listing_id FROM hides WHERE user_id = ${viewerId} AND until > ${now})`,
+    buildSellerCondition(viewerId),
+  ];
+  if (!includeSaved) {
+    conditions.push(sql`id NOT IN (SELECT listing_id FROM favourites WHERE user_id = ${viewerId})`);
+  }
+  return joinConditions(conditions);
+}
+
+function formatTsquery(textQuery: TextQuery): string {
+  return textQuery
+    .map(alternatives => `(${alternatives.map(terms => terms.join(' & ')).join(' | ')})`)
+    .join(' & ');
+}
+
+/** Every criterion of `search` except its area and its cursor. */
+export function buildListingCondition(search: FeedSearch, now: Date): Condition {
+  const { category, mode, min, max, textQuery, viewerId, includeSaved } = search;
+  // An absent mode or price becomes a value that excludes nothing, which keeps the prepared statements few.
+  const conditions: Condition[] = [
+    sql`status IN ('active', 'reserved')`,
+    sql`mode = ANY(${mode ? [mode, 'both'] : LISTING_MODES})`,
+    sql`price_dzd BETWEEN ${min ?? MIN_PRICE_DZD} AND ${max ?? MAX_PRICE_DZD}`,
+  ];
+  if (category) {
+    conditions.push(sql`category = ${category}`);
+  }
+  if (textQuery) {
+    conditions.push(sql`search_terms @@ ${formatTsquery(textQuery)}::tsquery`);
+  }
+  if (viewerId !== null) {
+    conditions.push(buildViewerCondition(viewerId, { now, includeSaved }));
+  }
+  return joinConditions(conditions);
+}
+
+/** Keeps the rows that follow `after`, given the expression `distanceKm` for their distance. */
+export function buildCursorCondition(
+  distanceKm: RawBuilder<unknown>,
+  after: FeedPosition | undefined,
+): Condition {
+  if (!after) {
+    return sql`true`;
+  }
+  return sql`(-${distanceKm}, created_at, id) < (${-after.distanceKm}, ${after.createdAt}, ${after.id})`;
+}
