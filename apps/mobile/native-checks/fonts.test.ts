@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { expect, it } from 'vitest';
 
-import { readAppFile, resolveAppPath } from './project-files';
 import { FONT_FAMILIES } from '../src/presentation/theme/typography';
+import { readAppFile, resolveAppPath } from './project-files';
 
 const fontFamilies = Object.values(FONT_FAMILIES).flatMap(Object.values);
 

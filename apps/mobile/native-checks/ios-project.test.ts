@@ -6,8 +6,8 @@ import xcode from 'xcode';
 
 import { name as componentName } from '../app.json';
 import { version } from '../package.json';
-import { listCaptures, listRequestedPermissions, readAppFile, resolveAppPath } from './project-files';
 import { FONT_FAMILIES } from '../src/presentation/theme/typography';
+import { listCaptures, listRequestedPermissions, readAppFile, resolveAppPath } from './project-files';
 
 const PERMISSION_HANDLERS = {
   CAMERA: 'Camera',

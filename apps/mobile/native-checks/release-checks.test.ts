@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { resolveAppPath } from './project-files';
 import { listBundleViolations } from '../scripts/bundle-violations.mjs';
+import { resolveAppPath } from './project-files';
 
 function writeEnvFile(content) {
   const directory = mkdtempSync(path.join(tmpdir(), 'tebdila-env-'));
