@@ -2,14 +2,20 @@ import type { AudioPlayer } from '@tebdila/mobile/src/services/media-services';
 
 export function createBrowserAudioPlayer(): AudioPlayer {
   const audio = document.body.appendChild(new Audio());
+  let startResult = Promise.resolve();
   return {
     startPlayback(uri, listener) {
       audio.src = uri;
       audio.ontimeupdate = () => listener.onProgress(audio.currentTime * 1000);
       audio.onended = () => listener.onEnd();
-      return audio.play();
+      startResult = audio.play();
+      return startResult;
     },
-    pausePlayback: () => Promise.resolve(audio.pause()),
+    async pausePlayback() {
+      // A pause while the file loads would reject the start.
+      await startResult;
+      audio.pause();
+    },
     resumePlayback: () => audio.play(),
     seekPlayback(positionMs) {
       audio.currentTime = positionMs / 1000;

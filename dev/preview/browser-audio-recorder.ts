@@ -1,13 +1,15 @@
 import type { AudioRecorder, RecordingProgress } from '@tebdila/mobile/src/services/media-services';
 
 const PROGRESS_INTERVAL_MS = 100;
+/** Covers a whole progress interval at 48 kHz, so that no peak is missed. */
+const LEVEL_SAMPLE_COUNT = 8192;
 
 type StopCapture = () => Promise<{ blob: Blob; durationMs: number }>;
 
 async function startCapture(onProgress: (progress: RecordingProgress) => void): Promise<StopCapture> {
   const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
   const audioContext = new AudioContext();
-  const analyser = audioContext.createAnalyser();
+  const analyser = new AnalyserNode(audioContext, { fftSize: LEVEL_SAMPLE_COUNT });
   audioContext.createMediaStreamSource(stream).connect(analyser);
 
   const recorder = new MediaRecorder(stream);

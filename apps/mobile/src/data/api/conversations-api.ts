@@ -9,9 +9,9 @@ import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
 
 export const UNREAD_COUNT_TAG = { type: 'Conversation', id: 'unreadCount' } as const;
 
-/** A conversation shows its listing's status, and a block makes it read-only. */
-function getDependencyTags(conversations: Conversation[]): ('Blocks' | { type: 'Listing'; id: string })[] {
-  return ['Blocks', ...conversations.map(({ listingId }) => ({ type: 'Listing' as const, id: listingId }))];
+/** A conversation shows its listing's status, and becomes read-only when the listing is deleted. */
+function getListingTags(conversations: Conversation[]): { type: 'Listing'; id: string }[] {
+  return conversations.map(({ listingId }) => ({ type: 'Listing', id: listingId }));
 }
 
 export const conversationsApi = baseApi.injectEndpoints({
@@ -24,14 +24,14 @@ export const conversationsApi = baseApi.injectEndpoints({
       }),
       providesTags: (result, _error, filter) => [
         { type: 'Conversation', id: filter },
-        ...getDependencyTags(result?.pages.flatMap(page => page.items) ?? []),
+        ...getListingTags(result?.pages.flatMap(page => page.items) ?? []),
       ],
     }),
     getConversation: build.query<Conversation, string>({
       query: conversationId => ({ url: `/conversations/${conversationId}` }),
       providesTags: (result, _error, id) => [
         { type: 'Conversation', id },
-        ...getDependencyTags(result ? [result] : []),
+        ...getListingTags(result ? [result] : []),
       ],
     }),
     getUnreadMessageCount: build.query<UnreadMessageCount, void>({

@@ -1,6 +1,6 @@
 import type { Lookup } from '../../database/lookup';
 import type { Transaction } from '../../database/transaction';
-import { createNotification } from '../notifications/create-notification';
+import { createNotifications } from '../notifications/create-notification';
 import type { NewNotification } from '../notifications/notification-queries';
 import type { ConversationAccess } from './conversation-queries';
 import { getOtherMemberId } from './conversation-rules';
@@ -23,7 +23,5 @@ export async function notifyMessageRecipients(
       conversationId,
     });
   }
-  for (const notification of notificationsByRecipient.values()) {
-    await createNotification(transaction, notification);
-  }
+  await createNotifications(transaction, [...notificationsByRecipient.values()]);
 }

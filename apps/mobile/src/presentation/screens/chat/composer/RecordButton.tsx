@@ -7,9 +7,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { RecordingMode, RecordingState } from '../../../../data/chat/voice-recorder';
 import { Icon } from '../../../components/base/Icon';
-import { IconButton } from '../../../components/base/IconButton';
+import { Touchable } from '../../../components/base/Touchable';
 import { useIsRtl } from '../../../hooks/use-services';
-import { RADII } from '../../../theme/metrics';
+import { RADII, SIZES } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
 
 const HOLD_DELAY_MS = 200;
@@ -67,15 +67,16 @@ export function RecordButton({ recording, onStart, onFinish, onCancel }: RecordB
           {isHeld && (
             <View style={[styles.halo, { transform: [{ scale: 1 + recording.level * MAX_HALO_GROWTH }] }]} />
           )}
-          <IconButton
-            icon={
-              <Icon name={isHandsFree ? 'send-horizontal' : 'mic'} color={isHeld ? 'white' : 'onPrimary'} />
-            }
-            variant="primary"
-            label={t(isHandsFree ? 'voice.send' : 'voice.record')}
+          <Touchable
+            aria-label={t(isHandsFree ? 'voice.send' : 'voice.record')}
             onPress={() => (isHandsFree ? onFinish() : onStart('handsFree'))}
-            style={isHeld && styles.held}
-          />
+            // With a long-press handler, the release that ends a hold does not also count as a press.
+            onLongPress={isHandsFree ? undefined : () => undefined}
+            delayLongPress={HOLD_DELAY_MS}
+            style={[styles.button, isHeld && styles.held]}
+          >
+            <Icon name={isHandsFree ? 'send-horizontal' : 'mic'} color={isHeld ? 'white' : 'onPrimary'} />
+          </Touchable>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -84,5 +85,13 @@ export function RecordButton({ recording, onStart, onFinish, onCancel }: RecordB
 
 const useStyles = createStylesHook(colors => ({
   halo: { position: 'absolute', inset: -4, borderRadius: RADII.round, backgroundColor: colors.dangerFill },
+  button: {
+    width: SIZES.touchTarget,
+    aspectRatio: 1,
+    borderRadius: RADII.round,
+    backgroundColor: colors.primary,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   held: { backgroundColor: colors.badge },
 }));

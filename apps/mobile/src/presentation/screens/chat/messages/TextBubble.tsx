@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  body: { flexGrow: 1, flexShrink: 1 },
+  // Members mix Arabic and French, so a message is aligned by its own script.
+  body: { flexGrow: 1, flexShrink: 1, textAlign: 'auto' },
   status: { paddingBottom: 1 },
 });

@@ -6,7 +6,7 @@ import type { ThreadItem } from './thread-items';
 
 export interface BubbleProps {
   item: ThreadItem;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 const useStyles = createStylesHook(colors => ({
