@@ -36,3 +36,12 @@ export async function sellListing(seller: TestUser, buyer: TestUser, listing: Re
 export function joinWaitlist(member: TestUser, listing: Resource) {
   return getSuccessBody(member.post(`/listings/${listing.id}/waitlist`));
 }
+
+/** Reserves through "Reserve for…", for a buyer whose offer stays pending. */
+export async function reserveManually(seller: TestUser, buyer: TestUser, listing: Resource) {
+  const offer = await createCashOffer(buyer, listing);
+  const reservation = await getSuccessBody(
+    seller.post(`/listings/${listing.id}/reservations`, { buyerId: buyer.id }),
+  );
+  return { offer, reservation };
+}

@@ -27,6 +27,8 @@ async function lockOfferForAction(
   transaction: Transaction,
   { userId, offerId, action, additionalListingIds = [] }: OfferCommand,
 ): Promise<Offer> {
+  // The first read refuses a third member before any lock is taken.
+  await getOfferOfParty(transaction, userId, offerId);
   const items = await listOfferItems(transaction, [offerId]);
   await lockDeals(transaction, [...items.map(item => item.listingId), ...additionalListingIds]);
 

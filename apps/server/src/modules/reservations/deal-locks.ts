@@ -5,7 +5,7 @@ import { getListingById, lockListings, type ListingRow } from '../listings/listi
 import { listPendingOffersByItems } from '../offers/offer-queries';
 import { closeOffers } from '../offers/offer-transitions';
 import { getPartyIds } from './deal-events';
-import { listRelatedListingIds } from './deal-queries';
+import { listRelatedListingIds, lockConversationsOfListings } from './deal-queries';
 import { endReservation } from './reservation-closing';
 import { listOpenReservationsByItems } from './reservation-queries';
 
@@ -48,6 +48,7 @@ async function lapseDueReservations(transaction: Transaction, listingIds: string
 /** Locks `listingIds` with their related listings, then applies the deadlines that are due. */
 export async function lockDeals(transaction: Transaction, listingIds: string[]): Promise<void> {
   const lockedIds = await lockRelatedListings(transaction, listingIds);
+  await lockConversationsOfListings(transaction, lockedIds);
   await expireDueOffers(transaction, lockedIds);
   await lapseDueReservations(transaction, listingIds);
 }

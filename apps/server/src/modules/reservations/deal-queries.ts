@@ -31,6 +31,20 @@ export async function listRelatedListingIds({ database }: Context, listingIds: s
   return rows.map(row => row.id);
 }
 
+/** Chat messages are stored in batches that lock conversations in id order, so a deal has to use that order too. */
+export async function lockConversationsOfListings(
+  { database }: Context,
+  listingIds: string[],
+): Promise<void> {
+  await database
+    .selectFrom('conversations')
+    .select('id')
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 /** The open listings of `userId`, and those on which `userId` offers, waits or holds a reservation. */
 export async function listDealListingIdsByUser({ database }: Context, userId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`

@@ -1,0 +1,172 @@
+import { describe, expect, it } from 'vitest';
+
+import { getItemIds, getSuccessBody } from '../../../test/api-client';
+import { createCashOffer } from '../../../test/deal-factory';
+import {
+  createDealScene,
+  formatResult,
+  getLastMessage,
+  getOfferStatus,
+  listNotificationTypes,
+} from '../../../test/deal-scene';
+import { createListing } from '../../../test/listing-factory';
+import { setUpServer } from '../../../test/server-fixture';
+
+const server = await setUpServer();
+
+const COUNTER_TERMS = { type: 'cash', amountDzd: 43_000 };
+
+async function createOfferScene(listingOverrides = {}) {
+  const scene = await createDealScene(server, listingOverrides);
+  return { ...scene, offer: await createCashOffer(scene.buyer, scene.listing) };
+}
+
+describe('an action on a pending offer of the buyer', () => {
+  it.each([
+    ['accept', 'buyer', '403 forbidden'],
+    ['decline', 'buyer', '403 forbidden'],
+    ['counter', 'buyer', '403 forbidden'],
+    ['withdraw', 'seller', '403 forbidden'],
+    ['accept', 'otherBuyer', '404 offer_not_found'],
+  ] as const)('%s by the %s returns %s', async (action, role, expectedResult) => {
+    const scene = await createOfferScene();
+
+    const response = await scene[role].post(`/offers/${scene.offer.id}/${action}`, COUNTER_TERMS);
+
+    expect(formatResult(response)).toBe(expectedResult);
+  });
+});
+
+describe.each([
+  { action: 'accept', actor: 'seller', recipient: 'buyer', status: 'accepted', code: 'offer_accepted' },
+  { action: 'decline', actor: 'seller', recipient: 'buyer', status: 'declined', code: 'offer_declined' },
+  { action: 'withdraw', actor: 'buyer', recipient: 'seller', status: 'withdrawn', code: 'offer_withdrawn' },
+] as const)('POST /offers/:id/$action', ({ action, actor, recipient, status, code }) => {
+  async function answerOffer() {
+    const scene = await createOfferScene();
+    return { ...scene, response: await scene[actor].post(`/offers/${scene.offer.id}/${action}`) };
+  }
+
+  it(`sets the status to ${status}`, async () => {
+    const { response } = await answerOffer();
+
+    expect(response.body.status).toBe(status);
+  });
+
+  it(`stores a system message from the ${actor}`, async () => {
+    const scene = await answerOffer();
+
+    expect(await getLastMessage(server, scene.offer)).toMatchObject({
+      type: 'system',
+      senderId: scene[actor].id,
+      payload: { code },
+    });
+  });
+
+  it(`notifies the ${recipient}`, async () => {
+    const scene = await answerOffer();
+
+    expect(await listNotificationTypes(scene[recipient])).toContain(code);
+  });
+
+  it('returns 409 when it is repeated', async () => {
+    const scene = await answerOffer();
+
+    const response = await scene[actor].post(`/offers/${scene.offer.id}/${action}`);
+
+    expect(formatResult(response)).toBe('409 offer_not_pending');
+  });
+});
+
+describe('POST /offers/:id/counter', () => {
+  it('sets the parent to countered', async () => {
+    const { seller, offer } = await createOfferScene();
+
+    await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
+
+    expect(await getOfferStatus(seller, offer)).toBe('countered');
+  });
+
+  it('creates a pending offer from the other party with its own 72 hours', async () => {
+    const { seller, buyer, offer } = await createOfferScene();
+    await server.advanceClock({ hours: 10 });
+
+    const response = await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
+
+    expect(response.body).toMatchObject({
+      status: 'pending',
+      parentOfferId: offer.id,
+      fromUserId: seller.id,
+      buyerId: buyer.id,
+      amountDzd: 43_000,
+      expiresAt: '2100-01-07T19:00:00.000Z',
+    });
+  });
+
+  it('notifies the author of the parent', async () => {
+    const { seller, buyer, offer } = await createOfferScene();
+
+    await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
+
+    expect(await listNotificationTypes(buyer)).toEqual(['offer_countered']);
+  });
+
+  it.each([
+    ['buyer', '201'],
+    ['seller', '400 offered_item_not_owned'],
+  ] as const)('by the seller with an item of the %s returns %s', async (ownerRole, expectedResult) => {
+    const scene = await createOfferScene();
+    const item = await createListing(scene[ownerRole]);
+
+    const response = await scene.seller.post(`/offers/${scene.offer.id}/counter`, {
+      type: 'swap',
+      offeredListingIds: [item.id],
+    });
+
+    expect(formatResult(response)).toBe(expectedResult);
+  });
+
+  it('leaves the parent pending when the mode refuses the new type', async () => {
+    const { seller, buyer, offer } = await createOfferScene({ mode: 'cash' });
+    const item = await createListing(buyer);
+
+    await seller.post(`/offers/${offer.id}/counter`, { type: 'swap', offeredListingIds: [item.id] });
+
+    expect(await getOfferStatus(seller, offer)).toBe('pending');
+  });
+});
+
+describe('lists of offers', () => {
+  async function createCounteredScene() {
+    const scene = await createOfferScene();
+    const counter = await getSuccessBody(
+      scene.seller.post(`/offers/${scene.offer.id}/counter`, COUNTER_TERMS),
+    );
+    return { ...scene, counter };
+  }
+
+  it("puts a counter among the buyer's received offers", async () => {
+    const { buyer, counter } = await createCounteredScene();
+
+    expect(getItemIds(await buyer.get('/offers?direction=received'))).toEqual([counter.id]);
+  });
+
+  it("keeps a countered offer among the buyer's sent offers", async () => {
+    const { buyer, offer } = await createCounteredScene();
+
+    expect(getItemIds(await buyer.get('/offers?direction=sent'))).toEqual([offer.id]);
+  });
+
+  it('gives the history of one buyer, latest first', async () => {
+    const { seller, otherBuyer, listing, offer, counter } = await createCounteredScene();
+    await createCashOffer(otherBuyer, listing);
+
+    expect(getItemIds(await seller.get(`/offers/${offer.id}/history`))).toEqual([counter.id, offer.id]);
+  });
+
+  it.each(['', '/history'])('hides GET /offers/:id%s from a third member', async suffix => {
+    const { otherBuyer, offer } = await createOfferScene();
+
+    expect(formatResult(await otherBuyer.get(`/offers/${offer.id}${suffix}`))).toBe('404 offer_not_found');
+  });
+});

@@ -1,0 +1,197 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  acceptOffer,
+  createCashOffer,
+  joinWaitlist,
+  reserveListing,
+  reserveManually,
+} from '../../../test/deal-factory';
+import {
+  createDealScene,
+  formatResult,
+  getAccount,
+  getLastMessage,
+  getListing,
+  getOfferStatus,
+  listNotificationTypes,
+} from '../../../test/deal-scene';
+import { setUpServer } from '../../../test/server-fixture';
+
+const server = await setUpServer();
+
+async function runJobsAfter(duration: Parameters<typeof server.advanceClock>[0]) {
+  await server.advanceClock(duration);
+  await server.runDueJobs();
+}
+
+describe('an offer', () => {
+  it.each([
+    [-1, '200'],
+    [0, '409 offer_expired'],
+  ])('accepted at 72 hours plus %i ms returns %s without any job', async (milliseconds, expectedResult) => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+    await server.advanceClock({ hours: 72, milliseconds });
+
+    expect(formatResult(await seller.post(`/offers/${offer.id}/accept`))).toBe(expectedResult);
+  });
+
+  it('reads as expired before its job has run', async () => {
+    const { buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+
+    await server.advanceClock({ hours: 72 });
+
+    expect(await getOfferStatus(buyer, offer)).toBe('expired');
+  });
+
+  it('allows a new offer once overdue, before its job has run', async () => {
+    const { buyer, listing } = await createDealScene(server);
+    await createCashOffer(buyer, listing);
+    await server.advanceClock({ hours: 72 });
+
+    expect(await createCashOffer(buyer, listing)).toMatchObject({ status: 'pending' });
+  });
+
+  it('expires through a job that survives a restart', async () => {
+    const { buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+    await server.restartServer();
+
+    await runJobsAfter({ hours: 72 });
+
+    expect(await getLastMessage(server, offer)).toEqual({
+      type: 'system',
+      senderId: null,
+      payload: { code: 'offer_expired', offerId: offer.id },
+    });
+  });
+
+  it('expires once when concurrent sweeps precede its job', async () => {
+    const { buyer, listing } = await createDealScene(server);
+    await createCashOffer(buyer, listing);
+    await server.advanceClock({ hours: 72 });
+
+    await Promise.all([server.runScheduledJobs(), server.runScheduledJobs()]);
+    await server.runDueJobs();
+
+    expect(await listNotificationTypes(buyer)).toEqual(['offer_expired']);
+  });
+});
+
+describe('a reservation', () => {
+  async function createReservedScene() {
+    const scene = await createDealScene(server);
+    return { ...scene, reservation: await reserveListing(scene.seller, scene.buyer, scene.listing) };
+  }
+
+  it.each([
+    [-1, 'reserved'],
+    [0, 'active'],
+  ])('at 72 hours plus %i ms leaves the listing %s', async (milliseconds, expectedStatus) => {
+    const { seller, listing } = await createReservedScene();
+
+    await runJobsAfter({ hours: 72, milliseconds });
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: expectedStatus });
+  });
+
+  it.each([
+    [-1, '200'],
+    [0, '409 reservation_closed'],
+  ])('completed at 72 hours plus %i ms returns %s without any job', async (milliseconds, expectedResult) => {
+    const { seller, reservation } = await createReservedScene();
+    await server.advanceClock({ hours: 72, milliseconds });
+
+    expect(formatResult(await seller.post(`/reservations/${reservation.id}/complete`))).toBe(expectedResult);
+  });
+
+  it('lapses through the sweep when its job does not run', async () => {
+    const { seller, listing } = await createReservedScene();
+    await server.advanceClock({ hours: 72 });
+
+    await server.runScheduledJobs();
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'active' });
+  });
+
+  it.each(['seller', 'buyer'] as const)('lapses without a cancelled deal for the %s', async role => {
+    const scene = await createReservedScene();
+
+    await runJobsAfter({ hours: 72 });
+
+    expect(await getAccount(scene[role])).toMatchObject({ cancelledDeals: 0 });
+  });
+
+  it.each(['seller', 'buyer'] as const)('notifies the %s of its lapse', async role => {
+    const scene = await createReservedScene();
+
+    await runJobsAfter({ hours: 72 });
+
+    expect(await listNotificationTypes(scene[role])).toContain('reservation_lapsed');
+  });
+
+  it('gives the next holder 24 hours from a late promotion', async () => {
+    const { seller, otherBuyer, listing } = await createReservedScene();
+    await joinWaitlist(otherBuyer, listing);
+
+    await runJobsAfter({ hours: 77 });
+
+    expect(await getListing(seller, listing)).toMatchObject({
+      reservedFor: otherBuyer.id,
+      reservedUntil: '2100-01-08T14:00:00.000Z',
+    });
+  });
+
+  it.each([
+    [-1, 'reserved'],
+    [0, 'active'],
+  ])(
+    'from the waiting list at 24 hours plus %i ms leaves the listing %s',
+    async (milliseconds, expectedStatus) => {
+      const { seller, otherBuyer, listing, reservation } = await createReservedScene();
+      await joinWaitlist(otherBuyer, listing);
+      await seller.post(`/reservations/${reservation.id}/release`);
+
+      await runJobsAfter({ hours: 24, milliseconds });
+
+      expect(await getListing(seller, listing)).toMatchObject({ status: expectedStatus });
+    },
+  );
+
+  it('ignores its first deadline after an accepted offer restarts it', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const { offer } = await reserveManually(seller, buyer, listing);
+    await server.advanceClock({ hours: 24 });
+    await acceptOffer(seller, offer);
+
+    await runJobsAfter({ hours: 48 });
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'reserved' });
+  });
+
+  it.each(['seller', 'buyer'] as const)('reminds the %s 12 hours before its lapse', async role => {
+    const scene = await createReservedScene();
+
+    await runJobsAfter({ hours: 60 });
+
+    expect(await listNotificationTypes(scene[role])).toContain('reservation_reminder');
+  });
+
+  it.each([
+    [-1, ['offer_accepted']],
+    [0, ['offer_accepted', 'reservation_reminder']],
+  ])(
+    'at 60 hours plus %i ms has sent %j after the sweep and the job',
+    async (milliseconds, expectedTypes) => {
+      const { buyer } = await createReservedScene();
+      await server.advanceClock({ hours: 60, milliseconds });
+
+      await server.runScheduledJobs();
+      await server.runDueJobs();
+
+      expect(await listNotificationTypes(buyer)).toEqual(expectedTypes);
+    },
+  );
+});

@@ -1,0 +1,179 @@
+import { describe, expect, it } from 'vitest';
+
+import { getSuccessBody } from '../../../test/api-client';
+import {
+  acceptOffer,
+  createCashOffer,
+  createSwapOffer,
+  joinWaitlist,
+  reserveListing,
+} from '../../../test/deal-factory';
+import {
+  createDealScene,
+  getAccount,
+  getListing,
+  getOfferStatus,
+  listNotificationTypes,
+} from '../../../test/deal-scene';
+import { createListing } from '../../../test/listing-factory';
+import { setUpServer } from '../../../test/server-fixture';
+import { runInTransaction } from '../../database/transaction';
+import { closeDealsBetweenUsers, closeDealsOfListing, closeDealsOfUser } from './deal-effects';
+
+const server = await setUpServer();
+
+describe('deleting a listing', () => {
+  it('withdraws the offers on it', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+
+    await seller.delete(`/listings/${listing.id}`);
+
+    expect(await getOfferStatus(buyer, offer)).toBe('withdrawn');
+  });
+
+  it('withdraws the offers that put it forward', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const item = await createListing(buyer);
+    const offer = await createSwapOffer(buyer, listing, [item]);
+
+    await buyer.delete(`/listings/${item.id}`);
+
+    expect(await getOfferStatus(seller, offer)).toBe('withdrawn');
+  });
+
+  it('counts its reservation as released by the owner', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    await reserveListing(seller, buyer, listing);
+
+    await seller.delete(`/listings/${listing.id}`);
+
+    expect(await getAccount(seller)).toMatchObject({ cancelledDeals: 1 });
+  });
+
+  it('closes its waiting list without a promotion', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    await reserveListing(seller, buyer, listing);
+    await joinWaitlist(otherBuyer, listing);
+
+    await seller.delete(`/listings/${listing.id}`);
+
+    expect(await listNotificationTypes(otherBuyer)).toEqual(['waitlist_closed']);
+  });
+
+  it('frees the target of the swap that had reserved it', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const item = await createListing(buyer);
+    await acceptOffer(seller, await createSwapOffer(buyer, listing, [item]));
+
+    await buyer.delete(`/listings/${item.id}`);
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'active' });
+  });
+});
+
+describe('closeDealsOfListing', () => {
+  it('cancels the reservation instead of releasing it when the cause is moderation', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const reservation = await reserveListing(seller, buyer, listing);
+
+    await runInTransaction(server.context, transaction =>
+      closeDealsOfListing(transaction, listing.id, 'moderation'),
+    );
+
+    expect((await buyer.get(`/reservations/${reservation.id}`)).body.outcome).toBe('cancelled');
+  });
+});
+
+describe('changing the mode of a listing', () => {
+  it.each([
+    ['swap', 'declined'],
+    ['cash', 'pending'],
+  ])('to %s leaves a cash offer %s', async (mode, expectedStatus) => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+
+    await getSuccessBody(seller.patch(`/listings/${listing.id}`, { mode }));
+
+    expect(await getOfferStatus(buyer, offer)).toBe(expectedStatus);
+  });
+});
+
+describe('closeDealsBetweenUsers', () => {
+  function closeDealsBetween(user: { id: string }, otherUser: { id: string }) {
+    return runInTransaction(server.context, transaction =>
+      closeDealsBetweenUsers(transaction, [user.id, otherUser.id]),
+    );
+  }
+
+  it('withdraws only the offers between the two members', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+    const otherOffer = await createCashOffer(otherBuyer, listing);
+
+    await closeDealsBetween(seller, buyer);
+
+    expect(await getOfferStatus(seller, offer)).toBe('withdrawn');
+    expect(await getOfferStatus(seller, otherOffer)).toBe('pending');
+  });
+
+  it("removes one member from the other's waiting lists", async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    await reserveListing(seller, buyer, listing);
+    await joinWaitlist(otherBuyer, listing);
+
+    await closeDealsBetween(otherBuyer, seller);
+
+    expect(await getListing(seller, listing)).toMatchObject({ waitlist: [] });
+  });
+
+  it('keeps their open reservation', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    await reserveListing(seller, buyer, listing);
+
+    await closeDealsBetween(seller, buyer);
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'reserved', reservedFor: buyer.id });
+  });
+});
+
+describe('closeDealsOfUser', () => {
+  async function closeDealsOf(role: 'seller' | 'buyer' | 'otherBuyer') {
+    const scene = await createDealScene(server);
+    const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
+    const otherOffer = await createCashOffer(scene.otherBuyer, scene.listing);
+    await joinWaitlist(scene.otherBuyer, scene.listing);
+    await runInTransaction(server.context, transaction => closeDealsOfUser(transaction, scene[role].id));
+    return { ...scene, reservation, otherOffer };
+  }
+
+  it.each(['seller', 'otherBuyer'] as const)('withdraws the pending offers of the %s', async role => {
+    const { seller, otherOffer } = await closeDealsOf(role);
+
+    expect(await getOfferStatus(seller, otherOffer)).toBe('withdrawn');
+  });
+
+  it("passes a holder's reservation to the waiting list", async () => {
+    const { seller, otherBuyer, listing } = await closeDealsOf('buyer');
+
+    expect(await getListing(seller, listing)).toMatchObject({ reservedFor: otherBuyer.id });
+  });
+
+  it('costs the other side no cancelled deal', async () => {
+    const { seller } = await closeDealsOf('buyer');
+
+    expect(await getAccount(seller)).toMatchObject({ cancelledDeals: 0 });
+  });
+
+  it("promotes nobody on a seller's listing", async () => {
+    const { otherBuyer } = await closeDealsOf('seller');
+
+    expect(await listNotificationTypes(otherBuyer)).toEqual(['offer_withdrawn', 'waitlist_closed']);
+  });
+
+  it('removes a waiting member without ending the reservation', async () => {
+    const { seller, buyer, listing } = await closeDealsOf('otherBuyer');
+
+    expect(await getListing(seller, listing)).toMatchObject({ reservedFor: buyer.id, waitlist: [] });
+  });
+});

@@ -1,0 +1,231 @@
+import { describe, expect, it } from 'vitest';
+
+import { getItemIds, getSuccessBody } from '../../../test/api-client';
+import {
+  acceptOffer,
+  createCashOffer,
+  createSwapOffer,
+  joinWaitlist,
+  reserveListing,
+  reserveManually,
+  sellListing,
+} from '../../../test/deal-factory';
+import {
+  createDealScene,
+  formatResult,
+  getAccount,
+  getLastMessage,
+  getListing,
+  getOfferStatus,
+  listNotificationTypes,
+} from '../../../test/deal-scene';
+import { createListing } from '../../../test/listing-factory';
+import { setUpServer } from '../../../test/server-fixture';
+import { createUser } from '../../../test/user-factory';
+
+const server = await setUpServer();
+
+async function createReservedScene() {
+  const scene = await createDealScene(server);
+  const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
+  return { ...scene, reservation, path: `/reservations/${reservation.id}` };
+}
+
+async function createReservedSwapScene() {
+  const scene = await createDealScene(server);
+  const item = await createListing(scene.buyer);
+  const reservation = await acceptOffer(
+    scene.seller,
+    await createSwapOffer(scene.buyer, scene.listing, [item]),
+  );
+  return { ...scene, item, path: `/reservations/${reservation.id}` };
+}
+
+describe('an action on the reservation of an accepted offer', () => {
+  it.each([
+    ['complete', 'buyer', '403 forbidden'],
+    ['decline', 'seller', '403 forbidden'],
+    ['decline', 'buyer', '409 reservation_agreed'],
+    ['release', 'otherBuyer', '404 reservation_not_found'],
+  ] as const)('%s by the %s returns %s', async (action, role, expectedResult) => {
+    const scene = await createReservedScene();
+
+    expect(formatResult(await scene[role].post(`${scene.path}/${action}`))).toBe(expectedResult);
+  });
+
+  const EVENT_CODES = [
+    ['release', 'reservation_released'],
+    ['complete', 'deal_completed'],
+  ];
+
+  it.each(EVENT_CODES)('%s stores the system message %s', async (action, code) => {
+    const { seller, reservation, path } = await createReservedScene();
+
+    await seller.post(`${path}/${action}`);
+
+    expect(await getLastMessage(server, reservation)).toEqual({
+      type: 'system',
+      senderId: seller.id,
+      payload: { code, reservationId: reservation.id },
+    });
+  });
+
+  it.each(EVENT_CODES)('%s sends the other party the notification %s', async (action, code) => {
+    const { seller, buyer, path } = await createReservedScene();
+
+    await seller.post(`${path}/${action}`);
+
+    expect(await listNotificationTypes(buyer)).toEqual(['offer_accepted', code]);
+  });
+});
+
+describe('POST /reservations/:id/release', () => {
+  it('returns the listing to active when nobody is waiting', async () => {
+    const { seller, listing, path } = await createReservedScene();
+
+    await seller.post(`${path}/release`);
+
+    expect(await getListing(seller, listing)).toMatchObject({
+      status: 'active',
+      reservedFor: null,
+      reservedUntil: null,
+    });
+  });
+
+  it.each([
+    ['seller', [1, 0]],
+    ['buyer', [0, 1]],
+  ] as const)('counts as a cancelled deal for the %s who releases', async (role, expectedCounts) => {
+    const scene = await createReservedScene();
+
+    await scene[role].post(`${scene.path}/release`);
+
+    const accounts = [await getAccount(scene.seller), await getAccount(scene.buyer)];
+    expect(accounts.map(account => account.cancelledDeals)).toEqual(expectedCounts);
+  });
+
+  it('does not release the next holder when it is repeated', async () => {
+    const { seller, otherBuyer, listing, path } = await createReservedScene();
+    await joinWaitlist(otherBuyer, listing);
+    await seller.post(`${path}/release`);
+
+    const response = await seller.post(`${path}/release`);
+
+    expect(formatResult(response)).toBe('409 reservation_closed');
+    expect(await getListing(seller, listing)).toMatchObject({ reservedFor: otherBuyer.id });
+  });
+
+  it('frees each item of a swap to its own waiting list', async () => {
+    const { seller, buyer, otherBuyer, listing, item, path } = await createReservedSwapScene();
+    await joinWaitlist(otherBuyer, item);
+
+    await seller.post(`${path}/release`);
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'active' });
+    expect(await getListing(buyer, item)).toMatchObject({ status: 'reserved', reservedFor: otherBuyer.id });
+  });
+});
+
+describe('POST /reservations/:id/decline', () => {
+  async function declineManualReservation() {
+    const scene = await createDealScene(server);
+    const { reservation } = await reserveManually(scene.seller, scene.buyer, scene.listing);
+    await getSuccessBody(scene.buyer.post(`/reservations/${reservation.id}/decline`));
+    return scene;
+  }
+
+  it('returns the listing to active', async () => {
+    const { seller, listing } = await declineManualReservation();
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'active' });
+  });
+
+  it('does not count as a cancelled deal', async () => {
+    const { buyer } = await declineManualReservation();
+
+    expect(await getAccount(buyer)).toMatchObject({ cancelledDeals: 0 });
+  });
+
+  it('notifies the seller', async () => {
+    const { seller } = await declineManualReservation();
+
+    expect(await listNotificationTypes(seller)).toContain('reservation_declined');
+  });
+});
+
+describe('POST /reservations/:id/complete', () => {
+  it('marks every item of a swap sold', async () => {
+    const { seller, buyer, listing, item, path } = await createReservedSwapScene();
+
+    await seller.post(`${path}/complete`);
+
+    expect(await getListing(seller, listing)).toMatchObject({ status: 'sold' });
+    expect(await getListing(buyer, item)).toMatchObject({ status: 'sold' });
+  });
+
+  it.each(['seller', 'buyer'] as const)('counts a swap as one completed deal for the %s', async role => {
+    const scene = await createReservedSwapScene();
+
+    await scene.seller.post(`${scene.path}/complete`);
+
+    expect(await getAccount(scene[role])).toMatchObject({ completedDeals: 1 });
+  });
+
+  it.each(['listing', 'item'] as const)("declines the other offers on the swap's %s", async itemName => {
+    const scene = await createReservedSwapScene();
+    const otherOffer = await createCashOffer(scene.otherBuyer, scene[itemName]);
+
+    await scene.seller.post(`${scene.path}/complete`);
+
+    expect(await getOfferStatus(scene.otherBuyer, otherOffer)).toBe('declined');
+  });
+
+  it('withdraws the offers that put the sold item forward', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const swapOffer = await createSwapOffer(seller, await createListing(otherBuyer), [listing]);
+
+    await sellListing(seller, buyer, listing);
+
+    expect(await getOfferStatus(seller, swapOffer)).toBe('withdrawn');
+  });
+
+  it('clears the waiting list', async () => {
+    const { seller, otherBuyer, listing, path } = await createReservedScene();
+    await joinWaitlist(otherBuyer, listing);
+
+    await seller.post(`${path}/complete`);
+
+    expect(getItemIds(await otherBuyer.get('/me/waitlists'))).toEqual([]);
+  });
+
+  it('notifies the waiting members', async () => {
+    const { seller, otherBuyer, listing, path } = await createReservedScene();
+    await joinWaitlist(otherBuyer, listing);
+
+    await seller.post(`${path}/complete`);
+
+    expect(await listNotificationTypes(otherBuyer)).toEqual(['waitlist_closed']);
+  });
+});
+
+describe('the reliability level after a sale', () => {
+  it.each([
+    { completedDeals: 2, cancelledDeals: 0, avgReplyMinutes: 5, expectedLevel: 'new' },
+    { completedDeals: 3, cancelledDeals: 0, avgReplyMinutes: 5, expectedLevel: 'high' },
+    { completedDeals: 69, cancelledDeals: 31, avgReplyMinutes: 5, expectedLevel: 'low' },
+    { completedDeals: 70, cancelledDeals: 30, avgReplyMinutes: 5, expectedLevel: 'medium' },
+    { completedDeals: 89, cancelledDeals: 11, avgReplyMinutes: 5, expectedLevel: 'medium' },
+    { completedDeals: 90, cancelledDeals: 10, avgReplyMinutes: 120, expectedLevel: 'high' },
+    { completedDeals: 90, cancelledDeals: 10, avgReplyMinutes: 121, expectedLevel: 'medium' },
+  ])(
+    'is $expectedLevel at $completedDeals completed, $cancelledDeals cancelled, $avgReplyMinutes reply minutes',
+    async ({ completedDeals, expectedLevel, ...columns }) => {
+      const { seller, listing } = await createDealScene(server);
+      const buyer = await createUser(server, { ...columns, completedDeals: completedDeals - 1 });
+
+      await sellListing(seller, buyer, listing);
+
+      expect(await getAccount(buyer)).toMatchObject({ reliability: expectedLevel });
+    },
+  );
+});

@@ -1,0 +1,215 @@
+import { describe, expect, it } from 'vitest';
+
+import { getItemIds, getSuccessBody } from '../../../test/api-client';
+import {
+  acceptOffer,
+  createCashOffer,
+  createSwapOffer,
+  reserveListing,
+  reserveManually,
+} from '../../../test/deal-factory';
+import {
+  createDealScene,
+  formatResult,
+  getListing,
+  getOfferStatus,
+  listNotificationTypes,
+  markSuspended,
+} from '../../../test/deal-scene';
+import { createListing } from '../../../test/listing-factory';
+import { setUpServer } from '../../../test/server-fixture';
+import { connectSocket, waitForEvent } from '../../../test/socket-client';
+import { insertBlockRow } from '../../../test/user-factory';
+
+const server = await setUpServer();
+
+describe('accepting an offer', () => {
+  it('reserves the listing for the buyer for 72 hours', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+
+    await reserveListing(seller, buyer, listing);
+
+    expect(await getListing(buyer, listing)).toMatchObject({
+      status: 'reserved',
+      reservedFor: buyer.id,
+      reservedUntil: '2100-01-07T09:00:00.000Z',
+    });
+  });
+
+  it("reserves for the buyer when the buyer accepts the seller's counter", async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+    const counter = await getSuccessBody(
+      seller.post(`/offers/${offer.id}/counter`, { type: 'cash', amountDzd: 43_000 }),
+    );
+
+    await acceptOffer(buyer, counter);
+
+    expect(await getListing(seller, listing)).toMatchObject({ reservedFor: buyer.id });
+  });
+
+  it('hides the holder from other members', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    await reserveListing(seller, buyer, listing);
+
+    const { reservedFor, reservationId, reservation } = await getListing(otherBuyer, listing);
+
+    expect([reservedFor, reservationId, reservation]).toEqual([null, null, undefined]);
+  });
+
+  it('leaves the other offers pending', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const otherOffer = await createCashOffer(otherBuyer, listing);
+
+    await reserveListing(seller, buyer, listing);
+
+    expect(await getOfferStatus(seller, otherOffer)).toBe('pending');
+  });
+
+  it('emits listing:update to the other buyers', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    await createCashOffer(otherBuyer, listing);
+    const pendingEvent = waitForEvent(await connectSocket(otherBuyer), 'listing:update');
+
+    await reserveListing(seller, buyer, listing);
+
+    expect(await pendingEvent).toEqual({ listingId: listing.id });
+  });
+
+  it.each(['buyer', 'otherBuyer'] as const)('is refused for the %s once an offer is accepted', async role => {
+    const scene = await createDealScene(server);
+    await reserveListing(scene.seller, scene.buyer, scene.listing);
+    const secondOffer = await createCashOffer(scene[role], scene.listing);
+
+    const response = await scene.seller.post(`/offers/${secondOffer.id}/accept`);
+
+    expect(formatResult(response)).toBe('409 listing_reserved');
+  });
+
+  it('restarts the reservation of a holder who has no accepted offer', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const { offer, reservation } = await reserveManually(seller, buyer, listing);
+    await server.advanceClock({ hours: 10 });
+
+    expect(await acceptOffer(seller, offer)).toMatchObject({
+      id: reservation.id,
+      source: 'offer',
+      reservedUntil: '2100-01-07T19:00:00.000Z',
+    });
+  });
+
+  it('is refused when the buyer is suspended', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const offer = await createCashOffer(buyer, listing);
+    await markSuspended(buyer);
+
+    await expect(acceptOffer(seller, offer)).rejects.toThrow('deal_partner_unavailable');
+  });
+});
+
+describe('accepting a swap', () => {
+  it('reserves the offered item for the seller', async () => {
+    const { seller, buyer, listing } = await createDealScene(server);
+    const item = await createListing(buyer);
+
+    const reservation = await acceptOffer(seller, await createSwapOffer(buyer, listing, [item]));
+
+    expect(await getListing(buyer, item)).toMatchObject({
+      status: 'reserved',
+      reservedFor: seller.id,
+      reservationId: reservation.id,
+    });
+  });
+
+  it('is refused while an offered item is reserved', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const item = await createListing(buyer);
+    const offer = await createSwapOffer(buyer, listing, [item]);
+    await reserveListing(buyer, otherBuyer, item);
+
+    const response = await seller.post(`/offers/${offer.id}/accept`);
+
+    expect(formatResult(response)).toBe('409 offered_item_unavailable');
+  });
+});
+
+describe('POST /listings/:id/reservations', () => {
+  async function createInterestScene() {
+    const scene = await createDealScene(server);
+    await createCashOffer(scene.buyer, scene.listing);
+    return { ...scene, path: `/listings/${scene.listing.id}/reservations` };
+  }
+
+  it('reserves for 72 hours', async () => {
+    const { seller, buyer, path } = await createInterestScene();
+
+    const response = await seller.post(path, { buyerId: buyer.id });
+
+    expect(response.status).toBe(201);
+    expect(response.body).toMatchObject({
+      source: 'manual',
+      buyerId: buyer.id,
+      reservedUntil: '2100-01-07T09:00:00.000Z',
+    });
+  });
+
+  it('notifies the holder', async () => {
+    const { seller, buyer, path } = await createInterestScene();
+
+    await seller.post(path, { buyerId: buyer.id });
+
+    expect(await listNotificationTypes(buyer)).toEqual(['reservation_created']);
+  });
+
+  it('refuses anyone but the seller', async () => {
+    const { buyer, path } = await createInterestScene();
+
+    expect(formatResult(await buyer.post(path, { buyerId: buyer.id }))).toBe('403 forbidden');
+  });
+
+  it('refuses a member who never contacted the seller', async () => {
+    const { seller, otherBuyer, path } = await createInterestScene();
+
+    expect(formatResult(await seller.post(path, { buyerId: otherBuyer.id }))).toBe(
+      '409 buyer_not_interested',
+    );
+  });
+
+  it('refuses a blocked member', async () => {
+    const { seller, buyer, path } = await createInterestScene();
+    await insertBlockRow(buyer, seller);
+
+    expect(formatResult(await seller.post(path, { buyerId: buyer.id }))).toBe('403 user_blocked');
+  });
+
+  it('refuses a suspended member', async () => {
+    const { seller, buyer, path } = await createInterestScene();
+    await markSuspended(buyer);
+
+    expect(formatResult(await seller.post(path, { buyerId: buyer.id }))).toBe('409 deal_partner_unavailable');
+  });
+
+  it('refuses a reserved listing', async () => {
+    const { seller, buyer, otherBuyer, listing, path } = await createInterestScene();
+    await reserveListing(seller, otherBuyer, listing);
+
+    expect(formatResult(await seller.post(path, { buyerId: buyer.id }))).toBe('409 listing_reserved');
+  });
+});
+
+describe('GET /listings/:id/buyers', () => {
+  it('lists the members who made contact, without blocked ones', async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    await createCashOffer(buyer, listing);
+    await createCashOffer(otherBuyer, listing);
+    await insertBlockRow(otherBuyer, seller);
+
+    expect(getItemIds(await seller.get(`/listings/${listing.id}/buyers`))).toEqual([buyer.id]);
+  });
+
+  it('refuses anyone but the seller', async () => {
+    const { buyer, listing } = await createDealScene(server);
+
+    expect(formatResult(await buyer.get(`/listings/${listing.id}/buyers`))).toBe('403 forbidden');
+  });
+});
