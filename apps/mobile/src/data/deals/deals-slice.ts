@@ -2,13 +2,25 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isSessionClearingAction } from '../session/session-slice';
 
+interface ReviewDraft {
+  reservationId: string;
+  stars: number;
+  comment: string;
+}
+
 interface DealsState {
   /** The latest deal that was completed while the app was open. */
   completedReservationId: string | null;
   isReviewPromptOpen: boolean;
+  /** The input of the review sheet that closed last, so that closing it by accident loses nothing. */
+  reviewDraft: ReviewDraft | null;
 }
 
-const initialState: DealsState = { completedReservationId: null, isReviewPromptOpen: false };
+const initialState: DealsState = {
+  completedReservationId: null,
+  isReviewPromptOpen: false,
+  reviewDraft: null,
+};
 
 export const dealsSlice = createSlice({
   name: 'deals',
@@ -21,15 +33,20 @@ export const dealsSlice = createSlice({
         state.isReviewPromptOpen = true;
       }
     },
+    saveReviewDraft(state, { payload: draft }: PayloadAction<ReviewDraft>) {
+      state.reviewDraft = draft;
+    },
     closeReviewPrompt(state) {
       state.isReviewPromptOpen = false;
     },
   },
   extraReducers: builder => builder.addMatcher(isSessionClearingAction, () => initialState),
   selectors: {
+    selectReviewDraft: ({ reviewDraft }, reservationId: string) =>
+      reviewDraft?.reservationId === reservationId ? reviewDraft : null,
     selectPromptedReservationId: state => (state.isReviewPromptOpen ? state.completedReservationId : null),
   },
 });
 
-export const { recordCompletedDeal, closeReviewPrompt } = dealsSlice.actions;
-export const { selectPromptedReservationId } = dealsSlice.selectors;
+export const { recordCompletedDeal, closeReviewPrompt, saveReviewDraft } = dealsSlice.actions;
+export const { selectPromptedReservationId, selectReviewDraft } = dealsSlice.selectors;

@@ -1,6 +1,89 @@
-import type { ReactElement } from 'react';
+import { WAITLIST_RESERVATION_TTL_HOURS } from '@tebdila/domain/limits';
 import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
-// SCAFFOLD
-export function ReservationCard(_props: { listing: ListingDetail }): ReactElement | null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetOfferQuery } from '../../../data/api/offers-api';
+import { selectUserId } from '../../../data/session/session-slice';
+import { Icon } from '../../components/base/Icon';
+import { IconCircle } from '../../components/base/IconCircle';
+import { Touchable } from '../../components/base/Touchable';
+import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
+import { useAppSelector } from '../../hooks/use-store';
+import { OfferRow } from '../offers/OfferRow';
+import { DealSummary } from './DealSummary';
+import { OwnReservationCard } from './OwnReservationCard';
+import { CompactQueryContent } from './CompactQueryContent';
+import { useReservedUntilLabel } from './use-reserved-until-label';
+import { WaitlistSheet } from './WaitlistSheet';
+
+interface ReservationCardProps {
+  listing: ListingDetail;
+}
+
+function PendingOfferCard({ offerId }: { offerId: string }): ReactElement {
+  const query = useGetOfferQuery(offerId);
+  return (
+    <Card>
+      <CompactQueryContent query={query}>{offer => <OfferRow offer={offer} />}</CompactQueryContent>
+    </Card>
+  );
+}
+
+function SellerWaitlistCard({ listing }: ReservationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const title = t('waitlist.count', { count: listing.waitlistCount });
+  return (
+    <Card>
+      <Touchable aria-label={title} onPress={() => setIsListOpen(true)}>
+        <DealSummary
+          start={<IconCircle icon="users" tone="warning" />}
+          title={title}
+          detail={t('waitlist.seeMembers')}
+          end={<Icon name="chevron-right" color="muted" />}
+        />
+      </Touchable>
+      {isListOpen && <WaitlistSheet listingId={listing.id} onClose={() => setIsListOpen(false)} />}
+    </Card>
+  );
+}
+
+function PublicWaitlistCard({ listing }: ReservationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { waitlistCount, waitlistPosition } = listing;
+  return (
+    <Card gap="md">
+      <DealSummary
+        start={<IconCircle icon="users" tone="warning" />}
+        title={waitlistCount === 0 ? t('waitlist.nobody') : t('waitlist.count', { count: waitlistCount })}
+        detail={useReservedUntilLabel(listing.reservedUntil)}
+      />
+      {waitlistPosition !== null && (
+        <Notice
+          tone="primary"
+          icon="bell-ring"
+          message={t('waitlist.ownPosition', {
+            position: waitlistPosition,
+            hours: WAITLIST_RESERVATION_TTL_HOURS,
+          })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The cards of a listing's detail for the viewer's reservation, the waiting list and the viewer's pending offer. */
+export function ReservationCard({ listing }: ReservationCardProps): ReactElement {
+  const isSeller = useAppSelector(selectUserId) === listing.sellerId;
+  const { reservation, pendingOfferId } = listing;
+  return (
+    <>
+      {reservation && <OwnReservationCard listing={listing} reservation={reservation} />}
+      {isSeller && listing.waitlistCount > 0 && <SellerWaitlistCard listing={listing} />}
+      {listing.status === 'reserved' && !reservation && <PublicWaitlistCard listing={listing} />}
+      {pendingOfferId !== undefined && <PendingOfferCard offerId={pendingOfferId} />}
+    </>
+  );
 }

@@ -1,5 +1,73 @@
-import type { ReactElement } from 'react';
-// SCAFFOLD
-export function OffersList(): ReactElement | null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { OfferDirection } from '@tebdila/domain/schemas/offer';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useListOffersInfiniteQuery } from '../../../data/api/offers-api';
+import { useListActionableReservationsQuery } from '../../../data/api/reservations-api';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ChipTabs } from '../../components/forms/ChipTabs';
+import { Card } from '../../components/layout/Card';
+import { PagedList } from '../../components/layout/PagedList';
+import { Column } from '../../components/layout/Stack';
+import { MODE_ICONS } from '../../components/listing/listing-icons';
+import { SPACING } from '../../theme/metrics';
+import { ReviewReminder } from '../reviews/ReviewReminder';
+import { OfferActionSheet, type OfferSelection } from './OfferActionSheet';
+import { OfferButtons } from './OfferButtons';
+import { OfferRow } from './OfferRow';
+
+const DIRECTIONS = ['received', 'sent'] as const;
+
+function OffersEmptyState({ direction }: { direction: OfferDirection }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = {
+    received: { label: t('offers.publishItem'), onPress: () => navigation.navigate('ListingForm', {}) },
+    sent: { label: t('deals.browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) },
+  };
+  return (
+    <EmptyState
+      icon="handshake"
+      ringIcons={[MODE_ICONS.cash, MODE_ICONS.swap]}
+      title={t(`offers.empty.${direction}.title`)}
+      message={t(`offers.empty.${direction}.message`)}
+      action={actions[direction]}
+    />
+  );
 }
+
+export function OffersList(): ReactElement {
+  const { t } = useTranslation();
+  const [direction, setDirection] = useState<OfferDirection>('received');
+  const [selection, setSelection] = useState<OfferSelection | null>(null);
+  const query = useListOffersInfiniteQuery(direction);
+  const unreviewedDeal = useListActionableReservationsQuery({}).data?.items.find(
+    reservation => reservation.outcome === 'completed' && !reservation.otherMember.isDeleted,
+  );
+  return (
+    <Column gap="xs" isFlexible>
+      <ChipTabs
+        options={DIRECTIONS.map(value => ({ value, label: t(`offers.directions.${value}`) }))}
+        value={direction}
+        onChange={setDirection}
+      />
+      <PagedList
+        key={direction}
+        query={query}
+        header={unreviewedDeal && <ReviewReminder reservation={unreviewedDeal} />}
+        emptyState={<OffersEmptyState direction={direction} />}
+        renderItem={offer => (
+          <Card gap="md" style={styles.card}>
+            <OfferRow offer={offer} />
+            <OfferButtons offer={offer} layout="inline" onSelect={setSelection} />
+          </Card>
+        )}
+      />
+      {selection && <OfferActionSheet {...selection} onClose={() => setSelection(null)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: SPACING.md } });

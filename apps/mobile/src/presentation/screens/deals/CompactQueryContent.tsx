@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import type { QueryResult } from '../../components/feedback/QueryContent';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { RADII, SIZES } from '../../theme/metrics';
+
+interface CompactQueryContentProps<Data> {
+  query: QueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** `QueryContent` with loading and error states that are small enough for a sheet or a card. */
+export function CompactQueryContent<Data>({ query, children }: CompactQueryContentProps<Data>): ReactNode {
+  if (query.currentData !== undefined) {
+    return children(query.currentData);
+  }
+  if (query.error && !query.isFetching) {
+    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <Skeleton>
+      <SkeletonBlock height={16} width="40%" />
+      <SkeletonBlock height={SIZES.control} borderRadius={RADII.field} />
+      <SkeletonBlock height={SIZES.control} borderRadius={RADII.field} />
+    </Skeleton>
+  );
+}

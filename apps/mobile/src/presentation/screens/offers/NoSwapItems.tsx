@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { MODE_ICONS } from '../../components/listing/listing-icons';
+import { useFormatters } from '../../hooks/use-formatters';
+import type { Negotiation } from './offer-form-types';
+
+/** Replaces the swap fields when the buyer has no active listing. */
+export function NoSwapItems({ negotiation }: { negotiation: Negotiation }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMemberName } = useFormatters();
+  const { role, otherMember } = negotiation;
+  const publishAction = {
+    label: t('offers.publishItem'),
+    onPress: () => navigation.navigate('ListingForm', {}),
+  };
+  return (
+    <EmptyState
+      icon={MODE_ICONS.swap}
+      ringIcons={['camera', 'package']}
+      title={t('offerForm.noItems.title')}
+      message={t(`offerForm.noItems.${role}`, { name: formatMemberName(otherMember) })}
+      action={role === 'buyer' ? publishAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Offer, OfferItem } from '@tebdila/domain/schemas/offer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/base/Icon';
+import { Text } from '../../components/base/Text';
+import { Touchable } from '../../components/base/Touchable';
+import { Column, Row } from '../../components/layout/Stack';
+import { MODE_ICONS } from '../../components/listing/listing-icons';
+import { Photo } from '../../components/listing/Photo';
+import { useFormatters } from '../../hooks/use-formatters';
+import { RADII, SIZES, SPACING } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+import { isViewerBuyer, isViewerTopUpPayer, useOfferLabels } from './use-offer-labels';
+
+function SwapSide({ label, items }: { label: string; items: OfferItem[] }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatItemTitle } = useOfferLabels();
+  const { formatPrice } = useFormatters();
+  return (
+    <Column gap="xs" isFlexible>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      {items.map(item => (
+        <Touchable
+          key={item.listingId}
+          role="link"
+          aria-label={formatItemTitle(item)}
+          onPress={() => navigation.navigate('ListingDetail', { listingId: item.listingId })}
+        >
+          <Photo
+            url={item.photo}
+            rendition="thumbnail"
+            style={[styles.photo, items.length > 1 && styles.stackedPhoto]}
+          />
+          <Text variant="caption" weight="bold" numberOfLines={items.length > 1 ? 1 : 2}>
+            {formatItemTitle(item)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatPrice(item.priceDzd)}
+          </Text>
+        </Touchable>
+      ))}
+    </Column>
+  );
+}
+
+function AmountRow({ label, amountDzd }: { label: string; amountDzd: number }): ReactElement {
+  const styles = useStyles();
+  const { formatExactPrice } = useFormatters();
+  return (
+    <Row style={styles.amount}>
+      <Text variant="small" weight="medium" color="primary" style={styles.shrinking}>
+        {label}
+      </Text>
+      <Text variant="heading" color="primary" style={styles.shrinking}>
+        {formatExactPrice(amountDzd)}
+      </Text>
+    </Row>
+  );
+}
+
+/** What each side gives, from the viewer's side. */
+export function OfferTermsView({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMemberName, formatExactPrice } = useFormatters();
+  const name = formatMemberName(offer.otherMember);
+  const isBuyer = isViewerBuyer(offer);
+
+  if (offer.amountDzd !== null) {
+    return (
+      <Column gap="xs">
+        <AmountRow
+          label={t(isBuyer ? 'offers.youPay' : 'offers.otherPays', { name })}
+          amountDzd={offer.amountDzd}
+        />
+        <Text variant="caption" color="muted">
+          {t('offers.askingPrice', { price: formatExactPrice(offer.targetItem.priceDzd) })}
+        </Text>
+      </Column>
+    );
+  }
+
+  const targetItems = [offer.targetItem];
+  return (
+    <Column gap="sm">
+      <Row gap="sm" style={styles.sides}>
+        <SwapSide label={t('offers.youGet')} items={isBuyer ? targetItems : offer.offeredItems} />
+        <View style={styles.swapIcon}>
+          <Icon name={MODE_ICONS.swap} color="primary" />
+        </View>
+        <SwapSide label={t('offers.youGive')} items={isBuyer ? offer.offeredItems : targetItems} />
+      </Row>
+      {offer.topUpDzd !== 0 && (
+        <AmountRow
+          label={t(isViewerTopUpPayer(offer) ? 'offers.youAdd' : 'offers.otherAdds', { name })}
+          amountDzd={Math.abs(offer.topUpDzd)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  sides: { alignItems: 'flex-start' },
+  swapIcon: { marginTop: SIZES.control },
+  photo: { height: 88, marginBottom: SPACING.xs, borderRadius: RADII.small },
+  stackedPhoto: { height: 56 },
+  amount: {
+    minHeight: SIZES.touchTarget,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.field,
+    backgroundColor: colors.tint,
+  },
+  shrinking: { flexShrink: 1 },
+}));
