@@ -5,7 +5,6 @@ const TRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@reduxjs',
-  '@sentry/react-native',
   'immer',
   'react-redux',
   'redux-remember',

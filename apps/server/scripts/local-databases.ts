@@ -15,14 +15,14 @@ export interface TemporaryDatabase {
   dropDatabase(): Promise<void>;
 }
 
-function buildDatabaseUrl(databaseName: string): string {
+export function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(LOCAL_DATABASE_URL);
   url.pathname = `/${databaseName}`;
   return url.href;
 }
 
 /** Runs `statement` on the `postgres` maintenance database and returns its row count. */
-async function runMaintenanceStatement(statement: string, values: string[] = []): Promise<number> {
+export async function runMaintenanceStatement(statement: string, values: string[] = []): Promise<number> {
   const client = new Client({
     connectionString: buildDatabaseUrl('postgres'),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -10,6 +10,7 @@ export interface ToastControls {
   showToast: (toast: Toast) => void;
   /** Shows the translation of a failed request's error. */
   showError: (error: unknown) => void;
+  hideToast: () => void;
 }
 
 export const ToastContext = createContext<ToastControls | null>(null);

@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { SheetHost } from '../components/sheets/SheetHost';
 import { useServices } from '../hooks/use-services';
 import { useAppSelector } from '../hooks/use-store';
 import { NotificationBanner } from '../screens/notifications/NotificationBanner';
@@ -28,7 +28,7 @@ export function AppNavigation(): ReactElement {
       initialState={restoredRoutes.length > 0 ? { routes: restoredRoutes } : undefined}
       onReady={() => setIsReady(true)}
     >
-      <PortalProvider>
+      <SheetHost>
         <RootStack />
         {isReady && (
           <>
@@ -38,7 +38,7 @@ export function AppNavigation(): ReactElement {
             <NotificationBanner />
           </>
         )}
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

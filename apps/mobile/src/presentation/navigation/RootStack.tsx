@@ -37,7 +37,8 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+// From iOS 26 the back swipe starts anywhere by default, where it competes with photo paging and seeking.
+const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false, fullScreenGestureEnabled: false };
 const FADE_OPTIONS: NativeStackNavigationOptions = { animation: 'fade' };
 
 // No screen is a native modal, because a native modal would cover the sheets and toasts at the root.

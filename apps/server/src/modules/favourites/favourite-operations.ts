@@ -9,6 +9,7 @@ import { hasBlockBetween } from '../blocks/block-queries';
 import { deleteHides } from '../hides/hide-queries';
 import { getListingById } from '../listings/listing-queries';
 import { buildListing } from '../listings/listing-responses';
+import { handleFavouriteSaved } from '../matching/listing-changes';
 import { loadPublicUsers } from '../users/user-responses';
 import {
   deleteFavourite,
@@ -57,6 +58,7 @@ export function saveFavourite(context: Context, userId: string, listingId: strin
       savedPriceDzd: listing.priceDzd,
       createdAt: transaction.now,
     });
+    await handleFavouriteSaved(transaction, { userId, listing });
     const getUser = await loadPublicUsers(transaction, [listing.sellerId]);
     return buildFavourite(transaction, { ...listing, ...favourite }, getUser(listing.sellerId));
   });

@@ -21,6 +21,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: setToast,
+      hideToast: () => setToast(null),
       showError: error => setToast({ message: formatError(error), tone: 'danger' }),
     }),
     [formatError],

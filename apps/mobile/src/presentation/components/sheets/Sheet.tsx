@@ -11,12 +11,13 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
+import { useToast } from '../../hooks/use-toast';
 import { MOTION, RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
 import { Column, Row } from '../layout/Stack';
-import { IsInsideSheetContext } from './sheet-context';
+import { IsInsideSheetContext, RegisterSheetContext } from './sheet-context';
 
 export interface SheetProps {
   title: string;
@@ -98,16 +99,22 @@ function PresentedSheet(props: SheetProps): ReactElement {
   const { onClose } = props;
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
+  const registerSheet = use(RegisterSheetContext);
+  const { hideToast } = useToast();
   // The portal host renders its entries as an array, so each sheet needs its own key.
   const sheetKey = useId();
   const sheetRef = useRef<BottomSheet>(null);
   const isOpenRef = useRef(false);
   const pendingRemovalRef = useRef<(() => void) | null>(null);
 
+  useEffect(() => registerSheet?.(), [registerSheet]);
+
+  // Either would cover the buttons of the sheet.
   useEffect(() => {
+    hideToast();
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
-  }, []);
+  }, [hideToast]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

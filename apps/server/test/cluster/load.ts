@@ -1,0 +1,84 @@
+import sharp from 'sharp';
+import { io } from 'socket.io-client';
+import { onTestFinished } from 'vitest';
+
+import { createConversation } from '../chat-factory';
+import { createListing } from '../listing-factory';
+import { createUser } from '../user-factory';
+
+const SENDER_COUNT = 100;
+const MESSAGES_PER_SENDER = 20;
+const RESEND_DELAY_MS = 300;
+
+export const MESSAGE_COUNT = SENDER_COUNT * MESSAGES_PER_SENDER;
+
+export async function createChat(server) {
+  const [seller, buyer] = await Promise.all([createUser(server), createUser(server)]);
+  const conversation = await createConversation(buyer, await createListing(seller));
+  return { seller, buyer, conversationId: conversation.id };
+}
+
+/** Sends as the phone's outbox does: in order, repeating a `clientId` until it is acknowledged, on any server. */
+async function sendOutbox({ buyer, conversationId }, servers, onAcknowledgement) {
+  let socket;
+  for (let index = 1; index <= MESSAGES_PER_SENDER;) {
+    if (!socket?.connected) {
+      const { url } = servers.find(server => server.isRunning());
+      const newSocket = io(url, {
+        auth: { token: buyer.token },
+        transports: ['websocket'],
+        reconnection: false,
+        forceNew: true,
+      });
+      onTestFinished(() => void newSocket.close());
+      socket = newSocket;
+    }
+    const acknowledgement = await new Promise(resolve => {
+      socket.off().on('message:ack', resolve);
+      for (const eventName of ['message:error', 'disconnect', 'connect_error']) {
+        socket.on(eventName, () => setTimeout(resolve, RESEND_DELAY_MS));
+      }
+      socket.emit('message:send', {
+        conversationId,
+        clientId: `message-${index}`,
+        type: 'text',
+        body: String(index),
+      });
+    });
+    if (acknowledgement) {
+      onAcknowledgement();
+      index += 1;
+    }
+  }
+}
+
+/** Sends `MESSAGE_COUNT` messages, each with its position in the chat as its text. `injectFault` runs part-way. */
+export async function sendMessageLoad(servers, injectFault: () => unknown) {
+  const chats = await Promise.all(Array.from({ length: SENDER_COUNT }, () => createChat(servers[1])));
+  let acknowledgedCount = 0;
+
+  function countAcknowledgement() {
+    acknowledgedCount += 1;
+    if (acknowledgedCount === Math.floor(MESSAGE_COUNT / 7)) {
+      injectFault();
+    }
+  }
+
+  await Promise.all(chats.map(chat => sendOutbox(chat, servers, countAcknowledgement)));
+}
+
+export async function countStoredMessages(pool) {
+  const { rows } = await pool.query(`
+    SELECT count(*)::int AS "totalCount", count(*) FILTER (WHERE body::int = sequence_number)::int AS "inOrderCount"
+    FROM messages`);
+  return rows[0];
+}
+
+export async function uploadPhoto(user) {
+  const jpeg = await sharp({ create: { width: 600, height: 800, channels: 3, background: 'blue' } })
+    .jpeg()
+    .toBuffer();
+  const body = new FormData();
+  body.append('file', new Blob([jpeg]), 'photo.jpg');
+  return user.post('/media', body);
+}
