@@ -1,0 +1,269 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { buildConversation, buildMessage, stubChat } from '../../../../test/chat-stub';
+import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
+import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
+import { setUpStubServer, StubError } from '../../../../test/stub-server';
+import * as textBubbleModule from './messages/TextBubble';
+
+const server = setUpStubServer();
+const MEETING = {
+  id: '3',
+  conversationId: '7',
+  proposerId: '2',
+  at: '2099-01-09T14:00:00.000Z',
+  place: 'Grande Poste',
+  status: 'proposed',
+};
+
+function openChat(services?) {
+  return renderApp(server, {
+    account: buildAccount(),
+    route: { name: 'Chat', params: { conversationId: '7' } },
+    services,
+  });
+}
+
+function waitUntilConnected() {
+  return waitFor(() => expect(server.sockets.sockets.sockets.size).toBe(1));
+}
+
+afterEach(() => textBubbleModule.TextBubble.mockRestore?.());
+
+describe('the thread', () => {
+  it('shows a message once when message:new precedes its acknowledgement', async () => {
+    const chat = stubChat(server);
+    chat.handleSend.mockImplementation((_socket, payload) => chat.emitMessage({ ...payload, senderId: '1' }));
+    openChat();
+
+    await enterText('Message', ' Salam ');
+    await pressControl('Send');
+
+    await screen.findByLabelText('Sent');
+    expect(screen.getAllByText('Salam')).toHaveLength(1);
+  });
+
+  it("marks a message as read on the other member's read event", async () => {
+    stubChat(server).storeMessage({ senderId: '1' });
+    openChat();
+    await screen.findByLabelText('Sent');
+    await waitUntilConnected();
+    server.stubRoute('GET /conversations/7', buildConversation({ otherReadSequenceNumber: 1 }));
+
+    server.sockets.emit('read', { conversationId: '7', userId: '2', sequenceNumber: 1, unreadCount: 0 });
+
+    expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
+  });
+
+  it('sends a read marker for the latest received message', async () => {
+    const chat = stubChat(server);
+    chat.storeMessages(2);
+
+    openChat();
+
+    await waitFor(() => expect(chat.readEvents.at(-1)).toEqual({ conversationId: '7', sequenceNumber: 2 }));
+  });
+
+  it('sends a refused quick reply again on Retry', async () => {
+    stubChat(server).refuseNextSend('conversation_read_only');
+    openChat();
+    await pressControl('Is it still available?');
+    await screen.findByText('Not sent');
+
+    await pressControl('Retry');
+
+    expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+  });
+
+  it.each([50, 5000])('opens a conversation of %i messages with its latest 16 rows', async messageCount => {
+    stubChat(server).storeMessages(messageCount);
+
+    openChat();
+
+    await screen.findByText(`Message ${messageCount}`);
+    expect(screen.getAllByText(/^Message \d+$/)).toHaveLength(16);
+  });
+
+  it('reaches the safety tip by loading the older page', async () => {
+    stubChat(server).storeMessages(60);
+    openChat();
+    const list = await screen.findByLabelText('Conversation');
+    expect(screen.queryByText(/^Never pay a deposit/)).toBeNull();
+
+    fireEvent(list, 'endReached');
+
+    expect(await screen.findByText(/^Never pay a deposit/)).toBeOnTheScreen();
+  });
+
+  it('renders only the new row when a message arrives', async () => {
+    const renderBubble = jest.spyOn(textBubbleModule, 'TextBubble');
+    const chat = stubChat(server);
+    chat.storeMessages(3);
+    openChat();
+    await waitFor(() => expect(chat.readEvents).not.toEqual([]));
+
+    chat.emitMessage();
+
+    await screen.findByText('Message 4');
+    expect(renderBubble).toHaveBeenCalledTimes(4);
+  });
+
+  it('replaces the composer with the reason in a read-only conversation', async () => {
+    stubChat(server, { readOnlyReason: 'member_deleted', otherMember: buildPublicUser({ isDeleted: true }) });
+
+    openChat();
+
+    expect(await screen.findByText(/^This member deleted their account/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  it('draws a placeholder for a removed photo', async () => {
+    stubChat(server).storeMessage({ type: 'photo', body: null, isRemoved: true });
+
+    openChat();
+
+    expect(await screen.findByText('This message was removed')).toBeOnTheScreen();
+  });
+
+  it('opens the report form from a long press on a received message', async () => {
+    stubChat(server).storeMessage();
+    openChat();
+
+    fireEvent(await screen.findByText('Message 1'), 'longPress');
+    await pressControl('Report this message');
+
+    expect(await screen.findByRole('heading', { name: 'Report this message' })).toBeOnTheScreen();
+  });
+});
+
+describe('the composer', () => {
+  it('renders no message row while the user types', async () => {
+    const renderBubble = jest.spyOn(textBubbleModule, 'TextBubble');
+    stubChat(server).storeMessages(3);
+    openChat();
+    await screen.findByText('Message 3');
+
+    await enterText('Message', 'Sal');
+    await enterText('Message', 'Salam');
+
+    await screen.findByDisplayValue('Salam');
+    expect(renderBubble).toHaveBeenCalledTimes(3);
+  });
+
+  it('keeps unsent text through a restart', async () => {
+    stubChat(server);
+    const services = openChat();
+    await enterText('Message', 'Half a sen');
+    await waitFor(() => expect(readStoredSlice(services, 'outbox').composerTexts).toHaveLength(1));
+    screen.unmount();
+
+    openChat(services);
+
+    expect(await screen.findByDisplayValue('Half a sen')).toBeOnTheScreen();
+  });
+
+  it('refuses to send more than 2,000 characters', async () => {
+    stubChat(server);
+    openChat();
+
+    await enterText('Message', 'a'.repeat(2003));
+
+    expect(await screen.findByText('Too long to send. Remove 3 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Send')).toBeDisabled();
+  });
+});
+
+describe('meetings', () => {
+  function stubMeeting() {
+    stubChat(server).storeMessage({ type: 'meeting', body: null, payload: { meetingId: '3' } });
+    server.stubRoute('GET /meetings/3', MEETING);
+  }
+
+  async function submitProposal() {
+    await pressControl('Propose meeting');
+    await pressControl(/^Date, /);
+    fireEvent(await screen.findByLabelText('Date'), 'change', new Date(MEETING.at));
+    await enterText('Where', 'Place Audin');
+    await pressControl('Send proposal');
+  }
+
+  it('shows the time of a meeting in Algeria', async () => {
+    stubMeeting();
+
+    openChat();
+
+    expect(await screen.findByText('9 January 2099 at 15:00')).toBeOnTheScreen();
+  });
+
+  it('confirms the meeting on Accept', async () => {
+    stubMeeting();
+    server.stubRoute('POST /meetings/3/accept', () =>
+      server.stubRoute('GET /meetings/3', { ...MEETING, status: 'accepted' }),
+    );
+    openChat();
+
+    await pressControl('Accept');
+
+    expect(await screen.findByText('Meeting confirmed')).toBeOnTheScreen();
+  });
+
+  it('posts the proposal that the form holds', async () => {
+    stubMeeting();
+    openChat();
+
+    await submitProposal();
+
+    const expectedBody = { conversationId: '7', at: MEETING.at, place: 'Place Audin' };
+    await waitFor(() => expect(server.getRequests('POST /meetings')).toMatchObject([{ body: expectedBody }]));
+  });
+
+  it('keeps the form when the proposal fails', async () => {
+    stubMeeting();
+    server.stubRoute('POST /meetings', new StubError(503, 'service_unavailable'));
+    openChat();
+
+    await submitProposal();
+
+    await screen.findByText(/^Tebdila is unavailable/);
+    expect(screen.getByDisplayValue('Place Audin')).toBeOnTheScreen();
+  });
+});
+
+describe('the inbox', () => {
+  function openInbox() {
+    const secondConversation = { id: '8', otherMember: buildPublicUser({ id: '3', displayName: 'Lina' }) };
+    server.stubRoute(
+      'GET /conversations',
+      buildPage([buildConversation(), buildConversation(secondConversation)]),
+    );
+    renderApp(server, { account: buildAccount(), route: { name: 'Tabs', params: { screen: 'Inbox' } } });
+    return screen.findByText('Lina');
+  }
+
+  it('groups the conversations of a listing under one title', async () => {
+    await openInbox();
+
+    expect(screen.getAllByText('iPhone 13 128 Go')).toHaveLength(1);
+  });
+
+  it('requests the chosen filter', async () => {
+    await openInbox();
+
+    await pressControl('Unread', 'tab');
+
+    await waitFor(() =>
+      expect(server.getRequests('GET /conversations').at(-1).query).toEqual({ filter: 'unread' }),
+    );
+  });
+
+  it('updates the tab badge when a message arrives', async () => {
+    await openInbox();
+    await waitUntilConnected();
+    server.stubRoute('GET /conversations/unread-count', { count: 4 });
+
+    server.sockets.emit('message:new', buildMessage(1));
+
+    const tab = screen.getByRole('tab', { name: /^Inbox/ });
+    expect(await within(tab).findByText('4', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});

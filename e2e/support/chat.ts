@@ -1,0 +1,16 @@
+import type { Locator } from '@playwright/test';
+
+export function buildChatRoute(conversationId: string) {
+  return { name: 'Chat', params: { conversationId } };
+}
+
+/** Presses the record button, and keeps it pressed once the timer matches `elapsedTime`. */
+export async function holdRecordButton(button: Locator, elapsedTime: RegExp) {
+  const page = button.page();
+  await button.hover();
+  await page.mouse.down();
+  await page.waitForFunction(
+    pattern => pattern.test(document.querySelector('[role=timer]')?.textContent ?? ''),
+    elapsedTime,
+  );
+}
