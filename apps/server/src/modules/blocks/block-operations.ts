@@ -6,8 +6,8 @@ import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { cancelMeetings } from '../meetings/meeting-cancellation';
 import { closeDealsBetweenUsers } from '../reservations/deal-effects';
-import { getMemberProfile } from '../users/user-operations';
-import { loadPublicUsers } from '../users/user-responses';
+import { getExistingUser } from '../users/user-queries';
+import { buildPublicUser, loadPublicUsers } from '../users/user-responses';
 import { listBlockedIds, listBlocksByBlocker, upsertBlock, type BlockKey } from './block-queries';
 
 export async function listBlockedMembers(
@@ -29,7 +29,7 @@ export function blockMember(context: Context, { blockerId, blockedId }: BlockKey
     if (blockerId === blockedId) {
       throw new DomainError('self_target', `User ${blockerId} cannot block their own account`);
     }
-    const member = await getMemberProfile(transaction, blockedId);
+    const member = await getExistingUser(transaction, blockedId);
     const block = await upsertBlock(transaction, { blockerId, blockedId, createdAt: transaction.now });
     if ((await listBlockedIds(transaction, blockerId)).length > MAX_BLOCKED_MEMBERS) {
       throw new DomainError(
@@ -40,6 +40,6 @@ export function blockMember(context: Context, { blockerId, blockedId }: BlockKey
 
     await closeDealsBetweenUsers(transaction, [blockerId, blockedId]);
     await cancelMeetings(transaction, { userId: blockerId, otherUserId: blockedId });
-    return { ...member, blockedAt: block.createdAt.toISOString() };
+    return { ...buildPublicUser(member), blockedAt: block.createdAt.toISOString() };
   });
 }

@@ -1,8 +1,8 @@
 import { compileTemplate } from '../pages/page-templates';
 
 export const LISTING_STYLES = `
-.photos { display: flex; gap: 8px; overflow-x: auto; scroll-snap-type: x mandatory; border-radius: 24px; }
-.photos a { flex: 1 0 88%; scroll-snap-align: center; }
+.photos { display: flex; gap: 8px; overflow-x: auto; scroll-snap-type: x mandatory; margin-inline: -16px; padding-inline: 16px; }
+.photos a { flex: 1 0 92%; scroll-snap-align: center; }
 .photos img { display: block; width: 100%; height: min(44vh, 26rem); border-radius: 24px; object-fit: cover; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .price, .avatar { border-radius: 999px; background: var(--gradient); color: #FFFFFF; font-weight: 800; }
@@ -11,7 +11,7 @@ export const LISTING_STYLES = `
 .tag { padding: 4px 10px; border-radius: 999px; background: var(--tint); color: var(--primary); font-size: 0.8rem; font-weight: 700; }
 .tag.status { background: var(--warning-fill); color: var(--warning); }
 .seller-text { white-space: pre-line; }
-.open-app { position: sticky; bottom: 16px; box-shadow: 0 8px 24px #05070F38; }
+.open-app { position: sticky; bottom: 0; margin: -8px -16px -16px; padding: 12px 16px 16px; background: var(--canvas); }
 `;
 
 export const renderListing = compileTemplate(`
@@ -49,4 +49,4 @@ export const renderListing = compileTemplate(`
     <% if (it.listing.seller.verified === 'approved') { %><span class="tag"><%= it.t('member.verified') %></span><% } %>
   </div>
 </div>
-<a class="button open-app" href="<%= it.appUrl %>"><%= it.t('web.openInApp') %></a>`);
+<div class="open-app"><a class="button" href="<%= it.appUrl %>"><%= it.t('web.openInApp') %></a></div>`);

@@ -12,7 +12,7 @@ import {
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../database/transaction';
 import { getListingById } from '../listings/listing-queries';
-import { getMemberProfile } from '../users/user-operations';
+import { getExistingUser } from '../users/user-queries';
 import {
   findReportableMessage,
   listReportsForReviewer,
@@ -35,7 +35,7 @@ async function getReportedUserId(
     return (await getListingById(context, targetId)).sellerId;
   }
   if (targetType === 'user') {
-    return (await getMemberProfile(context, targetId)).id;
+    return (await getExistingUser(context, targetId)).id;
   }
   const message = await findReportableMessage(context, targetId, reporterId);
   if (!message) {

@@ -5,8 +5,7 @@ import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../database/transaction';
 import { defineJob, enqueueJob } from '../../jobs/job-queue';
-import { getMemberProfile } from '../users/user-operations';
-import { lockUser, updateUser } from '../users/user-queries';
+import { getExistingUser, lockUser, updateUser } from '../users/user-queries';
 import { TAKEDOWN_REPEAT_DELAY, takeDownMember } from './takedown-operations';
 
 export const enforceSuspensionJob = defineJob('enforce_suspension', z.object({ userId: idSchema }));
@@ -30,6 +29,6 @@ export function enforceSuspension(context: Context, { userId }: { userId: string
 
 /** The member's listings stay archived until they republish them. */
 export async function liftSuspension(context: Context, userId: string): Promise<void> {
-  const member = await getMemberProfile(context, userId);
+  const member = await getExistingUser(context, userId);
   await updateUser(context, member.id, { suspendedAt: null });
 }
