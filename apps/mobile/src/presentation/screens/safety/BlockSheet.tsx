@@ -12,15 +12,18 @@ import { useToast } from '../../hooks/use-toast';
 
 interface BlockSheetProps {
   member: Pick<PublicUser, 'id' | 'displayName' | 'isDeleted'>;
+  /** Overrides the stored account, which lacks a block made on another phone until it is refetched. */
+  isKnownBlocked?: boolean;
   onClose: () => void;
 }
 
 /** Confirms a block, or lifts it when the viewer has already blocked `member`. */
-export function BlockSheet({ member, onClose }: BlockSheetProps): ReactElement {
+export function BlockSheet({ member, isKnownBlocked = false, onClose }: BlockSheetProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const name = useFormatters().formatMemberName(member);
-  const isBlocked = useAppSelector(state => selectAccount(state)?.blockedIds.includes(member.id) ?? false);
+  const blockedIds = useAppSelector(selectAccount)?.blockedIds ?? [];
+  const isBlocked = isKnownBlocked || blockedIds.includes(member.id);
   const [setBlock] = useSetBlockMutation();
 
   async function toggleBlock(): Promise<void> {
@@ -38,7 +41,7 @@ export function BlockSheet({ member, onClose }: BlockSheetProps): ReactElement {
           { icon: 'message-circle', text: t('block.contactRestored') },
           { icon: 'eye', text: t('block.listingsRestored') },
         ]}
-        confirmLabel={t('block.unblock')}
+        confirmLabel={t('block.confirmUnblock')}
       />
     );
   }

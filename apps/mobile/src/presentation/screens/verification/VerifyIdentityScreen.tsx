@@ -1,4 +1,46 @@
-// SCAFFOLD
-export function VerifyIdentityScreen(): null {
-  return null;
+import type { OwnVerification } from '@tebdila/domain/schemas/verification';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetOwnVerificationQuery } from '../../../data/api/verifications-api';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { RowsSkeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { IdentityPhotosForm } from './IdentityPhotosForm';
+import { VerificationConsent } from './VerificationConsent';
+import { VerificationOutcome } from './VerificationOutcome';
+
+function VerificationSteps({ verification }: OwnVerification): ReactElement {
+  const [isTakingPhotos, setIsTakingPhotos] = useState(false);
+  if (isTakingPhotos) {
+    return <IdentityPhotosForm />;
+  }
+  if (verification) {
+    return <VerificationOutcome verification={verification} onResubmit={() => setIsTakingPhotos(true)} />;
+  }
+  return <VerificationConsent onAgree={() => setIsTakingPhotos(true)} />;
+}
+
+export function VerifyIdentityScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useGetOwnVerificationQuery(undefined, { refetchOnMountOrArgChange: true });
+  const skeleton = (
+    <ScrollBody>
+      <RowsSkeleton rowCount={4} />
+    </ScrollBody>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('verification.title')} />
+      <OfflineBanner />
+      <QueryContent query={query} skeleton={skeleton}>
+        {/* A new submission changes the key, which closes the photo form. */}
+        {({ verification }) => <VerificationSteps key={verification?.id} verification={verification} />}
+      </QueryContent>
+    </Screen>
+  );
 }

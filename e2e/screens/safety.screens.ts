@@ -1,0 +1,76 @@
+import {
+  createConversationWithMembers,
+  createMeeting,
+  sendTextMessage,
+} from '@tebdila/server/test/chat-factory';
+import { createCashOffer } from '@tebdila/server/test/deal-factory';
+import { createUser } from '@tebdila/server/test/user-factory';
+
+import { getButton, test } from '../support/fixtures';
+import { captureScreen } from '../support/screens';
+
+test('safety-settings', async ({ server, openPhone, t }) => {
+  const user = await createUser(server);
+  const blockedMember = await createUser(server, { displayName: 'Mohamed El Amine Benabderrahmane' });
+  await user.put(`/blocks/${blockedMember.id}`);
+  const phone = await openPhone({ user, route: { name: 'BlockedMembers' } });
+  await getButton(phone, t('block.unblock')).click();
+  await getButton(phone, t('block.confirmUnblock')).click({ trial: true });
+  await captureScreen(phone, 'unblock');
+
+  await getButton(phone, t('block.confirmUnblock')).click();
+  await phone.getByText(t('block.emptyTitle')).waitFor();
+  await captureScreen(phone, 'blocked-members-empty');
+
+  await getButton(phone, t('safetyTips.title')).click();
+  await captureScreen(phone, 'tips');
+});
+
+test('account-deletion', async ({ server, openPhone, t }) => {
+  const phone = await openPhone({ user: await createUser(server), route: { name: 'DeleteAccount' } });
+  await getButton(phone, t('accountDeletion.delete')).waitFor();
+  await captureScreen(phone, 'effects');
+
+  await getButton(phone, t('accountDeletion.delete')).click();
+  await phone.context().setOffline(true);
+  await getButton(phone, t('accountDeletion.confirm')).click();
+  await phone.getByRole('dialog').getByText(t('errors.offline')).waitFor();
+  await captureScreen(phone, 'offline');
+});
+
+test('legal', async ({ openPhone, t }) => {
+  const phone = await openPhone({ route: { name: 'Legal', params: { page: 'terms' } } });
+  await phone.getByText(t('legal.summaries.terms')).waitFor();
+  await captureScreen(phone, 'terms');
+});
+
+test('report-and-block', async ({ server, openPhone, t }) => {
+  const [user, member] = await Promise.all([createUser(server), createUser(server)]);
+  const phone = await openPhone({ user, route: { name: 'MemberProfile', params: { userId: member.id } } });
+  await getButton(phone, t('common.moreOptions')).click();
+  await getButton(phone, t('profile.report')).click();
+  await getButton(phone, t('report.send')).click();
+  await phone.getByText(t('fieldErrors.reason_required')).waitFor();
+  await captureScreen(phone, 'report-without-reason');
+
+  await getButton(phone, t('common.close')).click();
+  await getButton(phone, t('common.moreOptions')).click();
+  await phone.getByRole('button', { name: t('block.confirm') }).click();
+  await getButton(phone, t('common.cancel')).click({ trial: true });
+  await captureScreen(phone, 'block');
+});
+
+test('chat-with-deleted-member', async ({ server, openPhone, t }) => {
+  const { seller, buyer, listing, conversationId } = await createConversationWithMembers(server);
+  await createCashOffer(buyer, listing);
+  await sendTextMessage(seller, conversationId, 'Salam');
+  await createMeeting(seller, conversationId);
+  await seller.delete('/me');
+  const phone = await openPhone({ user: buyer, route: { name: 'Tabs', params: { screen: 'Inbox' } } });
+  await phone.getByText(t('member.deleted')).first().waitFor();
+  await captureScreen(phone, 'inbox-deleted-member');
+
+  await phone.getByText(t('member.deleted')).first().click();
+  await phone.getByText(t('chat.readOnly.member_deleted')).waitFor();
+  await captureScreen(phone, 'chat-deleted-member');
+});
