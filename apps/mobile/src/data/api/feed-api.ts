@@ -5,6 +5,7 @@ import type { FeedItem } from '@tebdila/domain/schemas/feed';
 import type { DeckItem, DeckName } from '../browsing/decks-slice';
 import type { Filters } from '../browsing/filters-slice';
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
+import type { Search } from './saved-searches-api';
 
 const DECK_SOURCES = {
   nearby: { url: '/listings', tag: 'Feed' },
@@ -36,16 +37,15 @@ const feedApi = baseApi.injectEndpoints({
       // An unchanged response must refill the deck too, for example after a visitor clears their hides.
       structuralSharing: false,
     }),
-    searchListings: build.infiniteQuery<Page<FeedItem>, Coordinates & Filters & { q: string | null }, Cursor>(
-      {
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/listings',
-          params: { ...queryArg, includeSaved: true, cursor: pageParam },
-        }),
-        providesTags: ['Feed', 'Favourites'],
-      },
-    ),
+    searchListings: build.infiniteQuery<Page<FeedItem>, Search, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/listings',
+        // The wilaya only labels the position.
+        params: { ...queryArg, wilaya: null, includeSaved: true, cursor: pageParam },
+      }),
+      providesTags: ['Feed', 'Favourites'],
+    }),
     listSimilarListings: build.query<Page<FeedItem>, string>({
       query: listingId => ({ url: `/listings/${listingId}/similar` }),
       providesTags: ['Feed', 'Favourites'],

@@ -1,6 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { HIDE_TTL_DAYS } from '@tebdila/domain/limits';
-import dayjs from 'dayjs';
 
 import { favouritesApi } from '../api/favourites-api';
 import { endSession } from '../session/session-slice';
@@ -11,6 +10,7 @@ import { clearSwipeHistory, removeNearbyItem } from './decks-slice';
 import { selectNextSwipeToSend, sendSwipe } from './swipe-delivery';
 import { removeSwipes } from './swipes-slice';
 
+const HIDE_TTL_MS = HIDE_TTL_DAYS * 24 * 60 * 60 * 1000;
 const DEFAULT_RETRY_DELAY_SEC = 10;
 
 export function registerBrowsingListeners(startListening: StartListening): void {
@@ -38,7 +38,7 @@ export function registerBrowsingListeners(startListening: StartListening): void 
   startListening({
     matcher: isAnyOf(startApp, enterForeground),
     effect: (_action, { dispatch, getState }) => {
-      const cutoffMs = dayjs().subtract(HIDE_TTL_DAYS, 'day').valueOf();
+      const cutoffMs = Date.now() - HIDE_TTL_MS;
       const { queue } = getState().browsing.swipes;
       dispatch(removeSwipes(queue.filter(swipe => swipe.type === 'hide' && swipe.createdAtMs <= cutoffMs)));
     },

@@ -1,4 +1,4 @@
-import { parsePhotoMetadata } from '@tebdila/domain/photo-urls';
+import { parsePhotoMetadata, PHOTO_RENDITIONS } from '@tebdila/domain/photo-urls';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
@@ -19,13 +19,13 @@ function isPortrait(size: Size | undefined): boolean {
 }
 
 /** Loads what `DeckPhoto` draws into the image cache. A photo that fails here is loaded again when it is shown. */
-export function prefetchDeckPhotos(urls: string[]): void {
-  const uris = urls.flatMap(url =>
-    isPortrait(parsePhotoMetadata(url))
-      ? [getPhotoUri(url, 'card')]
-      : [getPhotoUri(url, 'card'), getPhotoUri(url, 'thumbnail')],
-  );
-  void Promise.allSettled(uris.map(uri => Image.prefetch(uri)));
+export function usePhotoPrefetch(url: string | undefined): void {
+  useEffect(() => {
+    if (url !== undefined) {
+      const renditions = isPortrait(parsePhotoMetadata(url)) ? (['card'] as const) : PHOTO_RENDITIONS;
+      void Promise.allSettled(renditions.map(rendition => Image.prefetch(getPhotoUri(url, rendition))));
+    }
+  }, [url]);
 }
 
 /** The URL of an upload holds its size. A file on the phone is measured. */

@@ -10,18 +10,25 @@ import { useRequireSignIn } from '../../hooks/use-require-sign-in';
 import { useServices } from '../../hooks/use-services';
 import { useToast } from '../../hooks/use-toast';
 import { SHADOWS } from '../../theme/colors';
-import { RADII } from '../../theme/metrics';
+import { RADII, SIZES } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
-const ICON_SIZE = 18;
+const TILE_ICON_SIZE = 18;
 
 interface FavouriteButtonProps {
   listingId: string;
+  /** The server's value. The heart follows it when it changes. */
   isInitiallyFavourite: boolean;
+  /** Draws a regular icon button. Without it, the heart is on a disc in the corner of a tile. */
+  variant?: 'field' | 'scrim';
 }
 
-/** The heart in the corner of a tile. It changes at once, and changes back when the request fails. */
-export function FavouriteButton({ listingId, isInitiallyFavourite }: FavouriteButtonProps): ReactElement {
+/** A heart that changes at once, and changes back when the request fails. */
+export function FavouriteButton({
+  listingId,
+  isInitiallyFavourite,
+  variant,
+}: FavouriteButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useServices();
@@ -29,6 +36,11 @@ export function FavouriteButton({ listingId, isInitiallyFavourite }: FavouriteBu
   const requireSignIn = useRequireSignIn();
   const [setFavourite] = useSetFavouriteMutation();
   const [isFavourite, setIsFavourite] = useState(isInitiallyFavourite);
+  const [serverValue, setServerValue] = useState(isInitiallyFavourite);
+  if (serverValue !== isInitiallyFavourite) {
+    setServerValue(isInitiallyFavourite);
+    setIsFavourite(isInitiallyFavourite);
+  }
 
   async function updateFavourite(shouldSave: boolean): Promise<void> {
     haptics.triggerFeedback('selection');
@@ -45,27 +57,25 @@ export function FavouriteButton({ listingId, isInitiallyFavourite }: FavouriteBu
     }
   }
 
+  const size = variant ? SIZES.icon : TILE_ICON_SIZE;
+  const heart = isFavourite ? (
+    <FilledIcon name="heart" size={size} />
+  ) : (
+    <Icon name="heart" size={size} color={variant === 'scrim' ? 'white' : 'text'} />
+  );
   return (
     <IconButton
+      icon={variant ? heart : <View style={styles.disc}>{heart}</View>}
       label={t(isFavourite ? 'favourites.remove' : 'favourites.add')}
-      variant="plain"
+      variant={variant ?? 'plain'}
       onPress={() => requireSignIn('save', () => void updateFavourite(!isFavourite))}
-      style={styles.button}
-      icon={
-        <View style={styles.disc}>
-          {isFavourite ? (
-            <FilledIcon name="heart" size={ICON_SIZE} />
-          ) : (
-            <Icon name="heart" size={ICON_SIZE} />
-          )}
-        </View>
-      }
+      style={!variant && styles.corner}
     />
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  button: { position: 'absolute', top: 3, end: 3 },
+  corner: { position: 'absolute', top: 3, end: 3 },
   disc: {
     width: 34,
     height: 34,

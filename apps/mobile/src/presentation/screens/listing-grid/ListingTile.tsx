@@ -76,8 +76,8 @@ export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
         </Text>
       </Touchable>
       {isFavourite !== undefined && (
-        // The key resets the heart when the tile is recycled, and when the server's value changes.
-        <FavouriteButton key={`${id} ${isFavourite}`} listingId={id} isInitiallyFavourite={isFavourite} />
+        // The key resets the heart when the tile is recycled.
+        <FavouriteButton key={id} listingId={id} isInitiallyFavourite={isFavourite} />
       )}
     </View>
   );
