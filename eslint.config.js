@@ -42,7 +42,6 @@ export default defineConfig(
     '**/dist',
     '**/build',
     '**/.output',
-    '**/.data',
     'apps/mobile/{android,ios,vendor}',
     '**/generated-types.ts',
   ]),

@@ -1,8 +1,8 @@
-import { DomainError } from '@tebdila/domain/errors';
-import { PAGE_SIZE } from '@tebdila/domain/limits';
 import { idSchema, type Page } from '@tebdila/domain/schemas/common';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
+
+import { buildPage, parseCursorParts } from './cursors';
 
 /** The sort key of a row in a list. `id` breaks ties. */
 interface SortKey {
@@ -17,19 +17,13 @@ interface PageOptions<Tables, TableName extends keyof Tables, Row> {
   getSortKey: (row: Row) => SortKey;
 }
 
-const cursorPartsSchema = z.tuple([z.string().regex(/^\d{1,14}$/), idSchema]);
+/** Milliseconds since the epoch. */
+export const cursorTimeSchema = z
+  .string()
+  .regex(/^\d{1,14}$/)
+  .transform(text => new Date(Number(text)));
 
-function formatCursor({ time, id }: SortKey): string {
-  return `${time.getTime()}_${id}`;
-}
-
-function parseCursor(cursor: string): SortKey {
-  const { data: parts } = cursorPartsSchema.safeParse(cursor.split('_'));
-  if (!parts) {
-    throw new DomainError('invalid_request', `cursor "${cursor}" is not a nextCursor of this list`);
-  }
-  return { time: new Date(Number(parts[0])), id: parts[1] };
-}
+const cursorPartsSchema = z.tuple([cursorTimeSchema, idSchema]);
 
 /** Orders `query` by time and returns the page after `options.cursor`, by keyset pagination. */
 async function selectPage<Tables, TableName extends keyof Tables, Row>(
@@ -44,16 +38,16 @@ async function selectPage<Tables, TableName extends keyof Tables, Row>(
     .orderBy(idColumn, direction)
     .limit(PAGE_SIZE + 1);
   if (options.cursor !== undefined) {
-    const { time, id } = parseCursor(options.cursor);
+    const [time, id] = parseCursorParts(options.cursor, cursorPartsSchema);
     const operator = direction === 'asc' ? sql`>` : sql`<`;
     pageQuery = pageQuery.where(sql<boolean>`(${timeColumn}, ${idColumn}) ${operator} (${time}, ${id})`);
   }
 
   const rows: Row[] = await pageQuery.execute();
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastItem = items.at(-1);
-  const hasNextPage = rows.length > PAGE_SIZE && lastItem !== undefined;
-  return { items, nextCursor: hasNextPage ? formatCursor(options.getSortKey(lastItem)) : null };
+  return buildPage(rows, row => {
+    const { time, id } = options.getSortKey(row);
+    return [time.getTime(), id];
+  });
 }
 
 export function selectNewestFirstPage<Tables, TableName extends keyof Tables, Row>(
