@@ -1,35 +1,18 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useId, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import { useToast } from '../../hooks/use-toast';
-import { MOTION, RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { MOTION, RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { IconButton } from '../base/IconButton';
-import { Text } from '../base/Text';
-import { Column, Row } from '../layout/Stack';
 import { IsInsideSheetContext, RegisterSheetContext } from './sheet-context';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
-  /** Shown before the title, such as a thumbnail. */
-  headerStart?: ReactNode;
-  /** Shown before the close button. */
-  headerAction?: ReactNode;
-  /** Called when the user closes the sheet. The parent then stops rendering it. */
-  onClose: () => void;
-  children: ReactNode;
-}
+export type SheetProps = SheetContentProps;
 
 // The close button is the accessible way out, so the library's own controls, labelled in English, are hidden.
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -53,46 +36,6 @@ function SheetBackground(): ReactElement {
 
 function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />;
-}
-
-function SheetContent({
-  title,
-  subtitle,
-  headerStart,
-  headerAction,
-  onClose,
-  children,
-}: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const safeBottom = useSafeBottom();
-  return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
-      <Column
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        gap="lg"
-        style={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: safeBottom + SPACING.xs }}
-      >
-        <Row gap="md">
-          {headerStart}
-          <Column isFlexible>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="small" color="muted" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            )}
-          </Column>
-          {headerAction}
-          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-        </Row>
-        {children}
-      </Column>
-    </BottomSheetScrollView>
-  );
 }
 
 function PresentedSheet(props: SheetProps): ReactElement {
