@@ -1,8 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { HIDE_TTL_DAYS } from '@tebdila/domain/limits';
 
+import { baseApi } from '../api/base-api';
 import { favouritesApi } from '../api/favourites-api';
-import { endSession } from '../session/session-slice';
+import { endSession, startSession } from '../session/session-slice';
 import { enterForeground, startApp } from '../store/lifecycle-slice';
 import type { StartListening } from '../store/store-types';
 import { selectOwnSwipes } from './browsing-selectors';
@@ -12,13 +13,16 @@ import { removeSwipes } from './swipes-slice';
 
 const HIDE_TTL_MS = HIDE_TTL_DAYS * 24 * 60 * 60 * 1000;
 const DEFAULT_RETRY_DELAY_SEC = 10;
+const FOREGROUND_RELOAD_INTERVAL_MS = 15 * 60 * 1000;
 
-export function registerBrowsingListeners(startListening: StartListening): void {
+function registerSwipeSender(startListening: StartListening): void {
+  // One effect runs at a time, so that the swipes reach the server in order.
+  let isSending = false;
+
   startListening({
-    predicate: (_action, state) => selectNextSwipeToSend(state) !== undefined,
-    effect: async (_action, { dispatch, getState, condition, subscribe, unsubscribe }) => {
-      // One instance runs at a time, so that the swipes reach the server in order.
-      unsubscribe();
+    predicate: (_action, state) => !isSending && selectNextSwipeToSend(state) !== undefined,
+    effect: async (_action, { dispatch, getState, condition }) => {
+      isSending = true;
       try {
         let swipe = selectNextSwipeToSend(getState());
         while (swipe) {
@@ -30,10 +34,36 @@ export function registerBrowsingListeners(startListening: StartListening): void 
           swipe = selectNextSwipeToSend(getState());
         }
       } finally {
-        subscribe();
+        isSending = false;
       }
     },
   });
+}
+
+function registerListingReloads(startListening: StartListening): void {
+  let reloadedAtMs = Date.now();
+
+  startListening({
+    predicate: action =>
+      enterForeground.match(action) && Date.now() - reloadedAtMs >= FOREGROUND_RELOAD_INTERVAL_MS,
+    effect: (_action, { dispatch }) => {
+      reloadedAtMs = Date.now();
+      dispatch(baseApi.util.invalidateTags(['Feed', 'SwapMatches']));
+    },
+  });
+
+  // Results that were loaded for a visitor mark no favourites.
+  startListening({
+    actionCreator: startSession,
+    effect: (_action, { dispatch }) => {
+      dispatch(baseApi.util.invalidateTags(['Favourites']));
+    },
+  });
+}
+
+export function registerBrowsingListeners(startListening: StartListening): void {
+  registerSwipeSender(startListening);
+  registerListingReloads(startListening);
 
   startListening({
     matcher: isAnyOf(startApp, enterForeground),

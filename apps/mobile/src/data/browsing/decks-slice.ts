@@ -55,7 +55,11 @@ function keepTopItem(deck: Deck, reloadedItems: DeckItem[]): void {
 }
 
 function appendPage(deck: Deck, page: Page<DeckItem>): void {
-  const excludedIds = new Set([...deck.removedIds, ...deck.items.map(item => item.id)]);
+  const excludedIds = new Set([
+    ...deck.removedIds,
+    ...deck.items.map(item => item.id),
+    deck.lastSwipe?.item.id,
+  ]);
   deck.items.push(...page.items.filter(item => !excludedIds.has(item.id)));
   deck.nextCursor = page.nextCursor;
 }

@@ -35,8 +35,12 @@ export function undoLastSwipe(deckName: DeckName): AppThunk {
   return (dispatch, getState) => {
     const userId = selectUserId(getState());
     const swipe = getState().browsing.decks[deckName].lastSwipe;
-    if (swipe) {
-      dispatch(revertLastSwipe(deckName));
+    if (!swipe) {
+      return;
+    }
+    dispatch(revertLastSwipe(deckName));
+    // A match can have been a favourite before the swipe, and then stays one.
+    if (swipe.type === 'hide' || !swipe.item.isFavourite) {
       dispatch(enqueueSwipe({ userId, listingId: swipe.item.id, type: swipe.type, isUndo: true }));
     }
   };

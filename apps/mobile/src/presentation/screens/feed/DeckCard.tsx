@@ -66,7 +66,7 @@ function CardSummary({ listing }: DeckCardProps): ReactElement {
         )}
       </Row>
       <Row gap="sm" style={styles.titleLine}>
-        <Column isFlexible>
+        <Column gap="xs" isFlexible>
           <Text variant="heading" numberOfLines={2}>
             {listing.title}
           </Text>

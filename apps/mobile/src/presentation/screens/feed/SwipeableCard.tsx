@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,6 +21,9 @@ const TILT_AT_COMMIT_DEG = 6;
 const MAX_TILT_DEG = 10;
 const NEXT_CARD_SCALE = 0.96;
 const SCALE_SPRING = { duration: 280 };
+
+// A swipe renders all three cards, and only the new one needs its face drawn.
+const MemoizedDeckCard = memo(DeckCard);
 
 interface SwipeableCardProps extends DeckButtonsProps {
   item: DeckItem;
@@ -94,7 +97,7 @@ export function SwipeableCard({
         style={[styles.card, !isTop && styles.inactive, animatedStyle]}
       >
         <Pressable role="button" aria-label={label} onPress={openUnlessDragged} style={styles.face}>
-          <DeckCard listing={item} photoIndex={photoIndex} />
+          <MemoizedDeckCard listing={item} photoIndex={photoIndex} />
         </Pressable>
         <PhotoControls
           photoCount={item.photos.length}

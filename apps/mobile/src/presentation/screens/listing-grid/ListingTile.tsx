@@ -48,11 +48,16 @@ export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
         // A push, because a similar listing opens above the detail screen that shows it.
         onPress={() => navigation.dispatch(StackActions.push('ListingDetail', { listingId: id }))}
       >
-        <Photo
-          url={listing.photos[0] ?? null}
-          rendition="thumbnail"
-          style={[styles.photo, status === 'sold' && styles.soldPhoto]}
-        />
+        <View style={styles.photoFrame}>
+          <Photo
+            url={listing.photos[0] ?? null}
+            rendition="thumbnail"
+            style={[styles.photo, status === 'sold' && styles.soldPhoto]}
+          />
+          {listing.mode === 'swap' && (
+            <Tag label={t('price.estimatedValue')} tone="scrim" style={styles.valueTag} />
+          )}
+        </View>
         <Column gap="xs" style={styles.tags}>
           {status !== 'active' && <ListingStatusTag status={status} />}
           {hasPriceDropTag && <Tag label={t('favourites.priceDropped')} tone="success" />}
@@ -63,11 +68,6 @@ export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
           </Text>
           {listing.mode !== 'cash' && <Icon name={MODE_ICONS.swap} size={SIZES.smallIcon} color="primary" />}
         </Row>
-        {listing.mode === 'swap' && (
-          <Text variant="caption" color="primary" numberOfLines={1}>
-            {t('price.estimatedValue')}
-          </Text>
-        )}
         <Text variant="small" numberOfLines={1}>
           {listing.title}
         </Text>
@@ -84,8 +84,10 @@ export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: TILE_ASPECT_RATIO, marginBottom: SPACING.sm, borderRadius: RADII.card },
+  photoFrame: { marginBottom: SPACING.sm },
+  photo: { aspectRatio: TILE_ASPECT_RATIO, borderRadius: RADII.card },
   soldPhoto: { opacity: DISABLED_OPACITY },
   tags: { position: 'absolute', top: SPACING.sm, start: SPACING.sm, alignItems: 'flex-start' },
+  valueTag: { position: 'absolute', bottom: SPACING.sm, start: SPACING.sm },
   price: { flexShrink: 1 },
 });
