@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@tebdila/domain/limits';
 import { idSchema, type Page } from '@tebdila/domain/schemas/common';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
