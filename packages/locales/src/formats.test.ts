@@ -68,6 +68,10 @@ describe('dates', () => {
 });
 
 describe('interpolation', () => {
+  it('keeps an English sentence left to right when it starts with an Arabic value', () => {
+    expect(getTranslator('en')('time.left', { duration: 'يوم' })).toBe('\u200E\u2068يوم\u2069 left');
+  });
+
   it('isolates a Latin value in an Arabic sentence', () => {
     expect(getTranslator('ar-DZ')('price.didYouMean', { dinars: '5 DA' })).toBe('تقصد \u20685 DA\u2069؟');
   });

@@ -14,6 +14,9 @@ declare module 'i18next' {
 
 const TRANSLATIONS = { 'ar-DZ': arabic, fr: french, en: english };
 
+const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+const STARTS_WITH_ISOLATE = /^\P{L}*\u2068/u;
+
 export type FieldErrorCode = keyof typeof english.fieldErrors;
 
 export function isFieldErrorCode(value: string): value is FieldErrorCode {
@@ -27,12 +30,22 @@ export function isolateValue(value: string, language: Language): string {
   return needsIsolation ? isolateText(value) : value;
 }
 
+/** Platforms take a line's direction from its first letter. A mark sets it when an isolate comes before any letter. */
+export function markDirection(text: string, language: Language): string {
+  return STARTS_WITH_ISOLATE.test(text) ? DIRECTION_MARKS[getLanguageDirection(language)] + text : text;
+}
+
 function createI18n(language: Language): I18n {
-  const i18n = createInstance();
+  const i18n = createInstance().use({
+    type: 'postProcessor',
+    name: 'direction',
+    process: (text: string) => markDirection(text, language),
+  });
   void i18n.init({
     lng: language,
     resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
+    postProcess: 'direction',
     // The result is plain text. A caller that writes it into HTML escapes it there.
     interpolation: { escape: value => isolateValue(value, language) },
   });

@@ -9,11 +9,9 @@ import {
   formatMillions,
   formatPrice,
 } from '@tebdila/locales/number-formats';
-import { getTranslator, isFieldErrorCode, isolateValue } from '@tebdila/locales/translator';
+import { getTranslator, isFieldErrorCode, isolateValue, markDirection } from '@tebdila/locales/translator';
 
 import { getErrorCode } from '../data/api/api-error';
-
-const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** The formatting functions of `@tebdila/locales`, bound to one language. */
 export interface Formatters {
@@ -50,8 +48,7 @@ export function createFormatters(language: Language): Formatters {
     formatFieldError: code => code && t(`fieldErrors.${isFieldErrorCode(code) ? code : 'invalid'}`),
     joinParts(...parts) {
       const text = parts.flatMap(part => (part ? isolateValue(part, language) : [])).join(' · ');
-      // A line that holds isolates only has no strong character, and would be laid out left to right.
-      return language === 'ar-DZ' ? RIGHT_TO_LEFT_MARK + text : text;
+      return markDirection(text, language);
     },
   };
 }
