@@ -35,7 +35,8 @@ it('attaches no screen content or history', () => {
   });
 });
 
-it('sets no sample rate, which would install tracing, profiling or replay', () => {
+// A sample rate installs tracing, profiling or replay.
+it('sets no sample rate', () => {
   expect(Object.keys(getSentryOptions()).filter(name => name.includes('Sample'))).toEqual([]);
 });
 
