@@ -9,7 +9,7 @@ import { enqueueJob } from '../../jobs/job-queue';
 import { upsertConversation } from '../chat/conversation-queries';
 import { appendServerMessage } from '../chat/server-messages';
 import { getListingById, listListingsByIds, type ListingRow } from '../listings/listing-queries';
-import { DEAL_DEADLINE_JOB } from '../reservations/deadline-job';
+import { dealDeadlineJob } from '../reservations/deadline-job';
 import { emitOfferUpdate, getActionAudience, notifyParties } from '../reservations/deal-events';
 import { assertBuyerCanDeal } from '../reservations/deal-guards';
 import { findPendingOffer, insertOffer, insertOfferItems, type OfferRow } from './offer-queries';
@@ -121,7 +121,7 @@ export async function sendOffer(
     photoKey: photoKeys[0],
   }));
   await insertOfferItems(transaction, items);
-  await enqueueJob(transaction, DEAL_DEADLINE_JOB, { listingId }, { runAt: offer.expiresAt });
+  await enqueueJob(transaction, dealDeadlineJob, { listingId }, { runAt: offer.expiresAt });
   await announceOffer(transaction, offer);
   return offer;
 }

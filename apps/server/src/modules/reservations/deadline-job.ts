@@ -4,4 +4,4 @@ import { z } from 'zod';
 import { defineJob } from '../../jobs/job-queue';
 
 /** Applies whatever is due on one listing, so a job for a deadline that has since moved does nothing. */
-export const DEAL_DEADLINE_JOB = defineJob('apply_deal_deadlines', z.object({ listingId: idSchema }));
+export const dealDeadlineJob = defineJob('apply_deal_deadlines', z.object({ listingId: idSchema }));

@@ -11,7 +11,7 @@ import { upsertConversation } from '../chat/conversation-queries';
 import { emitListingUpdate } from '../listings/listing-events';
 import type { ListingRow } from '../listings/listing-queries';
 import { listPendingOffersByItems, type OfferRow } from '../offers/offer-queries';
-import { DEAL_DEADLINE_JOB } from './deadline-job';
+import { dealDeadlineJob } from './deadline-job';
 import { emitOfferUpdate, getActionAudience, recordDealEvent, type EventAudience } from './deal-events';
 import {
   insertReservation,
@@ -55,8 +55,8 @@ async function activateReservation(
   await reserveItems(transaction, reservation, itemIds);
 
   const reminderTime = addDuration(reservedUntil, { hours: -RESERVATION_REMINDER_HOURS });
-  await enqueueJob(transaction, DEAL_DEADLINE_JOB, { listingId }, { runAt: reminderTime });
-  await enqueueJob(transaction, DEAL_DEADLINE_JOB, { listingId }, { runAt: reservedUntil });
+  await enqueueJob(transaction, dealDeadlineJob, { listingId }, { runAt: reminderTime });
+  await enqueueJob(transaction, dealDeadlineJob, { listingId }, { runAt: reservedUntil });
 
   const { code, notificationType } = SOURCES[reservation.source];
   const payload = {

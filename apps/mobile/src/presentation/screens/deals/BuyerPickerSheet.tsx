@@ -14,9 +14,9 @@ import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { BuyerConfirmationSheet, type BuyerSheetProps } from './BuyerConfirmationSheet';
+import { CompactQueryContent } from './CompactQueryContent';
 import { LoadMoreButton } from './LoadMoreButton';
 import { MemberSummary } from './MemberSummary';
-import { CompactQueryContent } from './CompactQueryContent';
 
 function SoldElsewhereSheet({ listing, onClose }: BuyerSheetProps): ReactElement {
   const { t } = useTranslation();

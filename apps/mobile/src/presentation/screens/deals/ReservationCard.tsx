@@ -12,9 +12,9 @@ import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
 import { useAppSelector } from '../../hooks/use-store';
 import { OfferRow } from '../offers/OfferRow';
+import { CompactQueryContent } from './CompactQueryContent';
 import { DealSummary } from './DealSummary';
 import { OwnReservationCard } from './OwnReservationCard';
-import { CompactQueryContent } from './CompactQueryContent';
 import { useReservedUntilLabel } from './use-reserved-until-label';
 import { WaitlistSheet } from './WaitlistSheet';
 

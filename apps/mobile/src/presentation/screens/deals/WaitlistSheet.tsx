@@ -17,8 +17,8 @@ import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { SPACING } from '../../theme/metrics';
-import { MemberSummary } from './MemberSummary';
 import { CompactQueryContent } from './CompactQueryContent';
+import { MemberSummary } from './MemberSummary';
 
 interface WaitlistSheetProps {
   listingId: string;

@@ -15,8 +15,8 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import { SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { LoadMoreButton } from '../deals/LoadMoreButton';
 import { CompactQueryContent } from '../deals/CompactQueryContent';
+import { LoadMoreButton } from '../deals/LoadMoreButton';
 import { OfferStatusTag } from './OfferStatusTag';
 import { isViewerAuthor, useOfferLabels } from './use-offer-labels';
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useListOffersInfiniteQuery } from '../../../data/api/offers-api';
-import { useListActionableReservationsQuery } from '../../../data/api/reservations-api';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ChipTabs } from '../../components/forms/ChipTabs';
 import { Card } from '../../components/layout/Card';
@@ -43,9 +42,6 @@ export function OffersList(): ReactElement {
   const [direction, setDirection] = useState<OfferDirection>('received');
   const [selection, setSelection] = useState<OfferSelection | null>(null);
   const query = useListOffersInfiniteQuery(direction);
-  const unreviewedDeal = useListActionableReservationsQuery({}).data?.items.find(
-    reservation => reservation.outcome === 'completed' && !reservation.otherMember.isDeleted,
-  );
   return (
     <Column gap="xs" isFlexible>
       <ChipTabs
@@ -53,10 +49,10 @@ export function OffersList(): ReactElement {
         value={direction}
         onChange={setDirection}
       />
+      <ReviewReminder />
       <PagedList
         key={direction}
         query={query}
-        header={unreviewedDeal && <ReviewReminder reservation={unreviewedDeal} />}
         emptyState={<OffersEmptyState direction={direction} />}
         renderItem={offer => (
           <Card gap="md" style={styles.card}>
