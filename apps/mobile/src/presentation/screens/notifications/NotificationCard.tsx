@@ -1,5 +1,5 @@
 import type { Notification } from '@tebdila/domain/schemas/notification';
-import { formatNotificationText } from '@tebdila/locales/notification-text';
+import { formatNotificationParts, formatNotificationText } from '@tebdila/locales/notification-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,8 +61,12 @@ export function NotificationCard({
     >
       <NotificationPicture notification={notification} />
       <Column isFlexible>
-        <Text variant="small" weight={isHighlighted ? 'bold' : 'medium'}>
-          {text}
+        <Text variant="small">
+          {formatNotificationParts(notification, language).map((part, index) => (
+            <Text key={index} variant="small" weight={part.isEmphasized ? 'bold' : 'regular'}>
+              {part.text}
+            </Text>
+          ))}
         </Text>
         {caption !== undefined && (
           <Text variant="caption" color={isHighlighted ? 'primary' : 'muted'}>

@@ -45,7 +45,7 @@ function LevelRule({ level, isCurrent }: { level: ReliabilityLevel; isCurrent: b
         {t(`reliability.rules.${level}`, {
           highPercent: HIGH_RELIABILITY_COMPLETION_RATE * 100,
           mediumPercent: MEDIUM_RELIABILITY_COMPLETION_RATE * 100,
-          replyTime: formatDuration(HIGH_RELIABILITY_REPLY_MINUTES),
+          replyTime: formatDuration(HIGH_RELIABILITY_REPLY_MINUTES).replace(' ', '\u00A0'),
           dealCount: MIN_DEALS_FOR_RELIABILITY,
         })}
       </Text>

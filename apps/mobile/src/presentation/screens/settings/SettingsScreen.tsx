@@ -74,7 +74,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <ListRow
             icon="mail"
             label={t('settings.contact')}
-            value={supportContact?.email}
+
             onPress={contactSupport}
           />
           <ListRow
@@ -104,9 +104,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </Section>
         )}
-        <Text variant="caption" color="muted" isCentered>
-          {t('settings.version', { version: config.appVersion })}
-        </Text>
+        <Column>
+          <Text variant="caption" color="muted" isCentered>
+            {t('settings.version', { version: config.appVersion })}
+          </Text>
+          <Text selectable variant="caption" color="muted" isCentered>
+            {supportContact?.email}
+          </Text>
+        </Column>
       </ScrollBody>
     </Screen>
   );
