@@ -36,16 +36,18 @@ export function markDirection(text: string, language: Language): string {
 }
 
 function createI18n(language: Language): I18n {
+  // i18next shares its registry of post-processors between instances.
+  const postProcessorName = `direction-${language}`;
   const i18n = createInstance().use({
     type: 'postProcessor',
-    name: 'direction',
+    name: postProcessorName,
     process: (text: string) => markDirection(text, language),
   });
   void i18n.init({
     lng: language,
     resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
-    postProcess: 'direction',
+    postProcess: postProcessorName,
     // The result is plain text. A caller that writes it into HTML escapes it there.
     interpolation: { escape: value => isolateValue(value, language) },
   });
