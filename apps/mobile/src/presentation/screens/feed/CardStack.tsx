@@ -14,7 +14,7 @@ import { SwipeableCard } from './SwipeableCard';
 import type { DeckState } from './use-deck';
 
 /** Below this height, the column of buttons would reach the carousel's edge button. */
-const MIN_FULL_CARD_HEIGHT = 540;
+const MIN_FULL_CARD_HEIGHT = 516;
 
 /** Mounts three cards at most: the next one, the top one, and the one that left last. */
 export function CardStack({ deck: { deckName, items, lastSwipe } }: { deck: DeckState }): ReactElement {

@@ -56,10 +56,10 @@ const useStyles = createStylesHook(colors => ({
     end: SPACING.md,
     bottom: CARD_SUMMARY_HEIGHT,
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  row: { flexDirection: 'row', bottom: CARD_SUMMARY_HEIGHT + SPACING.xxl, gap: SPACING.sm },
+  row: { flexDirection: 'row', bottom: CARD_SUMMARY_HEIGHT + SPACING.md },
   saveButton: {
     width: SIZES.control,
     height: SIZES.control,

@@ -34,6 +34,8 @@ interface DeckCardProps {
     status?: Listing['status'];
   };
   photoIndex?: number;
+  /** Limits the title to one line. */
+  isCompact?: boolean;
 }
 
 function SellerLine({ seller }: Pick<DeckCardProps['listing'], 'seller'>): ReactElement {
@@ -51,7 +53,7 @@ function SellerLine({ seller }: Pick<DeckCardProps['listing'], 'seller'>): React
   );
 }
 
-function CardSummary({ listing }: DeckCardProps): ReactElement {
+function CardSummary({ listing, isCompact }: DeckCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatWilaya, joinParts } = useFormatters();
   const distance = useDistanceLabel(listing.geo);
@@ -67,7 +69,7 @@ function CardSummary({ listing }: DeckCardProps): ReactElement {
       </Row>
       <Row gap="sm" style={styles.titleLine}>
         <Column gap="xs" isFlexible>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={isCompact ? 1 : 2}>
             {listing.title}
           </Text>
           <Row gap="xs">
@@ -92,7 +94,7 @@ function CardSummary({ listing }: DeckCardProps): ReactElement {
 }
 
 /** The face of a card, without controls. It fills its parent, and is dark in every theme. */
-export function DeckCard({ listing, photoIndex = 0 }: DeckCardProps): ReactElement {
+export function DeckCard({ listing, photoIndex = 0, isCompact }: DeckCardProps): ReactElement {
   const { Gradient } = useServices().components;
   const photoUrl = listing.photos[photoIndex];
   return (
@@ -105,7 +107,7 @@ export function DeckCard({ listing, photoIndex = 0 }: DeckCardProps): ReactEleme
           direction="vertical"
           style={styles.summary}
         >
-          <CardSummary listing={listing} />
+          <CardSummary listing={listing} isCompact={isCompact} />
         </Gradient>
       </View>
     </ThemeContext>

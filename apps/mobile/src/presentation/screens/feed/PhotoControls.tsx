@@ -75,7 +75,7 @@ const useStyles = createStylesHook(colors => ({
   },
   bar: { flex: 1, height: 3, borderRadius: RADII.round, backgroundColor: colors.white },
   inactiveBar: { opacity: 0.4 },
-  target: { position: 'absolute', top: 104, width: 56, height: 64, justifyContent: 'center' },
+  target: { position: 'absolute', top: 104, width: 56, height: 56, justifyContent: 'center' },
   previous: { start: 0, alignItems: 'flex-start' },
   next: { end: 0, alignItems: 'flex-end' },
   tab: {

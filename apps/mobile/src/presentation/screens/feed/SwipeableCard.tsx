@@ -56,8 +56,12 @@ export function SwipeableCard({
   isTop,
   swipeType,
   canSave,
+  canUndo,
+  isCompact,
   onOpen,
-  ...buttonProps
+  onSwipe,
+  onUndo,
+  onOffer,
 }: SwipeableCardProps): ReactElement {
   const label = useCardLabel(item);
   const [selectedPhotoIndex, setSelectedPhotoIndex] = useState(0);
@@ -65,12 +69,12 @@ export function SwipeableCard({
   const photoIndex = Math.min(selectedPhotoIndex, item.photos.length - 1);
   usePhotoPrefetch(isTop ? item.photos[photoIndex + 1] : undefined);
 
-  const { gesture, offsetX, offsetY, progress, hasDragged } = useSwipeGesture({
+  const { gesture, offsetX, offsetY, progress, runUnlessDragged } = useSwipeGesture({
     listingId: item.id,
     isEnabled: isTop,
     swipeType,
     canSave,
-    onSwipe: buttonProps.onSwipe,
+    onSwipe,
   });
   const maxTiltDeg = useReducedMotion() ? 0 : MAX_TILT_DEG;
   const scale = isTop || swipeType ? 1 : NEXT_CARD_SCALE;
@@ -83,12 +87,6 @@ export function SwipeableCard({
     ],
   }));
 
-  function openUnlessDragged(): void {
-    if (!hasDragged.get()) {
-      onOpen();
-    }
-  }
-
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
@@ -96,16 +94,27 @@ export function SwipeableCard({
         aria-hidden={!isTop}
         style={[styles.card, !isTop && styles.inactive, animatedStyle]}
       >
-        <Pressable role="button" aria-label={label} onPress={openUnlessDragged} style={styles.face}>
-          <MemoizedDeckCard listing={item} photoIndex={photoIndex} />
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={() => runUnlessDragged(onOpen)}
+          style={styles.face}
+        >
+          <MemoizedDeckCard listing={item} photoIndex={photoIndex} isCompact={isCompact} />
         </Pressable>
         <PhotoControls
           photoCount={item.photos.length}
           photoIndex={photoIndex}
           onChange={setSelectedPhotoIndex}
         />
-        {'offeredListing' in item && <MatchBanner match={item} onOffer={buttonProps.onOffer} />}
-        <DeckButtons {...buttonProps} />
+        {'offeredListing' in item && <MatchBanner match={item} onOffer={() => runUnlessDragged(onOffer)} />}
+        <DeckButtons
+          isCompact={isCompact}
+          canUndo={canUndo}
+          onUndo={() => runUnlessDragged(onUndo)}
+          onSwipe={type => runUnlessDragged(() => onSwipe(type))}
+          onOffer={() => runUnlessDragged(onOffer)}
+        />
         <SwipeStamp type="save" progress={progress} />
         <SwipeStamp type="hide" progress={progress} />
       </Animated.View>

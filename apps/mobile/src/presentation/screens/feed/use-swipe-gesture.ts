@@ -57,11 +57,11 @@ interface SwipeGesture {
   offsetY: SharedValue<number>;
   /** The horizontal offset in commit distances: 1 saves and -1 hides. */
   progress: DerivedValue<number>;
-  /** True from the start of a drag until the next touch. */
-  hasDragged: SharedValue<boolean>;
+  /** A control moves with the card and stays under the finger, so the end of a drag can count as its press. */
+  runUnlessDragged: (pressAction: () => void) => void;
 }
 
-/** A drag changes shared values on the UI thread only. React hears of it once, through `onSwipe`. */
+/** A drag changes shared values on the UI thread only. React renders after the release, through `onSwipe`. */
 export function useSwipeGesture({
   listingId,
   isEnabled,
@@ -104,7 +104,7 @@ export function useSwipeGesture({
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const type = isReleased ? getReleasedSwipe(translationX, velocityX, commitDistance) : null;
       offsetY.set(withSpring(0, RETURN_SPRING));
-      // The exit starts here, so that a busy JavaScript thread cannot stop the card in mid-air.
+      // The exit starts here, so that a busy JavaScript thread cannot delay it.
       if (type === 'hide' || (type === 'save' && canSave)) {
         offsetX.set(withTiming(SWIPE_DIRECTIONS[type] * exitDistance, EXIT_TIMING));
       } else {
@@ -115,5 +115,13 @@ export function useSwipeGesture({
       }
     });
 
-  return { gesture, offsetX, offsetY, progress, hasDragged };
+  function runUnlessDragged(pressAction: () => void): void {
+    if (hasDragged.get()) {
+      hasDragged.set(false);
+    } else {
+      pressAction();
+    }
+  }
+
+  return { gesture, offsetX, offsetY, progress, runUnlessDragged };
 }
