@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/base/Button';
 import { Text } from '../../components/base/Text';
@@ -12,12 +12,19 @@ import { EmailSignInForm } from './EmailSignInForm';
 import { LegalConsent } from './LegalConsent';
 import { PhoneSignInForm } from './PhoneSignInForm';
 
+type SignInMethod = 'phone' | 'email';
+
 /** The gradient shrinks for the longer form, so that its button stays in view. */
 const PANEL_HEIGHTS = { phone: 530, email: 620 };
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const [method, setMethod] = useState<'phone' | 'email'>('phone');
+  const [method, setMethod] = useState<SignInMethod>('phone');
+
+  function changeMethod(nextMethod: SignInMethod): void {
+    Keyboard.dismiss();
+    setMethod(nextMethod);
+  }
 
   return (
     <BrandScreen panelHeight={PANEL_HEIGHTS[method]} onBack={() => navigation.goBack()}>
@@ -33,7 +40,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           { value: 'email', label: t('auth.emailTab') },
         ]}
         value={method}
-        onChange={setMethod}
+        onChange={changeMethod}
       />
       <Column gap="xs">
         {/* Both forms stay mounted, so that switching keeps what was typed. */}

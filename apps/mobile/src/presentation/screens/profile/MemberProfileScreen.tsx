@@ -77,6 +77,7 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
   return (
     <Screen background="canvas">
       <ScreenHeader
+        title={t('profile.memberTitle')}
         endAction={
           query.currentData &&
           account?.id !== userId && <MemberMenu member={query.currentData} isBlocked={isBlocked} />

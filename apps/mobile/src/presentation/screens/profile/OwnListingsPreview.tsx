@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isBelowOneMillion } from '@tebdila/domain/money';
 import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,24 +21,35 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
 const TILE_COUNT = 3;
+const OVERLAY_STOPS = [0, 0.4, 1];
 
 function PreviewTile({ listing }: { listing: Listing }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { formatPrice, joinParts } = useFormatters();
+  const { formatPrice, formatMillions, formatDinars, joinParts } = useFormatters();
   const { Gradient } = useServices().components;
-  const price = formatPrice(listing.priceDzd);
+  const { title, priceDzd } = listing;
   return (
     <Touchable
-      aria-label={joinParts(listing.title, price)}
+      aria-label={joinParts(title, formatPrice(priceDzd))}
       onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       style={styles.tile}
     >
       <Photo url={listing.photos[0] ?? null} rendition="thumbnail" style={StyleSheet.absoluteFill} />
-      <Gradient colors={GRADIENTS.photoBottom} direction="vertical" style={styles.priceOverlay}>
-        <Text variant="caption" weight="bold" color="white" numberOfLines={2}>
-          {price}
+      <Gradient
+        colors={GRADIENTS.photoBottom}
+        direction="vertical"
+        locations={OVERLAY_STOPS}
+        style={styles.priceOverlay}
+      >
+        <Text variant="caption" weight="bold" color="white">
+          {formatMillions(priceDzd)}
         </Text>
+        {isBelowOneMillion(priceDzd) && (
+          <Text variant="caption" color="white">
+            {formatDinars(priceDzd)}
+          </Text>
+        )}
       </Gradient>
     </Touchable>
   );

@@ -31,8 +31,10 @@ function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
     transform: [{ translateX: withTiming(isOn ? onOffset : 0, { duration: MOTION.fadeInMs }) }],
   }));
   return (
-    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.muted }]}>
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.onPrimary }, thumbStyle]} />
+    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.border }]}>
+      <Animated.View
+        style={[styles.thumb, { backgroundColor: isOn ? colors.onPrimary : colors.muted }, thumbStyle]}
+      />
     </View>
   );
 }

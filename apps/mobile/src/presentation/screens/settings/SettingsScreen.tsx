@@ -90,11 +90,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </Section>
         {account && (
           <Section title={t('settings.account')}>
-            <ListRow
-              icon="pencil"
-              label={t('profile.edit')}
-              onPress={() => navigation.navigate('EditProfile')}
-            />
+            {!account.isSuspended && (
+              <ListRow
+                icon="pencil"
+                label={t('profile.edit')}
+                onPress={() => navigation.navigate('EditProfile')}
+              />
+            )}
             <SignOutRow />
             <ListRow
               icon="trash-2"
