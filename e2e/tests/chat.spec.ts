@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createConversationWithMembers } from '@tebdila/server/test/chat-factory';
+import { createConversationWithMembers, sendTextMessage } from '@tebdila/server/test/chat-factory';
 
 import { buildChatRoute, holdRecordButton } from '../support/chat';
 import { getButton, test } from '../support/fixtures';
@@ -45,4 +45,20 @@ test('acceptance 10: a text sent in airplane mode is pending, then delivered aft
   await expect(sellerPhone.getByText('I will bring the box.')).toHaveCount(1);
   await expect(buyerPhone.getByRole('img', { name: 'Read' })).toBeVisible();
   await expect(buyerPhone.getByText('Pending')).toBeHidden();
+});
+
+test('messages sent during a server restart arrive once in both directions', async ({
+  server,
+  openPhone,
+}) => {
+  const { seller, buyer, conversationId } = await createConversationWithMembers(server);
+  const buyerPhone = await openPhone({ user: buyer, route: buildChatRoute(conversationId) });
+  await buyerPhone.getByRole('textbox', { name: 'Message' }).fill('From the buyer');
+
+  await Promise.all([server.restartServer(), getButton(buyerPhone, 'Send').click()]);
+  await sendTextMessage(seller, conversationId, 'From the seller');
+
+  await expect(buyerPhone.getByText('From the seller')).toHaveCount(1);
+  await expect(buyerPhone.getByRole('img', { name: 'Sent' })).toBeVisible();
+  expect((await seller.get(`/conversations/${conversationId}/messages`)).body.items).toHaveLength(2);
 });

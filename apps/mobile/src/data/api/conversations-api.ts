@@ -1,10 +1,12 @@
 import type { Page } from '@tebdila/domain/schemas/common';
-import type {
-  Conversation,
-  ConversationFilter,
-  UnreadMessageCount,
+import {
+  CONVERSATION_FILTERS,
+  type Conversation,
+  type ConversationFilter,
+  type UnreadMessageCount,
 } from '@tebdila/domain/schemas/conversation';
 
+import type { RootState } from '../store/store-types';
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
 
 export const UNREAD_COUNT_TAG = { type: 'Conversation', id: 'unreadCount' } as const;
@@ -47,6 +49,14 @@ export const conversationsApi = baseApi.injectEndpoints({
     }),
   }),
 });
+
+export function selectListedConversation(state: RootState, conversationId: string): Conversation | undefined {
+  return CONVERSATION_FILTERS.flatMap(
+    filter => conversationsApi.endpoints.listConversations.select(filter)(state).data?.pages ?? [],
+  )
+    .flatMap(page => page.items)
+    .find(({ id }) => id === conversationId);
+}
 
 export const {
   useListConversationsInfiniteQuery,

@@ -46,7 +46,7 @@ export function createSocketClient(
   let handshakeRetryTimer: ReturnType<typeof setTimeout> | undefined;
   const resolversByClientId = new Map<string | null, (result: SendResult) => void>();
 
-  function reconnect(): void {
+  function replaceConnection(): void {
     clearTimeout(handshakeRetryTimer);
     socket?.disconnect().connect();
   }
@@ -55,7 +55,7 @@ export function createSocketClient(
   function scheduleHandshakeIfInactive(): void {
     if (socket && !socket.active) {
       clearTimeout(handshakeRetryTimer);
-      handshakeRetryTimer = setTimeout(reconnect, HANDSHAKE_RETRY_DELAY_MS * (0.5 + Math.random()));
+      handshakeRetryTimer = setTimeout(replaceConnection, HANDSHAKE_RETRY_DELAY_MS * (0.5 + Math.random()));
     }
   }
 
@@ -95,7 +95,7 @@ export function createSocketClient(
       clearTimeout(handshakeRetryTimer);
     },
 
-    reconnect,
+    reconnect: replaceConnection,
 
     isConnected: () => socket?.connected ?? false,
 
@@ -107,7 +107,7 @@ export function createSocketClient(
         resolversByClientId.set(message.clientId, resolve),
       );
       // A connection that gives no answer is presumed dead. Replacing it resolves every pending send.
-      const timer = setTimeout(reconnect, acknowledgementTimeoutMs);
+      const timer = setTimeout(replaceConnection, acknowledgementTimeoutMs);
       socket.emit('message:send', message);
 
       const result = await pendingResult;

@@ -44,7 +44,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_removed boolean NOT NULL DEFAULT false,
       sent_at timestamptz(3) NOT NULL,
       UNIQUE (conversation_id, sequence_number),
-      UNIQUE (sender_id, client_id),
+      CONSTRAINT messages_idempotency_key UNIQUE (sender_id, client_id),
       CHECK (sender_id IS NOT NULL OR type = 'system')
     );
     CREATE INDEX ON messages (media_key) WHERE media_key IS NOT NULL;

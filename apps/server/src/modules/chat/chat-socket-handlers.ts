@@ -24,7 +24,6 @@ function parsePayload<Payload>(schema: z.ZodType<Payload>, payload: unknown): Pa
 
 export function registerChatSocketHandlers(socket: UserSocket, context: Context): void {
   const { userId } = socket.data;
-  const messageWriter = getMessageWriter(context);
   let defaultConversationId: string | undefined;
 
   /** Answers any failure of `handleEvent` with `message:error`. */
@@ -55,7 +54,7 @@ export function registerChatSocketHandlers(socket: UserSocket, context: Context)
     }
     // This counter is in memory, so awaiting it cannot reorder the messages of a socket.
     await context.rateLimiter.consumeQuota('messages', userId);
-    const acknowledgement = await messageWriter.writeMessage({
+    const acknowledgement = await getMessageWriter(context, conversationId).writeMessage({
       ...message,
       conversationId,
       senderId: userId,

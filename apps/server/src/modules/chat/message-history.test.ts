@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import type { ApiResponse } from '../../../test/api-client';
-import { createConversationWithMembers, createMeeting, sendTextMessage } from '../../../test/chat-factory';
+import {
+  createConversation,
+  createConversationWithMembers,
+  createMeeting,
+  sendTextMessage,
+} from '../../../test/chat-factory';
+import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
 import type { TestUser } from '../../../test/user-factory';
@@ -86,6 +92,22 @@ describe('storeClientMessages', () => {
     await storeClientMessages(server.context, [message, message]);
 
     expect(getSequenceNumbers(await buyer.get(path))).toEqual([1]);
+  });
+
+  it('stores one copy when concurrent batches use a clientId in two conversations', async () => {
+    const [{ buyer, conversationId }, { seller: otherSeller }] = [
+      await createThread(0),
+      await createThread(0),
+    ];
+    const otherConversation = await createConversation(buyer, await createListing(otherSeller));
+    const message = buildTextMessage(buyer, conversationId);
+
+    await Promise.all([
+      storeClientMessages(server.context, [message]),
+      storeClientMessages(server.context, [{ ...message, conversationId: otherConversation.id }]),
+    ]);
+
+    expect((await server.pool.query('SELECT FROM messages')).rowCount).toBe(1);
   });
 
   it('leaves no gap for a refused message', async () => {

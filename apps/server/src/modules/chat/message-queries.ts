@@ -75,7 +75,12 @@ export async function listAcknowledgements(
     SELECT id, sequence_number, sender_id, client_id
     FROM unnest(${keys.map(key => key.senderId)}::bigint[], ${keys.map(key => key.clientId)}::text[])
       AS keys (sender_id, client_id)
-    JOIN messages USING (sender_id, client_id)
+    -- LIMIT keeps this an index lookup for each key. For a plain join the planner can choose to scan the table.
+    CROSS JOIN LATERAL (
+      SELECT id, sequence_number FROM messages
+      WHERE sender_id = keys.sender_id AND client_id = keys.client_id
+      LIMIT 1
+    ) AS stored
   `.execute(database);
   return rows;
 }

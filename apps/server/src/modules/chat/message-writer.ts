@@ -11,6 +11,8 @@ import {
 
 /** Bounds the time for which a batch holds its conversation locks. */
 const MAX_BATCH_SIZE = 250;
+/** With several writers, PostgreSQL stores one batch while this process emits the events of another. */
+const WRITER_COUNT = 3;
 
 interface Batch {
   messages: ClientMessage[];
@@ -19,8 +21,8 @@ interface Batch {
 
 /**
  * Group commit: the messages that arrive while one transaction runs are stored together by the next. An idle server
- * stores a message at once, and a busy one spreads each round trip and commit over many. Batches run one at a time,
- * so messages are stored in order of arrival.
+ * stores a message at once, and a busy one spreads each round trip and commit over many. A writer runs one batch at a
+ * time, so it stores messages in order of arrival.
  */
 class MessageWriter {
   private readonly context: Context;
@@ -64,11 +66,14 @@ class MessageWriter {
   }
 }
 
-const writersByContext = new WeakMap<Context, MessageWriter>();
+const writersByContext = new WeakMap<Context, MessageWriter[]>();
 
-/** Returns the writer that all sockets of one server share. */
-export function getMessageWriter(context: Context): MessageWriter {
-  const writer = writersByContext.get(context) ?? new MessageWriter(context);
-  writersByContext.set(context, writer);
-  return writer;
+/** Returns the same writer for every message of a conversation, so that writers never wait for each other's locks. */
+export function getMessageWriter(context: Context, conversationId: string): MessageWriter {
+  const writers = writersByContext.get(context) ?? [];
+  writersByContext.set(context, writers);
+
+  const index = Number(conversationId) % WRITER_COUNT;
+  writers[index] ??= new MessageWriter(context);
+  return writers[index];
 }

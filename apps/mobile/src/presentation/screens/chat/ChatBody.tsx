@@ -1,11 +1,8 @@
-import type { Conversation } from '@tebdila/domain/schemas/conversation';
-import type { Message } from '@tebdila/domain/schemas/message';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sendReadMarker } from '../../../data/chat/chat-thunks';
 import { getHighestContiguousNumber } from '../../../data/chat/thread';
-import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import { useServices } from '../../hooks/use-services';
 import { useAppDispatch } from '../../hooks/use-store';
@@ -14,17 +11,11 @@ import { useTheme } from '../../theme/theme';
 import { Composer } from './composer/Composer';
 import { MessageList } from './messages/MessageList';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import type { Chat } from './use-chat-query';
 import { useIsScreenVisible } from './use-is-screen-visible';
 import { useVoicePlayer } from './use-voice-player';
 
-interface ChatBodyProps {
-  conversation: Conversation;
-  thread: Message[];
-  /** The time of the thread's latest fetch, which follows every reconnection. */
-  fetchedAtMs: number | undefined;
-}
-
-export function ChatBody({ conversation, thread, fetchedAtMs }: ChatBodyProps): ReactElement {
+export function ChatBody({ conversation, thread, fetchedAtMs }: Chat): ReactElement {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { KeyboardAvoidingView } = useServices().components;
@@ -42,7 +33,7 @@ export function ChatBody({ conversation, thread, fetchedAtMs }: ChatBodyProps): 
     .at(-1)?.sequenceNumber;
   // A marker has no acknowledgement, so `fetchedAtMs` sends it again in case a dead connection dropped it.
   useEffect(() => {
-    if (isVisible && lastReceivedNumber !== undefined) {
+    if (isVisible && fetchedAtMs !== undefined && lastReceivedNumber !== undefined) {
       dispatch(sendReadMarker({ conversationId, sequenceNumber: lastReceivedNumber }));
     }
   }, [dispatch, conversationId, isVisible, lastReceivedNumber, fetchedAtMs]);
@@ -51,9 +42,6 @@ export function ChatBody({ conversation, thread, fetchedAtMs }: ChatBodyProps): 
     <>
       <KeyboardAvoidingView style={styles.body}>
         <MessageList conversation={conversation} thread={thread} scope={scope} player={player} />
-        <View style={styles.banner}>
-          <OfflineBanner />
-        </View>
         {readOnlyReason ? (
           <ReadOnlyNotice reason={readOnlyReason} otherMember={otherMember} />
         ) : (
@@ -69,5 +57,4 @@ export function ChatBody({ conversation, thread, fetchedAtMs }: ChatBodyProps): 
 const styles = StyleSheet.create({
   // Above the inset, which the enlarged record button overlaps.
   body: { flex: 1, zIndex: 1 },
-  banner: { position: 'absolute', top: SPACING.sm, start: 0, end: 0 },
 });

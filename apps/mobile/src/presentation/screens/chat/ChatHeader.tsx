@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/base/IconButton';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Column, Row } from '../../components/layout/Stack';
 import { Thumbnail } from '../../components/listing/Thumbnail';
 import { Avatar } from '../../components/member/Avatar';
@@ -97,6 +98,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation | unde
         )}
       </Row>
       {conversation && <ListingStrip conversation={conversation} />}
+      <OfflineBanner />
     </Column>
   );
 }

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useGetConversationQuery } from '../../../data/api/conversations-api';
-import { useGetThreadQuery } from '../../../data/api/messages-api';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { Column } from '../../components/layout/Stack';
@@ -10,28 +8,19 @@ import { useTheme } from '../../theme/theme';
 import { ChatBody } from './ChatBody';
 import { ChatHeader } from './ChatHeader';
 import { ThreadSkeleton } from './ThreadSkeleton';
+import { useChatQuery } from './use-chat-query';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { conversationId } = route.params;
   const { colors } = useTheme();
-  const conversationQuery = useGetConversationQuery(conversationId);
-  const threadQuery = useGetThreadQuery(conversationId);
-
-  const { currentData: conversation } = conversationQuery;
-  const { currentData: thread } = threadQuery;
-  const chatQuery = {
-    currentData: conversation && thread && { conversation, thread },
-    error: conversationQuery.error ?? threadQuery.error,
-    isFetching: conversationQuery.isFetching || threadQuery.isFetching,
-    refetch: () => Promise.all([conversationQuery.refetch(), threadQuery.refetch()]),
-  };
+  const chatQuery = useChatQuery(conversationId);
 
   return (
     <Screen background="card">
-      <ChatHeader conversation={conversation} />
+      <ChatHeader conversation={chatQuery.conversation} />
       <Column isFlexible style={{ backgroundColor: colors.canvas }}>
         <QueryContent query={chatQuery} skeleton={<ThreadSkeleton />}>
-          {chat => <ChatBody key={conversationId} {...chat} fetchedAtMs={threadQuery.fulfilledTimeStamp} />}
+          {chat => <ChatBody key={conversationId} {...chat} />}
         </QueryContent>
       </Column>
     </Screen>

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { buildConversation, buildMessage, stubChat } from '../../../../test/chat-stub';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
-import { setUpStubServer, StubError } from '../../../../test/stub-server';
+import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
 import * as textBubbleModule from './messages/TextBubble';
 
 const server = setUpStubServer();
@@ -244,6 +244,16 @@ describe('the inbox', () => {
     await openInbox();
 
     expect(screen.getAllByText('iPhone 13 128 Go')).toHaveLength(1);
+  });
+
+  it('opens a listed chat for writing when its requests get no response', async () => {
+    server.stubRoute('GET /conversations/8', NO_RESPONSE);
+    server.stubRoute('GET /conversations/8/messages', NO_RESPONSE);
+    fireEvent.press(await openInbox());
+
+    await pressControl('Is it still available?');
+
+    expect(await within(screen.getByLabelText('Conversation')).findByText('Pending')).toBeOnTheScreen();
   });
 
   it('requests the chosen filter', async () => {

@@ -14,8 +14,8 @@ import { createStylesHook } from '../../../theme/theme';
 
 const HOLD_DELAY_MS = 200;
 const CANCEL_DISTANCE = 90;
-const HELD_SCALE = 1.3;
-const MAX_HALO_GROWTH = 0.4;
+const HELD_SCALE = 1.2;
+const MAX_HALO_GROWTH = 0.2;
 const TRANSITION = { duration: 120 };
 
 interface RecordButtonProps {
@@ -84,7 +84,7 @@ export function RecordButton({ recording, onStart, onFinish, onCancel }: RecordB
 }
 
 const useStyles = createStylesHook(colors => ({
-  halo: { position: 'absolute', inset: -4, borderRadius: RADII.round, backgroundColor: colors.dangerFill },
+  halo: { position: 'absolute', inset: -2, borderRadius: RADII.round, backgroundColor: colors.dangerFill },
   button: {
     width: SIZES.touchTarget,
     aspectRatio: 1,

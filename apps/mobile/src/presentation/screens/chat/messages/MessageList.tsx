@@ -87,7 +87,7 @@ export function MessageList({ conversation, thread, scope, player }: MessageList
     <Column style={styles.listStart}>
       {!hasOlderMessages(thread) && <ThreadStart otherMember={otherMember} isEmpty={items.length === 0} />}
       {olderPage.isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
-      <ErrorNotice error={olderPage.error} onRetry={loadOlderPage} />
+      {hasOlderMessages(thread) && <ErrorNotice error={olderPage.error} onRetry={loadOlderPage} />}
     </Column>
   );
 
