@@ -1,6 +1,5 @@
 import type { Coordinates } from '@tebdila/domain/geo';
 import { MAX_PRICE_DZD, MIN_PRICE_DZD } from '@tebdila/domain/limits';
-import { LISTING_MODES } from '@tebdila/domain/schemas/listing';
 import type { TextQuery } from '@tebdila/domain/search/text-query';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -11,6 +10,9 @@ import type { FeedPosition, FeedSearch } from './feed-search';
 // PostgreSQL hashes each NOT IN subquery once per statement. NOT EXISTS would probe an index for every row.
 
 export type Condition = RawBuilder<boolean>;
+
+/** The predicate of the feed's partial indexes. With parameters in it, a reused plan could not choose them. */
+export const IS_SHOWN_IN_FEED: Condition = sql`status IN ('active', 'reserved')`;
 
 export function isShownInFeed({ status }: { status: ListingStatus }): boolean {
   return status === 'active' || status === 'reserved';
@@ -54,12 +56,13 @@ function formatTsquery(textQuery: TextQuery): string {
 /** Every criterion of `search` except its area and its cursor. */
 export function buildListingCondition(search: FeedSearch, now: Date): Condition {
   const { category, mode, min, max, textQuery, viewerId, includeSaved } = search;
-  // An absent mode or price becomes a value that excludes nothing, which keeps the prepared statements few.
-  const conditions: Condition[] = [
-    sql`status IN ('active', 'reserved')`,
-    sql`mode = ANY(${mode ? [mode, 'both'] : LISTING_MODES})`,
-    sql`price_dzd BETWEEN ${min ?? MIN_PRICE_DZD} AND ${max ?? MAX_PRICE_DZD}`,
-  ];
+  const conditions: Condition[] = [IS_SHOWN_IN_FEED];
+  if (mode) {
+    conditions.push(sql`mode = ANY(${[mode, 'both']})`);
+  }
+  if (min !== undefined || max !== undefined) {
+    conditions.push(sql`price_dzd BETWEEN ${min ?? MIN_PRICE_DZD} AND ${max ?? MAX_PRICE_DZD}`);
+  }
   if (category) {
     conditions.push(sql`category = ${category}`);
   }

@@ -151,6 +151,8 @@ describe('swap match alerts', () => {
 
   it('tells only the member whose favourite makes a match mutual', async () => {
     const { viewer, seller, bicycle } = await createMatch();
+    await server.runDueJobs();
+
     await viewer.put(`/favourites/${bicycle.id}`);
 
     expect(await runJobsAndListAlerts(viewer)).toEqual([bicycle.id]);
