@@ -35,6 +35,22 @@ test('acceptance 11: an approved verification puts the badge on the profile and 
   await expect(visitorPhone.getByRole('img', { name: 'Verified identity' })).toBeVisible();
 });
 
+test('Share passes the title, the price and the address of the listing page', async ({
+  server,
+  openPhone,
+}) => {
+  const listing = await createListing(await createUser(server));
+  const phone = await openPhone({ route: { name: 'ListingDetail', params: { listingId: listing.id } } });
+  // The preview's stand-in for the share sheet writes to the clipboard.
+  await phone.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+
+  await getButton(phone, 'Share').click();
+
+  await expect
+    .poll(() => phone.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`iPhone 13 128 Go, 4.5 millions on Tebdila ${server.url}/l/${listing.id}`);
+});
+
 test('a shared link opens its listing after onboarding on a new install', async ({ server, openPhone }) => {
   const listing = await createListing(await createUser(server), { description: 'Battery at 91%' });
   const phone = await openPhone({ isNewInstall: true, deepLink: `${server.url}/l/${listing.id}` });

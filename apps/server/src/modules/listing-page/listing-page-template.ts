@@ -36,7 +36,7 @@ export const renderListing = compileTemplate(`
     <% for (const tag of it.tags) { %><span class="tag"><%= tag %></span><% } %>
   </p>
   <% for (const { title, text } of it.sections) { %>
-  <section><h2><%= title %></h2><p class="muted seller-text" dir="auto"><%= text %></p></section>
+  <section><h2><%= title %></h2><p class="muted seller-text"><bdi><%= text %></bdi></p></section>
   <% } %>
 </div>
 <div class="card">
