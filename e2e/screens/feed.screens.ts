@@ -82,7 +82,7 @@ test('deck states', async ({ openPhone, t }) => {
   await captureScreen(phone, 'empty');
 
   await failRequests(phone, '/listings');
-  await getButton(phone, t('feed.checkAgain')).click();
+  await getButton(phone, t('feed.widenTo', { radius: t('distance.km', { distance: 50 }) })).click();
   await phone.getByText(t('states.errorTitle')).waitFor();
   await captureScreen(phone, 'error');
 

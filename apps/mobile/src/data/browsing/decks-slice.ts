@@ -21,7 +21,7 @@ export interface Swipe {
 }
 
 /** A deck is a queue: a swipe removes its head, so its size does not grow with the length of a session. */
-export interface Deck {
+interface Deck {
   /** Identifies the location and filters that `items` were loaded for. */
   criteriaKey: string | null;
   items: DeckItem[];
@@ -47,13 +47,6 @@ function removeItem(deck: Deck, listingId: string): void {
   deck.removedIds = [...deck.removedIds, listingId].slice(-MAX_REMOVED_IDS);
 }
 
-/** The top card can be under the user's finger, so a reload updates its fields and never replaces it. */
-function keepTopItem(deck: Deck, reloadedItems: DeckItem[]): void {
-  deck.items = deck.items
-    .slice(0, 1)
-    .map(topItem => reloadedItems.find(item => item.id === topItem.id) ?? topItem);
-}
-
 function appendPage(deck: Deck, page: Page<DeckItem>): void {
   const excludedIds = new Set([
     ...deck.removedIds,
@@ -64,6 +57,19 @@ function appendPage(deck: Deck, page: Page<DeckItem>): void {
   deck.nextCursor = page.nextCursor;
 }
 
+function reloadDeck(deck: Deck, firstPage: Page<DeckItem>): void {
+  // The server cannot leave out a visitor's hides. Starting over would download every hidden page again.
+  const isWholePageSwiped = firstPage.items.length === 0 && firstPage.nextCursor !== null;
+  if (isWholePageSwiped && deck.nextCursor !== null) {
+    return;
+  }
+  // The top card can be under the user's finger, so a reload updates its fields and never replaces it.
+  deck.items = deck.items
+    .slice(0, 1)
+    .map(topItem => firstPage.items.find(item => item.id === topItem.id) ?? topItem);
+  appendPage(deck, firstPage);
+}
+
 export const decksSlice = createSlice({
   name: 'decks',
   initialState,
@@ -71,18 +77,14 @@ export const decksSlice = createSlice({
     addDeckPage(state, { payload: { deckName, criteriaKey, cursor, page } }: PayloadAction<ReceivedPage>) {
       const deck = state[deckName];
       const hasSameCriteria = deck.criteriaKey === criteriaKey;
-      if (cursor !== null) {
-        if (hasSameCriteria && cursor === deck.nextCursor) {
-          appendPage(deck, page);
-        }
-        return;
-      }
-      if (hasSameCriteria) {
-        keepTopItem(deck, page.items);
-      } else {
+      if (cursor === null && hasSameCriteria) {
+        reloadDeck(deck, page);
+      } else if (cursor === null) {
         Object.assign(deck, { criteriaKey, items: [], lastSwipe: null });
+        appendPage(deck, page);
+      } else if (hasSameCriteria && cursor === deck.nextCursor) {
+        appendPage(deck, page);
       }
-      appendPage(deck, page);
     },
     applySwipe(state, { payload: { deckName, swipe } }: PayloadAction<{ deckName: DeckName; swipe: Swipe }>) {
       state[deckName].lastSwipe = swipe;

@@ -50,7 +50,7 @@ function DeckEnd({ deck, emptyState }: DeckProps): ReactElement {
       secondaryAction={
         deck.lastSwipe
           ? { label: t('deck.undo'), icon: 'undo-2', onPress: () => dispatch(undoLastSwipe(deck.deckName)) }
-          : { label: t('feed.checkAgain'), onPress: deck.reloadDeck }
+          : { label: t('feed.checkAgain'), isLoading: deck.isReloading, onPress: deck.reloadDeck }
       }
     />
   );

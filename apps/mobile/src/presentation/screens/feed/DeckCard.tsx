@@ -34,7 +34,7 @@ interface DeckCardProps {
     status?: Listing['status'];
   };
   photoIndex?: number;
-  /** Limits the title to one line. */
+  /** Limits the title to one smaller line. */
   isCompact?: boolean;
 }
 
@@ -69,7 +69,7 @@ function CardSummary({ listing, isCompact }: DeckCardProps): ReactElement {
       </Row>
       <Row gap="sm" style={styles.titleLine}>
         <Column gap="xs" isFlexible>
-          <Text variant="heading" numberOfLines={isCompact ? 1 : 2}>
+          <Text variant={isCompact ? 'label' : 'heading'} numberOfLines={isCompact ? 1 : 2}>
             {listing.title}
           </Text>
           <Row gap="xs">
@@ -120,6 +120,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: RADII.deckCard,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: THEMES.media.colors.field,
     backgroundColor: THEMES.media.colors.card,
   },
   summary: { padding: SPACING.lg, paddingTop: SUMMARY_FADE_HEIGHT },

@@ -69,7 +69,10 @@ function MemberMatches({ ownListingId, onChangeOwnListing }: MatchesTabProps): R
         />
       </FeedToolbar>
       <Deck
-        deck={{ ...deck, isLoading: deck.isLoading || listingsQuery.isFetching }}
+        deck={{
+          ...deck,
+          isLoading: deck.isLoading || (listingsQuery.isFetching && !listingsQuery.currentData),
+        }}
         emptyState={{ ...ILLUSTRATION, ...describeEmptyDeck() }}
       />
     </>

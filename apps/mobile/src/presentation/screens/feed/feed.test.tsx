@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { AppState, Image } from 'react-native';
 
 import {
   buildFeedItem,
@@ -166,6 +166,20 @@ describe('states', () => {
     await pressControl('Hide');
 
     expect(await screen.findByText('You have seen them all')).toBeOnTheScreen();
+  });
+
+  it('reloads the deck when the app returns after 15 minutes', async () => {
+    const addListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+    openFeedWith([]);
+    await screen.findByText('No listings nearby');
+    stubFeed(server, 1);
+    const laterTimeMs = Date.now() + 15 * 60 * 1000;
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(laterTimeMs);
+
+    addListener.mock.calls.forEach(([, listener]) => listener('active'));
+
+    clock.mockRestore();
+    expect(await findListing(1)).toBeOnTheScreen();
   });
 
   it('loads the deck on Retry after an error', async () => {

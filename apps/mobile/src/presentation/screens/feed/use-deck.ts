@@ -18,8 +18,9 @@ export interface DeckState {
   deckName: DeckName;
   items: DeckItem[];
   lastSwipe: Swipe | null;
-  /** True while more cards can still arrive. */
+  /** True until the last page has arrived. A reload does not set it, so an empty state stays in view. */
   isLoading: boolean;
+  isReloading: boolean;
   /** The error of the request that would bring more cards. */
   error: unknown;
   reloadDeck: () => void;
@@ -69,7 +70,8 @@ export function useDeck(deckName: DeckName, filters: Filters | MatchFilters): De
     deckName,
     items,
     lastSwipe: deck?.lastSwipe ?? null,
-    isLoading: !error && (isFetching || deck === undefined || nextCursor !== undefined),
+    isLoading: !error && (!firstPage.currentData || !deck || nextCursor !== undefined),
+    isReloading: firstPage.isFetching,
     error,
     reloadDeck: () => void firstPage.refetch(),
   };

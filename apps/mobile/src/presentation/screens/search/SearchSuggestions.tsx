@@ -25,13 +25,13 @@ export function SearchSuggestions({ onSelectQuery, onSelectCategory }: SearchSug
   const recentQueries = useAppSelector(state => state.browsing.recentSearches);
 
   function selectQuery(query: string): void {
-    onSelectQuery(query);
     Keyboard.dismiss();
+    onSelectQuery(query);
   }
 
   function selectCategory(category: Category): void {
-    onSelectCategory(category);
     Keyboard.dismiss();
+    onSelectCategory(category);
   }
 
   return (

@@ -1,0 +1,75 @@
+import { browsingSlice } from './browsing-slice';
+import { addDeckPage, applySwipe } from './decks-slice';
+import { addRecentSearch } from './recent-searches-slice';
+
+function reduceActions(actions) {
+  return actions.reduce((state, action) => browsingSlice.reducer(state, action), undefined);
+}
+
+function buildPageAction(ids: string[], { nextCursor = null, ...overrides } = {}) {
+  const page = { items: ids.map(id => ({ id })), nextCursor };
+  return addDeckPage({ deckName: 'nearby', criteriaKey: 'algiers', cursor: null, page, ...overrides });
+}
+
+function getItemIds(deck) {
+  return deck.items.map(item => item.id);
+}
+
+describe('a deck of cards 1 and 2', () => {
+  it.each([
+    {
+      name: 'the next page',
+      action: buildPageAction(['2', '3'], { cursor: '20' }),
+      expectedIds: ['1', '2', '3'],
+    },
+    { name: 'a reloaded first page', action: buildPageAction(['9']), expectedIds: ['1', '9'] },
+    {
+      name: 'a first page of swiped listings',
+      action: buildPageAction([], { nextCursor: '10' }),
+      expectedIds: ['1', '2'],
+    },
+    {
+      name: 'a first page for other criteria',
+      action: buildPageAction(['9'], { criteriaKey: 'oran' }),
+      expectedIds: ['9'],
+    },
+    {
+      name: 'a later page for other criteria',
+      action: buildPageAction(['9'], { criteriaKey: 'oran', cursor: '20' }),
+      expectedIds: ['1', '2'],
+    },
+  ])('holds $expectedIds after $name', ({ action, expectedIds }) => {
+    const { decks } = reduceActions([buildPageAction(['1', '2'], { nextCursor: '20' }), action]);
+
+    expect(getItemIds(decks.nearby)).toEqual(expectedIds);
+  });
+});
+
+describe('the deck of matches', () => {
+  it.each([
+    { type: 'hide', expectedIds: [] },
+    { type: 'save', expectedIds: ['1'] },
+  ])('holds $expectedIds after a $type of card 1 in the nearby deck', ({ type, expectedIds }) => {
+    const { decks } = reduceActions([
+      buildPageAction(['1'], { deckName: 'matches' }),
+      applySwipe({ deckName: 'nearby', swipe: { item: { id: '1' }, type } }),
+    ]);
+
+    expect(getItemIds(decks.matches)).toEqual(expectedIds);
+  });
+});
+
+describe('recent searches', () => {
+  it.each([
+    {
+      name: 'the latest spelling of a query',
+      queries: ['velo', 'frigo', 'Vélo'],
+      expectedQueries: ['Vélo', 'frigo'],
+    },
+    { name: 'the latest eight queries', queries: [...'abcdefghi'], expectedQueries: [...'ihgfedcb'] },
+  ])('keeps $name', ({ queries, expectedQueries }) => {
+    const { recentSearches } = reduceActions(queries.map(query => addRecentSearch(query)));
+
+    expect(recentSearches).toEqual(expectedQueries);
+  });
+});
