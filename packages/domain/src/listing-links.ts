@@ -1,7 +1,7 @@
 import { idSchema } from './schemas/common';
 
-export const APP_URL = 'tebdila://';
-const APP_LINK_PREFIX = `${APP_URL}listing/`;
+/** The scheme and host that the Android manifest registers. Without a listing id, the link only opens the app. */
+export const APP_LINK_PREFIX = 'tebdila://listing/';
 
 /** The address of a listing's web page, which members share. */
 export function buildListingPageUrl(serverUrl: string, listingId: string): string {

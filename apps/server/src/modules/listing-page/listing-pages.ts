@@ -1,5 +1,5 @@
 import type { Language } from '@tebdila/domain/languages';
-import { APP_URL, buildListingAppUrl, buildListingPageUrl } from '@tebdila/domain/listing-links';
+import { APP_LINK_PREFIX, buildListingAppUrl, buildListingPageUrl } from '@tebdila/domain/listing-links';
 import { getRenditionPath, parsePhotoMetadata } from '@tebdila/domain/photo-urls';
 import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { PublicUser } from '@tebdila/domain/schemas/user';
@@ -102,7 +102,7 @@ export function buildMissingListingPage(language: Language): WebPage {
     iconPath: SEARCH_ICON_PATH,
     title,
     message: t('web.listingGoneMessage'),
-    link: { url: APP_URL, label: t('web.openApp') },
+    link: { url: APP_LINK_PREFIX, label: t('web.openApp') },
   });
   return { language, title, content, status: 404 };
 }
