@@ -12,7 +12,6 @@ import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/layout/Stack';
-import { Photo } from '../../components/listing/Photo';
 import { useServices } from '../../hooks/use-services';
 import { useAppSelector } from '../../hooks/use-store';
 import { GRADIENTS } from '../../theme/colors';
@@ -20,6 +19,7 @@ import { SCREEN_MARGIN, SIZES, SPACING } from '../../theme/metrics';
 import { ReservationCard } from '../deals/ReservationCard';
 import { SimilarListings } from '../listing-grid/SimilarListings';
 import { PhotoPager } from '../photo-viewer/PhotoPager';
+import { ProgressivePhoto } from '../photo-viewer/ProgressivePhoto';
 import { BuyerFooter } from './BuyerFooter';
 import { CategoryTag } from './CategoryTag';
 import { DetailToolbar } from './DetailToolbar';
@@ -34,10 +34,6 @@ const PHOTO_ASPECT_RATIO = 0.95;
 const MAX_PHOTO_HEIGHT_FRACTION = 0.5;
 /** How far the summary card extends over the photo. */
 const CARD_OVERLAP = 56;
-
-function renderCardPhoto(url: string): ReactElement {
-  return <Photo url={url} rendition="card" style={StyleSheet.absoluteFill} />;
-}
 
 export function DetailContent({
   listing,
@@ -59,6 +55,13 @@ export function DetailContent({
   const photoHeight = Math.min(width / PHOTO_ASPECT_RATIO, height * MAX_PHOTO_HEIGHT_FRACTION);
   const toolbarHeight = insets.top + SIZES.touchTarget + 2 * SPACING.sm;
   const visiblePhotoHeight = photoHeight - CARD_OVERLAP - toolbarHeight;
+
+  function renderCardPhoto(url: string): ReactElement {
+    const previewRendition = url === photos[0] ? 'thumbnail' : 'card';
+    return (
+      <ProgressivePhoto url={url} previewRendition={previewRendition} rendition="card" resizeMode="cover" />
+    );
+  }
 
   function openViewer(): void {
     navigation.navigate('PhotoViewer', { urls: photos, initialIndex: index });
@@ -101,7 +104,7 @@ export function DetailContent({
             <Notice tone="primary" icon="handshake" message={t('listingDetail.sold')} />
           )}
           {status === 'archived' && (
-            <Notice tone="warning" icon="archive" message={t('listingDetail.archived')} />
+            <Notice tone="primary" icon="archive" message={t('listingDetail.archived')} />
           )}
           {detail && <ReservationCard listing={detail} />}
           {isOwner && <SwapMatchesLink listing={listing} />}

@@ -58,7 +58,11 @@ export function DetailToolbar({ listing, detail, isOwner, isOpaque }: DetailTool
         />
       )}
       {!isOwner && (
-        <FavouriteButton listingId={listing.id} isInitiallyFavourite={detail?.isFavourite ?? false} />
+        <FavouriteButton
+          listingId={listing.id}
+          isInitiallyFavourite={detail?.isFavourite ?? false}
+          variant={variant}
+        />
       )}
       <DetailMenuButton listing={listing} isOwner={isOwner} variant={variant} />
     </Row>

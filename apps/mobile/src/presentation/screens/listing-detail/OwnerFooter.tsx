@@ -23,7 +23,7 @@ export function OwnerFooter({ listing, detail }: ListingDetailProps): ReactEleme
         <Button
           label={t('common.edit')}
           icon="pencil"
-          variant="neutral"
+          variant="tinted"
           isCompact
           onPress={editListing}
           style={styles.button}

@@ -37,7 +37,7 @@ export function SummaryCard({ listing }: { listing: Listing }): ReactElement {
 
   return (
     <Card gap="sm">
-      <Row gap="sm" style={styles.wrappingRow}>
+      <Row gap="sm" style={styles.priceLine}>
         <Column>
           {listing.mode === 'swap' && (
             <Text variant="caption" color="muted" style={styles.priceLabel}>
@@ -56,7 +56,7 @@ export function SummaryCard({ listing }: { listing: Listing }): ReactElement {
         {listing.title}
       </Text>
       <Divider />
-      <Row gap="sm" style={styles.wrappingRow}>
+      <Row gap="md" style={styles.facts}>
         <Fact label={t('listingFields.condition')} value={t(`conditions.${listing.condition}`)} />
         <Fact label={t('listingDetail.distance')} value={joinParts(distance, formatWilaya(listing.wilaya))} />
         <Fact label={t('listingDetail.published')} value={formatTimeAgo(listing.createdAt, now, language)} />
@@ -66,7 +66,8 @@ export function SummaryCard({ listing }: { listing: Listing }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  priceLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
   priceLabel: { marginBottom: SPACING.xs },
-  fact: { maxWidth: '100%' },
+  facts: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  fact: { flexShrink: 1, maxWidth: '46%' },
 });

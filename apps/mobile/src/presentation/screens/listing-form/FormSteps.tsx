@@ -68,8 +68,6 @@ export function FormSteps({ content, isSaved, seller }: FormStepsProps): ReactEl
   }
 
   const stepProps = { values, isSaved, onChange: saveValues };
-  // A discarded draft has empty values for as long as the screen takes to close.
-  const canPreview = isSaved || isEdit;
   return (
     <Screen>
       <FormHeader isEdit={isEdit} onClose={requestExit} />
@@ -84,7 +82,7 @@ export function FormSteps({ content, isSaved, seller }: FormStepsProps): ReactEl
       {stepNumber === 2 && (
         <TermsStep {...stepProps} onBack={() => setStepNumber(1)} onContinue={() => setStepNumber(3)} />
       )}
-      {stepNumber === 3 && canPreview && (
+      {stepNumber === 3 && (
         <PreviewStep
           values={values}
           isSaved={isSaved}

@@ -12,25 +12,24 @@ import { Touchable } from '../../components/base/Touchable';
 import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
-import { Photo } from '../../components/listing/Photo';
 import { Thumbnail } from '../../components/listing/Thumbnail';
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import type { ScreenProps } from '../../navigation/route-types';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { ThemeContext, THEMES } from '../../theme/theme';
 import { PhotoPager } from './PhotoPager';
+import { ProgressivePhoto } from './ProgressivePhoto';
 import { usePhotoZoom } from './use-photo-zoom';
 
-/** The card rendition, which is usually cached, shows while the current photo's original loads over it. */
+/** Only the current photo loads its original. */
 function renderFullPhoto(url: string, isCurrent: boolean): ReactElement {
-  const hasRenditions = parsePhotoMetadata(url) !== undefined;
   return (
-    <>
-      <Photo url={url} rendition="card" resizeMode="contain" style={StyleSheet.absoluteFill} />
-      {isCurrent && hasRenditions && (
-        <Photo url={url} rendition="original" resizeMode="contain" style={StyleSheet.absoluteFill} />
-      )}
-    </>
+    <ProgressivePhoto
+      url={url}
+      previewRendition="card"
+      rendition={isCurrent ? 'original' : 'card'}
+      resizeMode="contain"
+    />
   );
 }
 

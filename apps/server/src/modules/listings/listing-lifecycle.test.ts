@@ -1,0 +1,254 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { getItemIds } from '../../../test/api-client';
+import { createConversation } from '../../../test/chat-factory';
+import {
+  createCashOffer,
+  createSwapOffer,
+  joinWaitlist,
+  reserveListing,
+  sellListing,
+} from '../../../test/deal-factory';
+import { createListing } from '../../../test/listing-factory';
+import { setUpServer } from '../../../test/server-fixture';
+import { connectSocket, waitForEvent } from '../../../test/socket-client';
+import { createUser, insertBlockRow } from '../../../test/user-factory';
+import { updateUser } from '../users/user-queries';
+
+const server = await setUpServer();
+let seller, buyer, listing, path;
+
+beforeEach(async () => {
+  [seller, buyer] = await Promise.all([createUser(server), createUser(server)]);
+  listing = await createListing(seller, {
+    priceDzd: 10_050,
+    description: 'Boxed',
+    swapWishes: 'PS5',
+    wishCategories: ['home'],
+  });
+  path = `/listings/${listing.id}`;
+});
+
+const STATUS_SETUPS = {
+  active: async () => undefined,
+  reserved: () => reserveListing(seller, buyer, listing),
+  sold: () => sellListing(seller, buyer, listing),
+  archived: () => seller.post(`${path}/archive`),
+  deleted: () => seller.delete(path),
+};
+
+describe('GET /listings/:id', () => {
+  it.each([
+    ['active', 200, 200],
+    ['reserved', 200, 200],
+    ['sold', 200, 200],
+    ['archived', 404, 200],
+    ['deleted', 404, 404],
+  ])('answers status %s with %i for a visitor, %i for the seller', async (status, ...expectedStatuses) => {
+    await STATUS_SETUPS[status]();
+
+    const responses = [await server.visitor.get(path), await seller.get(path)];
+
+    expect(responses.map(response => response.status)).toEqual(expectedStatuses);
+  });
+
+  it('tells the viewer that they saved the listing', async () => {
+    await buyer.put(`/favourites/${listing.id}`);
+
+    expect((await buyer.get(path)).body.isFavourite).toBe(true);
+  });
+});
+
+describe.each([
+  ['blocked the viewer', () => insertBlockRow(seller, buyer)],
+  ['is blocked by the viewer', () => insertBlockRow(buyer, seller)],
+  ['is suspended', () => updateUser(server.context, seller.id, { suspendedAt: new Date(0) })],
+])('a seller who %s', (_description, hideSeller) => {
+  beforeEach(async () => void (await hideSeller()));
+
+  it('has no listing detail', async () => {
+    expect((await buyer.get(path)).body.error.code).toBe('listing_not_found');
+  });
+
+  it('has no listings on their profile', async () => {
+    expect(getItemIds(await buyer.get(`/users/${seller.id}/listings`))).toEqual([]);
+  });
+});
+
+describe('PATCH /listings/:id', () => {
+  it('leaves every other field of a 10,050 DZD listing when the title changes', async () => {
+    await server.advanceClock({ hours: 1 });
+
+    const response = await seller.patch(path, { title: 'iPhone 13 blanc' });
+
+    expect(response.body).toEqual({
+      ...listing,
+      title: 'iPhone 13 blanc',
+      priceDzd: 10_050,
+      updatedAt: '2100-01-04T10:00:00.000Z',
+    });
+  });
+
+  it('makes the new title searchable at the new position', async () => {
+    await seller.patch(path, { title: 'Vélo de ville', geo: { lat: 35.7, lng: -0.63 } });
+
+    expect(getItemIds(await buyer.get('/listings?lat=35.7&lng=-0.63&radius=5&q=velo'))).toEqual([listing.id]);
+  });
+
+  it('clears the wishes when the mode becomes cash', async () => {
+    const response = await seller.patch(path, { mode: 'cash' });
+
+    expect(response.body).toMatchObject({ swapWishes: null, wishCategories: [] });
+  });
+
+  it.each([
+    ['swap', 'declined'],
+    ['cash', 'pending'],
+  ])('with mode %s leaves a cash offer %s', async (mode, expectedStatus) => {
+    const offer = await createCashOffer(buyer, listing);
+
+    await seller.patch(path, { mode });
+
+    expect((await buyer.get(`/offers/${offer.id}`)).body.status).toBe(expectedStatus);
+  });
+
+  it('emits listing:update to a chat partner', async () => {
+    await createConversation(buyer, listing);
+    const event = waitForEvent(await connectSocket(buyer), 'listing:update');
+
+    await seller.patch(path, { priceDzd: 9000 });
+
+    expect(await event).toEqual({ listingId: listing.id });
+  });
+});
+
+describe('commands', () => {
+  const COMMANDS = {
+    edit: user => user.patch(path, { title: 'Another title' }),
+    archive: user => user.post(`${path}/archive`),
+    republish: user => user.post(`${path}/republish`),
+    delete: user => user.delete(path),
+  };
+
+  it.each(Object.keys(COMMANDS))('forbids another member to %s', async command => {
+    expect((await COMMANDS[command](buyer)).status).toBe(403);
+  });
+
+  it.each([
+    ['edit', 'archived', 'archived'],
+    ['archive', 'active', 'archived'],
+    ['archive', 'reserved', 'archived'],
+    ['archive', 'archived', 'archived'],
+    ['republish', 'archived', 'active'],
+    ['republish', 'active', 'active'],
+  ])('%s takes status %s to %s', async (command, status, expectedStatus) => {
+    await STATUS_SETUPS[status]();
+
+    expect((await COMMANDS[command](seller)).body.status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['edit', 'reserved', 'listing_not_editable'],
+    ['edit', 'sold', 'listing_not_editable'],
+    ['archive', 'sold', 'listing_not_archivable'],
+    ['republish', 'reserved', 'listing_not_archived'],
+    ['republish', 'sold', 'listing_not_archived'],
+    ['republish', 'deleted', 'listing_not_found'],
+  ])('%s refuses status %s with %s', async (command, status, expectedCode) => {
+    await STATUS_SETUPS[status]();
+
+    expect((await COMMANDS[command](seller)).body.error.code).toBe(expectedCode);
+  });
+
+  it('keeps createdAt on republishing', async () => {
+    await COMMANDS.archive(seller);
+    await server.advanceClock({ days: 1 });
+
+    expect((await COMMANDS.republish(seller)).body.createdAt).toBe('2100-01-04T09:00:00.000Z');
+  });
+
+  it('lets the buyer review a sold listing that the seller deleted', async () => {
+    await STATUS_SETUPS.sold();
+    const deletion = await COMMANDS.delete(seller);
+
+    const response = await buyer.post('/reviews', { listingId: listing.id, stars: 1 });
+
+    expect([deletion.status, response.status]).toEqual([204, 201]);
+  });
+
+  describe.each(['archive', 'delete'])('%s', command => {
+    it.each([
+      ['on the listing', () => createCashOffer(buyer, listing)],
+      ['that offers the listing', async () => createSwapOffer(seller, await createListing(buyer), [listing])],
+    ])('withdraws an offer %s', async (_description, createOffer) => {
+      const offer = await createOffer();
+
+      await COMMANDS[command](seller);
+
+      expect((await buyer.get(`/offers/${offer.id}`)).body.status).toBe('withdrawn');
+    });
+
+    it('counts a reservation as cancelled by the seller', async () => {
+      await STATUS_SETUPS.reserved();
+
+      await COMMANDS[command](seller);
+
+      expect((await seller.get('/me')).body.cancelledDeals).toBe(1);
+    });
+
+    it('clears the waiting list', async () => {
+      await STATUS_SETUPS.reserved();
+      await joinWaitlist(await createUser(server), listing);
+
+      await COMMANDS[command](seller);
+
+      expect(await server.context.database.selectFrom('waitlistEntries').selectAll().execute()).toEqual([]);
+    });
+  });
+});
+
+describe("a seller's lists", () => {
+  it.each(['active', 'reserved', 'sold', 'archived'])(
+    'filters GET /me/listings by status %s',
+    async status => {
+      const deletedListing = await createListing(seller);
+      await seller.delete(`/listings/${deletedListing.id}`);
+      await STATUS_SETUPS[status]();
+
+      expect(getItemIds(await seller.get(`/me/listings?status=${status}`))).toEqual([listing.id]);
+    },
+  );
+
+  it('counts the pending offers of each listing, newest first', async () => {
+    await createListing(seller);
+    await createCashOffer(buyer, listing);
+
+    const { body } = await seller.get('/me/listings');
+
+    expect(body.items.map(item => item.pendingOfferCount)).toEqual([0, 1]);
+  });
+
+  it('counts the listings of each status', async () => {
+    await Promise.all([
+      createListing(seller),
+      createListing(seller),
+      createListing(buyer),
+      STATUS_SETUPS.sold(),
+    ]);
+
+    const response = await seller.get('/me/listing-counts');
+
+    expect(response.body).toEqual({ active: 2, reserved: 0, sold: 1, archived: 0 });
+  });
+
+  it.each([
+    ['active', 1],
+    ['reserved', 1],
+    ['sold', 0],
+    ['archived', 0],
+  ])('with status %s shows %i listing on the profile', async (status, expectedCount) => {
+    await STATUS_SETUPS[status]();
+
+    expect(getItemIds(await server.visitor.get(`/users/${seller.id}/listings`))).toHaveLength(expectedCount);
+  });
+});
