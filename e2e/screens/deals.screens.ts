@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getSuccessBody } from '@tebdila/server/test/api-client';
 import {
   acceptOffer,
@@ -31,7 +31,7 @@ async function createScene(server: TestServer) {
 
 async function captureSheet(phone: Page, name: string) {
   await phone.waitForFunction(() => document.querySelectorAll('[role=dialog]').length === 1);
-  await phone.getByRole('dialog').getByRole('heading').first().hover();
+  await expect(phone.getByRole('dialog')).toBeInViewport({ ratio: 0.7 });
   await captureScreen(phone, name);
 }
 

@@ -1,4 +1,5 @@
 import { getSuccessBody, type ApiResponse } from './api-client';
+import { reserveListing } from './deal-factory';
 import { createListing } from './listing-factory';
 import type { TestServer } from './test-server';
 import { createUser, type TestUser } from './user-factory';
@@ -15,6 +16,13 @@ export async function createDealScene(server: TestServer, listingOverrides = {})
     createUser(server),
   ]);
   return { seller, buyer, otherBuyer, listing: await createListing(seller, listingOverrides) };
+}
+
+/** A deal scene whose listing is reserved for `buyer` through an accepted offer. */
+export async function createReservedScene(server: TestServer) {
+  const scene = await createDealScene(server);
+  const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
+  return { ...scene, reservation, path: `/reservations/${reservation.id}` };
 }
 
 export function createUsers(server: TestServer, userCount: number) {

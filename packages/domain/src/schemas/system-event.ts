@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './common';
 
-export const SYSTEM_EVENT_CODES = [
+const SYSTEM_EVENT_CODES = [
   'offer_accepted',
   'offer_declined',
   'offer_withdrawn',

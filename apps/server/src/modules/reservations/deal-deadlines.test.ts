@@ -1,14 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  acceptOffer,
-  createCashOffer,
-  joinWaitlist,
-  reserveListing,
-  reserveManually,
-} from '../../../test/deal-factory';
+import { acceptOffer, createCashOffer, joinWaitlist, reserveManually } from '../../../test/deal-factory';
 import {
   createDealScene,
+  createReservedScene,
   formatResult,
   getAccount,
   getLastMessage,
@@ -81,16 +76,11 @@ describe('an offer', () => {
 });
 
 describe('a reservation', () => {
-  async function createReservedScene() {
-    const scene = await createDealScene(server);
-    return { ...scene, reservation: await reserveListing(scene.seller, scene.buyer, scene.listing) };
-  }
-
   it.each([
     [-1, 'reserved'],
     [0, 'active'],
   ])('at 72 hours plus %i ms leaves the listing %s', async (milliseconds, expectedStatus) => {
-    const { seller, listing } = await createReservedScene();
+    const { seller, listing } = await createReservedScene(server);
 
     await runJobsAfter({ hours: 72, milliseconds });
 
@@ -101,14 +91,14 @@ describe('a reservation', () => {
     [-1, '200'],
     [0, '409 reservation_closed'],
   ])('completed at 72 hours plus %i ms returns %s without any job', async (milliseconds, expectedResult) => {
-    const { seller, reservation } = await createReservedScene();
+    const { seller, reservation } = await createReservedScene(server);
     await server.advanceClock({ hours: 72, milliseconds });
 
     expect(formatResult(await seller.post(`/reservations/${reservation.id}/complete`))).toBe(expectedResult);
   });
 
   it('lapses through the sweep when its job does not run', async () => {
-    const { seller, listing } = await createReservedScene();
+    const { seller, listing } = await createReservedScene(server);
     await server.advanceClock({ hours: 72 });
 
     await server.runScheduledJobs();
@@ -117,7 +107,7 @@ describe('a reservation', () => {
   });
 
   it.each(['seller', 'buyer'] as const)('lapses without a cancelled deal for the %s', async role => {
-    const scene = await createReservedScene();
+    const scene = await createReservedScene(server);
 
     await runJobsAfter({ hours: 72 });
 
@@ -125,7 +115,7 @@ describe('a reservation', () => {
   });
 
   it.each(['seller', 'buyer'] as const)('notifies the %s of its lapse', async role => {
-    const scene = await createReservedScene();
+    const scene = await createReservedScene(server);
 
     await runJobsAfter({ hours: 72 });
 
@@ -133,7 +123,7 @@ describe('a reservation', () => {
   });
 
   it('gives the next holder 24 hours from a late promotion', async () => {
-    const { seller, otherBuyer, listing } = await createReservedScene();
+    const { seller, otherBuyer, listing } = await createReservedScene(server);
     await joinWaitlist(otherBuyer, listing);
 
     await runJobsAfter({ hours: 77 });
@@ -150,7 +140,7 @@ describe('a reservation', () => {
   ])(
     'from the waiting list at 24 hours plus %i ms leaves the listing %s',
     async (milliseconds, expectedStatus) => {
-      const { seller, otherBuyer, listing, reservation } = await createReservedScene();
+      const { seller, otherBuyer, listing, reservation } = await createReservedScene(server);
       await joinWaitlist(otherBuyer, listing);
       await seller.post(`/reservations/${reservation.id}/release`);
 
@@ -172,7 +162,7 @@ describe('a reservation', () => {
   });
 
   it.each(['seller', 'buyer'] as const)('reminds the %s 12 hours before its lapse', async role => {
-    const scene = await createReservedScene();
+    const scene = await createReservedScene(server);
 
     await runJobsAfter({ hours: 60 });
 
@@ -185,7 +175,7 @@ describe('a reservation', () => {
   ])(
     'at 60 hours plus %i ms has sent %j after the sweep and the job',
     async (milliseconds, expectedTypes) => {
-      const { buyer } = await createReservedScene();
+      const { buyer } = await createReservedScene(server);
       await server.advanceClock({ hours: 60, milliseconds });
 
       await server.runScheduledJobs();

@@ -6,12 +6,12 @@ import {
   createCashOffer,
   createSwapOffer,
   joinWaitlist,
-  reserveListing,
   reserveManually,
   sellListing,
 } from '../../../test/deal-factory';
 import {
   createDealScene,
+  createReservedScene,
   formatResult,
   getAccount,
   getLastMessage,
@@ -24,12 +24,6 @@ import { setUpServer } from '../../../test/server-fixture';
 import { createUser } from '../../../test/user-factory';
 
 const server = await setUpServer();
-
-async function createReservedScene() {
-  const scene = await createDealScene(server);
-  const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
-  return { ...scene, reservation, path: `/reservations/${reservation.id}` };
-}
 
 async function createReservedSwapScene() {
   const scene = await createDealScene(server);
@@ -48,7 +42,7 @@ describe('an action on the reservation of an accepted offer', () => {
     ['decline', 'buyer', '409 reservation_agreed'],
     ['release', 'otherBuyer', '404 reservation_not_found'],
   ] as const)('%s by the %s returns %s', async (action, role, expectedResult) => {
-    const scene = await createReservedScene();
+    const scene = await createReservedScene(server);
 
     expect(formatResult(await scene[role].post(`${scene.path}/${action}`))).toBe(expectedResult);
   });
@@ -59,7 +53,7 @@ describe('an action on the reservation of an accepted offer', () => {
   ];
 
   it.each(EVENT_CODES)('%s stores the system message %s', async (action, code) => {
-    const { seller, reservation, path } = await createReservedScene();
+    const { seller, reservation, path } = await createReservedScene(server);
 
     await seller.post(`${path}/${action}`);
 
@@ -71,7 +65,7 @@ describe('an action on the reservation of an accepted offer', () => {
   });
 
   it.each(EVENT_CODES)('%s sends the other party the notification %s', async (action, code) => {
-    const { seller, buyer, path } = await createReservedScene();
+    const { seller, buyer, path } = await createReservedScene(server);
 
     await seller.post(`${path}/${action}`);
 
@@ -81,7 +75,7 @@ describe('an action on the reservation of an accepted offer', () => {
 
 describe('POST /reservations/:id/release', () => {
   it('returns the listing to active when nobody is waiting', async () => {
-    const { seller, listing, path } = await createReservedScene();
+    const { seller, listing, path } = await createReservedScene(server);
 
     await seller.post(`${path}/release`);
 
@@ -96,7 +90,7 @@ describe('POST /reservations/:id/release', () => {
     ['seller', [1, 0]],
     ['buyer', [0, 1]],
   ] as const)('counts as a cancelled deal for the %s who releases', async (role, expectedCounts) => {
-    const scene = await createReservedScene();
+    const scene = await createReservedScene(server);
 
     await scene[role].post(`${scene.path}/release`);
 
@@ -105,7 +99,7 @@ describe('POST /reservations/:id/release', () => {
   });
 
   it('does not release the next holder when it is repeated', async () => {
-    const { seller, otherBuyer, listing, path } = await createReservedScene();
+    const { seller, otherBuyer, listing, path } = await createReservedScene(server);
     await joinWaitlist(otherBuyer, listing);
     await seller.post(`${path}/release`);
 
@@ -190,7 +184,7 @@ describe('POST /reservations/:id/complete', () => {
   });
 
   it('clears the waiting list', async () => {
-    const { seller, otherBuyer, listing, path } = await createReservedScene();
+    const { seller, otherBuyer, listing, path } = await createReservedScene(server);
     await joinWaitlist(otherBuyer, listing);
 
     await seller.post(`${path}/complete`);
@@ -199,7 +193,7 @@ describe('POST /reservations/:id/complete', () => {
   });
 
   it('notifies the waiting members', async () => {
-    const { seller, otherBuyer, listing, path } = await createReservedScene();
+    const { seller, otherBuyer, listing, path } = await createReservedScene(server);
     await joinWaitlist(otherBuyer, listing);
 
     await seller.post(`${path}/complete`);

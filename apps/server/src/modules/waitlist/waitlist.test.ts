@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { acceptOffer, createSwapOffer, joinWaitlist, reserveListing } from '../../../test/deal-factory';
+import { acceptOffer, createSwapOffer, joinWaitlist } from '../../../test/deal-factory';
 import {
   createDealScene,
+  createReservedScene,
   createUsers,
   formatResult,
   getLastMessage,
@@ -17,9 +18,8 @@ import { createUser, insertBlockRow } from '../../../test/user-factory';
 const server = await setUpServer();
 
 async function createWaitlistScene() {
-  const scene = await createDealScene(server);
-  const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
-  return { ...scene, reservation, path: `/listings/${scene.listing.id}/waitlist` };
+  const scene = await createReservedScene(server);
+  return { ...scene, path: `/listings/${scene.listing.id}/waitlist` };
 }
 
 /** `otherBuyer` waits at position 1, and `lastBuyer` at position 2. */

@@ -48,9 +48,13 @@ export function OwnReservationCard({ listing, reservation }: OwnReservationCardP
             start={<IconCircle icon="handshake" tone="success" />}
             title={t(`deals.reservedFor.${holder}`, { name })}
             detail={t('deals.until', { deadline: formatDeadline(reservedUntil, actor.nowMs, language) })}
-            end={<CountdownTag deadline={reservedUntil} />}
           />
-          <Text variant="small">{t(`deals.nextSteps.${role}`, { name })}</Text>
+          <Row gap="sm">
+            <Text variant="small" style={styles.nextStep}>
+              {t(`deals.nextSteps.${role}`, { name })}
+            </Text>
+            <CountdownTag deadline={reservedUntil} />
+          </Row>
         </>
       ) : (
         <DealSummary
@@ -82,4 +86,8 @@ export function OwnReservationCard({ listing, reservation }: OwnReservationCardP
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap' }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  nextStep: { flex: 1 },
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1 },
+});

@@ -23,15 +23,18 @@ interface OfferActionSheetProps extends OfferSelection {
 export function OfferActionSheet({ offer, action, onClose }: OfferActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatMemberName } = useFormatters();
-  const { formatTerms } = useOfferLabels();
+  const { formatHeadline, formatTopUp } = useOfferLabels();
   const [closeOffer] = useCloseOfferMutation();
   if (action === 'counter') {
     return <CounterOfferSheet offer={offer} onClose={onClose} />;
   }
 
   const name = formatMemberName(offer.otherMember);
+  const topUpLabel = formatTopUp(offer);
+  const topUpConsequences: Consequence[] = topUpLabel ? [{ icon: 'banknote', text: topUpLabel }] : [];
   const consequences: Record<typeof action, Consequence[]> = {
     accept: [
+      ...topUpConsequences,
       { icon: 'lock', text: t(`offers.accept.reserves.${offer.type}`, { hours: RESERVATION_TTL_HOURS }) },
       { icon: 'calendar-check', text: t('offers.accept.meet', { name }) },
       { icon: 'shield-alert', text: t('offers.accept.commitment') },
@@ -48,7 +51,7 @@ export function OfferActionSheet({ offer, action, onClose }: OfferActionSheetPro
   return (
     <ConfirmationSheet
       title={t(`offers.${action}.title`)}
-      subtitle={formatTerms(offer)}
+      subtitle={formatHeadline(offer)}
       headerStart={<Thumbnail url={offer.targetItem.photo} />}
       consequences={consequences[action]}
       confirmLabel={t(`offers.${action}.confirm`)}

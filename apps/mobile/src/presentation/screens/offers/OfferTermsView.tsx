@@ -15,35 +15,45 @@ import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { isViewerBuyer, isViewerTopUpPayer, useOfferLabels } from './use-offer-labels';
 
-function SwapSide({ label, items }: { label: string; items: OfferItem[] }): ReactElement {
+function SwapItemLink({ item, isCompact }: { item: OfferItem; isCompact: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { formatItemTitle } = useOfferLabels();
+  const title = useOfferLabels().formatItemTitle(item);
   const { formatPrice } = useFormatters();
   return (
-    <Column gap="xs" isFlexible>
+    <Touchable
+      role="link"
+      aria-label={title}
+      onPress={() => navigation.navigate('ListingDetail', { listingId: item.listingId })}
+      style={[styles.item, isCompact && styles.compactItem]}
+    >
+      <Photo
+        url={item.photo}
+        rendition="thumbnail"
+        style={[styles.photo, isCompact && styles.compactPhoto]}
+      />
+      <Column isFlexible={isCompact}>
+        <Text variant="caption" weight="bold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {formatPrice(item.priceDzd)}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+function SwapSide({ label, items }: { label: string; items: OfferItem[] }): ReactElement {
+  const styles = useStyles();
+  const hasSeveralItems = items.length > 1;
+  return (
+    <Column gap="xs" isFlexible style={hasSeveralItems && styles.wideSide}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
       {items.map(item => (
-        <Touchable
-          key={item.listingId}
-          role="link"
-          aria-label={formatItemTitle(item)}
-          onPress={() => navigation.navigate('ListingDetail', { listingId: item.listingId })}
-        >
-          <Photo
-            url={item.photo}
-            rendition="thumbnail"
-            style={[styles.photo, items.length > 1 && styles.stackedPhoto]}
-          />
-          <Text variant="caption" weight="bold" numberOfLines={items.length > 1 ? 1 : 2}>
-            {formatItemTitle(item)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {formatPrice(item.priceDzd)}
-          </Text>
-        </Touchable>
+        <SwapItemLink key={item.listingId} item={item} isCompact={hasSeveralItems} />
       ))}
     </Column>
   );
@@ -109,8 +119,11 @@ export function OfferTermsView({ offer }: { offer: Offer }): ReactElement {
 const useStyles = createStylesHook(colors => ({
   sides: { alignItems: 'flex-start' },
   swapIcon: { marginTop: SIZES.control },
-  photo: { height: 88, marginBottom: SPACING.xs, borderRadius: RADII.small },
-  stackedPhoto: { height: 56 },
+  wideSide: { flex: 1.7 },
+  item: { gap: SPACING.xs },
+  compactItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  photo: { height: 88, borderRadius: RADII.small },
+  compactPhoto: { width: SIZES.touchTarget, height: SIZES.touchTarget },
   amount: {
     minHeight: SIZES.touchTarget,
     flexWrap: 'wrap',

@@ -49,7 +49,7 @@ export function OffersList(): ReactElement {
         value={direction}
         onChange={setDirection}
       />
-      <ReviewReminder />
+      {query.data && <ReviewReminder />}
       <PagedList
         key={direction}
         query={query}

@@ -49,7 +49,7 @@ export function SwapItemTile({ item, isSelected, isDisabled, onPress }: SwapItem
 const FRAME_WIDTH = 2;
 
 const useStyles = createStylesHook(colors => ({
-  tile: { width: 104 },
+  tile: { width: 98 },
   disabled: { opacity: DISABLED_OPACITY },
   frame: {
     marginBottom: SPACING.xs,
@@ -58,7 +58,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.transparent,
   },
   selectedFrame: { borderColor: colors.primary },
-  photo: { height: 92, borderRadius: RADII.field - FRAME_WIDTH },
+  photo: { height: 80, borderRadius: RADII.field - FRAME_WIDTH },
   indicator: {
     position: 'absolute',
     top: SPACING.xs,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildListingDetail,
@@ -30,11 +30,12 @@ describe('the offer composer', () => {
     server.stubRoute('GET /listings/10', buildListingDetail({ mode }));
     server.stubRoute('GET /users/1/listings', buildPage(ownListings));
     server.stubRoute('POST /offers', buildOffer('buyer'));
-    renderApp(server, {
+    const services = renderApp(server, {
       account: buildAccount(),
       route: { name: 'ListingDetail', params: { listingId: '10' } },
     });
     await pressControl('Make offer');
+    return services;
   }
 
   it.each(TYPED_AMOUNTS)('sends the price "%s" as 45,000 DZD', async text => {
@@ -106,6 +107,18 @@ describe('the offer composer', () => {
   });
 
   it('refuses offline without losing the input', async () => {
+    const { network } = await openComposer();
+    const [reportConnectivity] = network.onConnectivityChange.mock.lastCall;
+    await enterText('Your price', '4,2');
+
+    act(() => reportConnectivity(false));
+
+    expect(screen.getByRole('button', { name: 'Send offer' })).toBeDisabled();
+    expect(screen.getByText(/be sent offline/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your price')).toHaveDisplayValue('4,2');
+  });
+
+  it('keeps the input when the request gets no response', async () => {
     await openComposer();
     await enterText('Your price', '4,2');
     for (const route of ['POST /offers', 'GET /health', 'GET /listings/10', 'GET /users/1/listings']) {
