@@ -47,17 +47,17 @@ export function registerChatSocketHandlers(socket: UserSocket, context: Context)
   });
 
   registerHandler('message:send', async payload => {
-    const message = parsePayload(outgoingMessageSchema, payload);
-    const conversationId = message.conversationId ?? defaultConversationId;
+    const { conversationId: explicitId, ...content } = parsePayload(outgoingMessageSchema, payload);
+    const conversationId = explicitId ?? defaultConversationId;
     if (conversationId === undefined) {
       throw new DomainError('invalid_request', 'message:send needs a conversationId or an earlier join');
     }
     // This counter is in memory, so awaiting it cannot reorder the messages of a socket.
     await context.rateLimiter.consumeQuota('messages', userId);
     const acknowledgement = await getMessageWriter(context, conversationId).writeMessage({
-      ...message,
       conversationId,
       senderId: userId,
+      ...content,
     });
     socket.emit('message:ack', acknowledgement);
   });

@@ -23,7 +23,7 @@ export async function insertMessages(
   { database, now }: Transaction,
   messages: NewMessage[],
 ): Promise<MessageRow[]> {
-  const inputs = messages.map((message, index) => ({ ...message, index }));
+  const inputs = messages.map((message, index) => ({ index, ...message }));
   const { rows } = await sql<Pick<MessageRow, 'id' | 'sequenceNumber'>>`
     WITH inputs AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(inputs)}) AS input (
@@ -62,7 +62,9 @@ export async function insertMessages(
     if (!generatedColumns) {
       throw new Error(`Inserted ${rows.length} messages, expected ${messages.length}`);
     }
-    return { ...message, ...generatedColumns, isRemoved: false, sentAt: now };
+    // The spread comes last, because Node 20 is several times slower to add properties after one.
+    const { id, sequenceNumber } = generatedColumns;
+    return { id, sequenceNumber, isRemoved: false, sentAt: now, ...message };
   });
 }
 

@@ -4,7 +4,7 @@ import { calculateDayOffset } from '@tebdila/locales/date-formats';
 import { buildMessageContent, type MessageContent } from '../../../../data/outbox/message-delivery';
 import type { OutboxMessage } from '../../../../data/outbox/outbox-slice';
 
-export type DeliveryStatus = 'pending' | 'failed' | 'sent' | 'read';
+type DeliveryStatus = 'pending' | 'failed' | 'sent' | 'read';
 
 /** One row of the thread: a stored message, or one that is still in the outbox. */
 export interface ThreadItem {
