@@ -3,6 +3,7 @@ import type { Listing, ListingCounts, ListingStatus, OwnListing } from '@tebdila
 import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
 
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
+import { OFFER_LIST_TAG } from './deal-tags';
 
 /** Everything that a change to one of the member's own listings can affect. */
 export const OWN_LISTING_TAGS = ['Listing', 'OwnListings', 'SwapMatches', 'Offer', 'Conversation'] as const;
@@ -19,7 +20,8 @@ const listingsApi = baseApi.injectEndpoints({
         url: '/me/listings',
         params: { status, cursor: pageParam },
       }),
-      providesTags: ['OwnListings'],
+      // Each item counts its pending offers.
+      providesTags: ['OwnListings', OFFER_LIST_TAG],
     }),
     getOwnListingCounts: build.query<ListingCounts, void>({
       query: () => ({ url: '/me/listing-counts' }),

@@ -16,9 +16,16 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import { SPACING } from '../../theme/metrics';
 
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
+interface FactProps {
+  label: string;
+  value: string;
+  /** Set on the one fact that wraps when the row is too narrow. */
+  canShrink?: boolean;
+}
+
+function Fact({ label, value, canShrink = false }: FactProps): ReactElement {
   return (
-    <Column accessible style={styles.fact}>
+    <Column accessible style={canShrink ? styles.shrinkingFact : styles.fact}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -58,7 +65,11 @@ export function SummaryCard({ listing }: { listing: Listing }): ReactElement {
       <Divider />
       <Row gap="md" style={styles.facts}>
         <Fact label={t('listingFields.condition')} value={t(`conditions.${listing.condition}`)} />
-        <Fact label={t('listingDetail.distance')} value={joinParts(distance, formatWilaya(listing.wilaya))} />
+        <Fact
+          canShrink
+          label={t('listingDetail.distance')}
+          value={joinParts(distance, formatWilaya(listing.wilaya))}
+        />
         <Fact label={t('listingDetail.published')} value={formatTimeAgo(listing.createdAt, now, language)} />
       </Row>
     </Card>
@@ -69,5 +80,6 @@ const styles = StyleSheet.create({
   priceLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
   priceLabel: { marginBottom: SPACING.xs },
   facts: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  fact: { flexShrink: 1, maxWidth: '46%' },
+  fact: { maxWidth: '32%' },
+  shrinkingFact: { flexShrink: 1 },
 });
