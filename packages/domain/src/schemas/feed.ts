@@ -30,8 +30,8 @@ export const searchCriteriaSchema = coordinatesSchema.extend({
 });
 export type SearchCriteria = z.infer<typeof searchCriteriaSchema>;
 
-export const priceRangeCheck = z.refine<Pick<SearchCriteria, 'min' | 'max'>>(
-  ({ min, max }) => min === undefined || max === undefined || min <= max,
+export const priceRangeCheck = z.refine<{ min?: number | null; max?: number | null }>(
+  ({ min, max }) => (min ?? 0) <= (max ?? Infinity),
   { path: ['max'], error: 'Expected max to be at least min' },
 );
 

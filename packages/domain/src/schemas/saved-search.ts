@@ -4,8 +4,19 @@ import { coordinatesSchema, idSchema, timestampSchema, wilayaSchema } from './co
 import { priceRangeCheck, searchCriteriaSchema } from './feed';
 import { CATEGORIES, LISTING_MODES } from './listing';
 
-export const newSavedSearchSchema = searchCriteriaSchema
-  .extend({ wilaya: wilayaSchema.describe('Labels the location. Defaults to the nearest one').optional() })
+const criteria = searchCriteriaSchema.shape;
+
+/** An unused criterion may be absent, or null as in a saved search. */
+export const newSavedSearchSchema = coordinatesSchema
+  .extend({
+    radius: criteria.radius.nullable(),
+    category: criteria.category.nullable(),
+    mode: criteria.mode.nullable(),
+    min: criteria.min.nullable(),
+    max: criteria.max.nullable(),
+    q: criteria.q.nullable(),
+    wilaya: wilayaSchema.describe('Labels the location. Defaults to the nearest one').optional(),
+  })
   .check(priceRangeCheck);
 export type NewSavedSearch = z.infer<typeof newSavedSearchSchema>;
 

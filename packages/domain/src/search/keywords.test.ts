@@ -4,10 +4,11 @@ import { listTitleKeywords, listWishKeywords } from './keywords';
 
 describe('listTitleKeywords', () => {
   it.each([
-    ['iPhone 13 Pro Max 128 Go noir', ['iphone']],
+    ['iPhone 13 Pro Max 128 Go noir', ['iphone', 'telephone']],
+    ['MacBook Air livré avec sacoche', ['macbook', 'pc portable', 'ordinateur']],
     ['Très belle machine à laver LG, Alger', ['machine laver', 'lg']],
     ['ثلاجة كوندور نقية للبيع', ['refrigerateur', 'condor']],
-    ['PS4 avec 2 manettes', ['playstation']],
+    ['Télé avec 2 manettes', ['television']],
     ['Coque pour iPhone', ['coque']],
     ['For sale: bike', ['velo']],
   ])('reads "%s" as %j', (title, expectedKeywords) => {
@@ -19,10 +20,11 @@ describe('listWishKeywords', () => {
   it.each([
     ["Je cherche un vélo ou un PC portable en bon état, j'ajoute la différence", ['velo', 'pc portable']],
     ['frigo/télé + argent', ['refrigerateur', 'television']],
-    ['Un aquarium', ['aquarium']],
+    ['Un aquarium. PS: urgent', ['aquarium']],
     ["I'm looking for a fridge or a bike, no phones please", ['refrigerateur', 'velo']],
     ['Tout sauf iPhone ou Samsung', []],
     ['Un PC pas cher ou une moto', ['ordinateur', 'moto']],
+    ['Pourquoi pas un vélo ?', ['velo']],
     ['Pas de téléphone, une guitare', ['guitare']],
     ["J'échange mon vélo contre une tablette", ['tablette']],
     ["Une poussette car j'en ai besoin", ['poussette']],

@@ -7,6 +7,7 @@ import {
   POSSESSIVE_MARKERS,
   STOP_WORD_TABLE,
 } from './stop-words';
+import { BROADER_NAMES } from './synonym-table';
 import { SYNONYM_GROUPS } from './synonyms';
 import { getStem, isNumber, splitContentWords } from './words';
 
@@ -17,7 +18,8 @@ const MAX_TITLE_KEYWORDS = 5;
 const MAX_WISH_KEYWORDS = 15;
 const MIN_UNLISTED_KEYWORD_LENGTH = 3;
 
-const CLAUSE_SEPARATOR = /[.,;!?()\n،؛؟]/;
+/** "PS:" starts a postscript, and is not a PlayStation. */
+const CLAUSE_SEPARATOR = /[.,;!?()\n،؛؟]|\bps ?:/i;
 
 type MarkerKind = 'stop' | 'complement' | 'exclusion' | 'possessive' | 'neutral';
 type Token = { kind: 'product'; keywords: string[] } | { kind: MarkerKind };
@@ -32,7 +34,7 @@ function listProductEntries(group: string[]): [string, Token][] {
 
 const WILAYA_NAMES = WILAYAS.flatMap(({ nameAr, nameFr, nameEn }) => [nameAr, nameFr, nameEn]);
 
-export const KEYWORD_DICTIONARY: PhraseDictionary<Token> = new Map([
+const KEYWORD_DICTIONARY: PhraseDictionary<Token> = new Map([
   ...listMarkerEntries('stop', [...STOP_WORD_TABLE, ...WILAYA_NAMES]),
   ...listMarkerEntries('complement', [COMPLEMENT_MARKERS]),
   ...listMarkerEntries('exclusion', [EXCLUSION_MARKERS]),
@@ -40,6 +42,23 @@ export const KEYWORD_DICTIONARY: PhraseDictionary<Token> = new Map([
   ...listMarkerEntries('neutral', [LIST_SEPARATORS]),
   ...SYNONYM_GROUPS.flatMap(listProductEntries),
 ]);
+
+const BROADER_KEYWORDS = new Map(
+  Object.entries(BROADER_NAMES).map(([name, broaderName]) => [
+    buildPhraseKey(name),
+    buildPhraseKey(broaderName),
+  ]),
+);
+
+/** Changes whenever an edit of the tables can change the keywords of a text. */
+export function serializeKeywordTables(): string {
+  return JSON.stringify([...KEYWORD_DICTIONARY, ...BROADER_KEYWORDS]);
+}
+
+function addBroaderKeywords(keyword: string): string[] {
+  const broaderKeyword = BROADER_KEYWORDS.get(keyword);
+  return broaderKeyword ? [keyword, ...addBroaderKeywords(broaderKeyword)] : [keyword];
+}
 
 function classifyUnlistedWord(word: string): Token {
   if (isNumber(word) || word.length < MIN_UNLISTED_KEYWORD_LENGTH) {
@@ -60,7 +79,7 @@ export function listTitleKeywords(title: string): string[] {
   const keywords: string[] = [];
   for (const token of splitTokens(title)) {
     if (token.kind === 'product') {
-      keywords.push(...token.keywords);
+      keywords.push(...token.keywords.flatMap(addBroaderKeywords));
     } else if (token.kind === 'complement' && keywords.length > 0) {
       break;
     }

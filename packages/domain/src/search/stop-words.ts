@@ -39,10 +39,13 @@ export const STOP_WORD_TABLE = [
   'صغير, صغيرة, غالي, غالية, قديم, قديمة, كبير, كبيرة, كحل, كهربائي, كهربائية, لتر, ماركة, مستعمل, مستعملة, مليح, مليحة',
   'ممتاز, ممتازة, نساء, نظيف, نظيفة, نقي, نقية, نوع, برو, ماكس',
   'bghit, haja, jdid, jdida, kach, mlih, mliha, nbadal, nbdel, nbedel, nhab, nhawes, nzid, rani',
+
+  // Negations that exclude nothing
+  'pourquoi pas, why not, لا بأس, لم لا, علاه لا, علاش لا',
 ];
 
 /** In a title, what follows is an accessory or a purpose: "PS4 avec manette", "coque pour iPhone". */
-export const COMPLEMENT_MARKERS = 'avec, pour, for, with, مع, معاه, معاها, تاع, نتاع';
+export const COMPLEMENT_MARKERS = 'avec, livré avec, pour, for, with, مع, معاه, معاها, تاع, نتاع';
 
 /** In a wish, what follows is refused ("pas de téléphone") or is the writer's own item ("mon vélo"). */
 export const EXCLUSION_MARKERS =

@@ -30,10 +30,11 @@ export const SYNONYM_TABLE = [
   'télévision, téléviseur, télé, tv, تلفاز, تلفزيون, تلفزة, تيليفيزيون, تيلي',
   'démodulateur, récepteur satellite, satellite receiver, ديمو, جهاز استقبال',
   'vidéoprojecteur, data show, datashow, video projector, داتاشو, جهاز عرض',
-  'appareil photo, digital camera, آلة تصوير, مصورة',
+  'appareil photo, digital camera, آلة تصوير',
   'caméra de surveillance, security camera, cctv, كاميرا مراقبة',
   'haut-parleur, baffle, enceinte bluetooth, speaker, مكبر صوت, بافل',
   'manette, gamepad, joystick, يد تحكم, مانات, مانيط',
+  'console de jeux, console, game console, جهاز ألعاب',
   'drone, درون',
 
   // Appliances
@@ -74,6 +75,7 @@ export const SYNONYM_TABLE = [
 
   // Home
   'canapé, sofa, couch, أريكة, كنبة, كانابي',
+  'salon, صالون',
   'fauteuil, armchair, فوتاي, فوطاي',
   'fauteuil roulant, chaise roulante, wheelchair, كرسي متحرك',
   'table, طاولة, طاولات, طابلة',
@@ -117,7 +119,7 @@ export const SYNONYM_TABLE = [
   'poussette, stroller, pushchair, pram, عربة أطفال, بوسات, بوسيت',
   'berceau, lit bébé, crib, cot, مهد, دوح, سرير رضيع',
   'siège auto, car seat, كرسي سيارة',
-  'jouet, toy, لعبة أطفال, ألعاب أطفال, جوي',
+  'jouet, toy, لعبة أطفال, ألعاب أطفال',
   'vélo, bicyclette, vtt, bike, bicycle, دراجة, دراجات, دراجة هوائية, فيلو, بيسكلات, بسكلات, بشكليطة',
   'tapis roulant, tapis de course, treadmill, جهاز مشي, جهاز جري',
   'haltères, dumbbells, أثقال, دمبل',
@@ -146,6 +148,7 @@ export const SYNONYM_TABLE = [
   'airpods, ايربودز',
   'samsung, سامسونج, سامسونغ, سامسونڨ',
   'galaxy, جالاكسي, غالاكسي, ڨالاكسي',
+  'galaxy tab, جالاكسي تاب',
   'xiaomi, شاومي',
   'redmi, ريدمي',
   'huawei, هواوي',
@@ -178,3 +181,23 @@ export const SYNONYM_TABLE = [
   'nike, نايك, نايكي',
   'adidas, أديداس',
 ];
+
+/** A wish for "un PC" also names a "PC portable". Every name here is the first of its line in `SYNONYM_TABLE`. */
+export const BROADER_NAMES = {
+  iphone: 'téléphone',
+  galaxy: 'téléphone',
+  redmi: 'téléphone',
+  oppo: 'téléphone',
+  realme: 'téléphone',
+  ipad: 'tablette',
+  'galaxy tab': 'tablette',
+  macbook: 'pc portable',
+  'pc portable': 'ordinateur',
+  playstation: 'console de jeux',
+  xbox: 'console de jeux',
+  nintendo: 'console de jeux',
+  'montre connectée': 'montre',
+  sneakers: 'chaussures',
+  scooter: 'moto',
+  clio: 'voiture',
+};

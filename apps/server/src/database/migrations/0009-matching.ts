@@ -9,20 +9,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     -- For each listing that is open to swaps, every pair of what it asks for and what it is.
     -- A key is a keyword, or "#" and a category. The item key "*" stands for any item.
-    CREATE FUNCTION list_swap_key_pairs(listing listings) RETURNS TABLE (wish_key text, item_key text)
-    LANGUAGE sql STABLE AS $$
-      SELECT wish_key, item_key
-      FROM unnest(listing.wish_keywords || ARRAY(SELECT DISTINCT '#' || unnest(listing.wish_categories))) AS wish_key,
-        unnest(listing.title_keywords || ARRAY['#' || listing.category, '*']) AS item_key
-      WHERE listing.status = 'active' AND listing.mode <> 'cash'
-    $$;
-
+    -- region is the first 4 characters of the listing's geohash.
     CREATE TABLE swap_key_pairs (
       listing_id bigint NOT NULL,
       seller_id bigint NOT NULL,
       lat float8 NOT NULL,
       lng float8 NOT NULL,
       price_dzd integer NOT NULL,
+      region text COLLATE "C" NOT NULL,
       wish_key text COLLATE "C" NOT NULL,
       item_key text COLLATE "C" NOT NULL
     ) WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
@@ -32,19 +26,27 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- lat and lng are key columns so that a bounding box is checked inside the index scan.
     CREATE INDEX swap_key_pairs_by_price ON swap_key_pairs (wish_key, item_key, price_dzd, lat, lng)
       INCLUDE (listing_id, seller_id);
+    CREATE INDEX swap_key_pairs_by_region ON swap_key_pairs (region, wish_key, item_key, price_dzd, lat, lng)
+      INCLUDE (listing_id, seller_id);
+
+    CREATE FUNCTION list_swap_key_pairs(listing listings) RETURNS SETOF swap_key_pairs LANGUAGE sql STABLE AS $$
+      SELECT listing.id, listing.seller_id, listing.lat, listing.lng, listing.price_dzd, left(listing.geohash, 4),
+        wish_key, item_key
+      FROM unnest(listing.wish_keywords || ARRAY(SELECT '#' || unnest(listing.wish_categories))) AS wish_key,
+        unnest(listing.title_keywords || ARRAY['#' || listing.category, '*']) AS item_key
+      WHERE listing.status = 'active' AND listing.mode <> 'cash'
+    $$;
 
     CREATE FUNCTION replace_swap_key_pairs() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
       DELETE FROM swap_key_pairs WHERE listing_id = OLD.id;
-      INSERT INTO swap_key_pairs
-        SELECT NEW.id, NEW.seller_id, NEW.lat, NEW.lng, NEW.price_dzd, wish_key, item_key
-        FROM list_swap_key_pairs(NEW);
+      INSERT INTO swap_key_pairs SELECT * FROM list_swap_key_pairs(NEW);
       RETURN NULL;
     END $$;
 
     CREATE TRIGGER replace_swap_key_pairs
       AFTER INSERT OR DELETE
-        OR UPDATE OF status, mode, price_dzd, lat, lng, category, title_keywords, wish_categories, wish_keywords
+        OR UPDATE OF status, mode, price_dzd, geohash, category, title_keywords, wish_categories, wish_keywords
       ON listings FOR EACH ROW EXECUTE FUNCTION replace_swap_key_pairs();
 
     -- The member has been told that the listing matches one of theirs.

@@ -23,7 +23,7 @@ interface TierBatch {
   limit: number;
 }
 
-/** One range of the index `swap_key_pairs_by_price`. */
+/** One range of `swap_key_pairs`, in either of its price-ordered indexes. */
 interface IndexRange {
   wish_key: string;
   item_key: string;
@@ -32,7 +32,11 @@ interface IndexRange {
   max_dzd: number;
 }
 
-// These two formats are those of the SQL function list_swap_key_pairs.
+/** So few of the country's listings lie within this radius that it is faster to read each region's range. */
+const MAX_REGIONAL_RADIUS_KM = 10;
+
+// These three formats are those of the SQL function list_swap_key_pairs.
+const REGION_GEOHASH_LENGTH = 4;
 const ANY_ITEM_KEY = '*';
 
 function buildCategoryKey(category: Category): string {
@@ -60,6 +64,7 @@ function listIndexRanges(ownItem: SwapItem, tier: SwapTier): IndexRange[] {
 function buildRangeScan(
   { area, condition }: SwapIndexSearch,
   { after, limit }: TierBatch,
+  regionCondition: Condition,
 ): RawBuilder<unknown> {
   const { minLat, maxLat, minLng, maxLng } = getBoundingBox(area);
   const minGapDzd = after?.priceGapDzd ?? 0;
@@ -72,7 +77,7 @@ function buildRangeScan(
       SELECT listing_id AS id, seller_id, price_dzd, abs(price_dzd - range.own_dzd) AS price_gap_dzd,
         ${buildDistanceExpression(area)} AS distance_km
       FROM swap_key_pairs
-      WHERE wish_key = range.wish_key AND item_key = range.item_key
+      WHERE wish_key = range.wish_key AND item_key = range.item_key AND ${regionCondition}
         AND lat BETWEEN ${minLat} AND ${maxLat} AND lng BETWEEN ${minLng} AND ${maxLng}
     ) AS pair
     WHERE distance_km < ${area.radiusKm} AND ${condition} AND ${cursorCondition}
@@ -84,6 +89,17 @@ function buildRangeScan(
     UNION ALL
     (${candidates} AND price_dzd BETWEEN range.min_dzd AND range.own_dzd - ${minGapDzd}
       ORDER BY price_dzd DESC FETCH FIRST ${limit} ROWS WITH TIES)
+  `;
+}
+
+function buildCandidateSource(search: SwapIndexSearch, batch: TierBatch): RawBuilder<unknown> {
+  const { lat, lng, radiusKm } = search.area;
+  if (radiusKm > MAX_REGIONAL_RADIUS_KM) {
+    return sql`LATERAL (${buildRangeScan(search, batch, sql`true`)})`;
+  }
+  return sql`
+    unnest(list_band_prefixes(${lat}, ${lng}, 0, ${radiusKm}, max_length => ${REGION_GEOHASH_LENGTH})) AS prefix
+    CROSS JOIN LATERAL (${buildRangeScan(search, batch, sql`region = prefix`)})
   `;
 }
 
@@ -101,7 +117,7 @@ export function listTierCandidates(
     SELECT DISTINCT id, price_gap_dzd, distance_km
     FROM json_to_recordset(${JSON.stringify(ranges)})
       AS range (wish_key text, item_key text, own_dzd integer, min_dzd integer, max_dzd bigint)
-    CROSS JOIN LATERAL (${buildRangeScan(search, batch)}) AS candidate
+    CROSS JOIN ${buildCandidateSource(search, batch)} AS candidate
     ORDER BY price_gap_dzd, distance_km, id DESC LIMIT ${batch.limit}
   )`;
   return database

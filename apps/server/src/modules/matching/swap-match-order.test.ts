@@ -36,7 +36,7 @@ const PRODUCTS_BY_WISH: Record<string, string[]> = {
 const CATEGORIES = ['phones', 'sport', 'appliances', 'computers'] as const;
 const ORIGIN = { lat: 36.75, lng: 3.06 };
 
-const offsetArbitrary = fc.integer({ min: -5, max: 5 }).map(step => step * 0.04);
+const offsetArbitrary = fc.integer({ min: -5, max: 5 }).map(step => step * 0.02);
 const itemArbitrary = fc.record({
   geo: fc
     .tuple(offsetArbitrary, offsetArbitrary)
@@ -105,8 +105,8 @@ function formatMatch(match: Record<string, unknown>) {
 describe('order and paging of GET /swap-matches', () => {
   it.each([
     { seed: 1, ownCount: 3, radiusKm: 100 },
-    { seed: 2, ownCount: 10, radiusKm: 25 },
-    { seed: 3, ownCount: 6, radiusKm: 15 },
+    { seed: 2, ownCount: 10, radiusKm: 12 },
+    { seed: 3, ownCount: 6, radiusKm: 8 },
   ])('equals a brute-force reference for %o', async ({ seed, ownCount, radiusKm }) => {
     const [viewer, seller, blockedSeller] = await Promise.all([
       createUser(server),

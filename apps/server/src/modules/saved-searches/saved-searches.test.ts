@@ -123,7 +123,7 @@ describe('saved search alerts', () => {
     [{ min: 45_001 }, {}, 0],
     [{ max: 44_999 }, {}, 0],
     [{}, { geo: { lat: 35.7, lng: -0.63 } }, 0],
-    [{ radius: undefined }, { geo: { lat: 35.7, lng: -0.63 } }, 1],
+    [{ radius: null }, { geo: { lat: 35.7, lng: -0.63 } }, 1],
   ])('for search %o and listing %o sends %i', async (criteria, listingFields, expectedCount) => {
     const { member, seller } = await createSavedSearch(criteria);
 
