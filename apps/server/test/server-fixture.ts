@@ -1,3 +1,4 @@
+import type { RateLimitName } from '@tebdila/domain/rate-limits';
 import { runTaskListOnce } from 'graphile-worker';
 import { afterAll, beforeEach } from 'vitest';
 
@@ -61,27 +62,44 @@ export async function setUpServer(options: TestServerOptions = {}) {
     );
   });
 
+  /** Moves the clock and the database-backed rate limits. Runs no job. */
+  async function advanceClock(duration: Duration) {
+    now = addDuration(now, duration);
+    await server.pool.query('UPDATE rate_limits SET expire = expire - $1', [convertToMilliseconds(duration)]);
+  }
+
+  /** Runs every queued job that is due on the test clock, in order, and the due jobs that those enqueue. */
+  async function runDueJobs() {
+    let jobCount;
+    do {
+      jobCount = await runEarliestDueJobs(server);
+    } while (jobCount);
+  }
+
+  /** Runs every job that has a crontab schedule, once. */
+  async function runScheduledJobs() {
+    for (const handler of JOB_HANDLERS.filter(({ schedule }) => schedule)) {
+      await handler.runJob(server.context, {});
+    }
+  }
+
   return Object.assign(server, {
-    /** Moves the clock and the database-backed rate limits. Runs no job. */
-    async advanceClock(duration: Duration) {
-      now = addDuration(now, duration);
-      await server.pool.query('UPDATE rate_limits SET expire = expire - $1', [
-        convertToMilliseconds(duration),
-      ]);
+    advanceClock,
+    runDueJobs,
+    runScheduledJobs,
+    async runDueJobsAfter(duration: Duration) {
+      await advanceClock(duration);
+      await runDueJobs();
     },
-
-    /** Runs every queued job that is due on the test clock, in order, and the due jobs that those enqueue. */
-    async runDueJobs() {
-      let jobCount;
-      do {
-        jobCount = await runEarliestDueJobs(server);
-      } while (jobCount);
+    async runAllJobsAfter(duration: Duration) {
+      await advanceClock(duration);
+      await runScheduledJobs();
+      await runDueJobs();
     },
-
-    /** Runs every job that has a crontab schedule, once. */
-    async runScheduledJobs() {
-      for (const handler of JOB_HANDLERS.filter(({ schedule }) => schedule)) {
-        await handler.runJob(server.context, {});
+    /** Counts `eventCount` events against a rate limit, without the requests that would cause them. */
+    async consumeQuota(name: RateLimitName, key: string, eventCount: number) {
+      for (let index = 0; index < eventCount; index += 1) {
+        await server.context.rateLimiter.consumeQuota(name, key);
       }
     },
   });

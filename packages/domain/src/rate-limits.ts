@@ -21,9 +21,13 @@ export const RATE_LIMITS = {
 
   messages: { maxCount: 120, windowSec: MINUTE_SEC, scope: 'process' },
   offers: { maxCount: 60, windowSec: HOUR_SEC, scope: 'cluster' },
+  meetings: { maxCount: 60, windowSec: HOUR_SEC, scope: 'cluster' },
   listings: { maxCount: 100, windowSec: DAY_SEC, scope: 'cluster' },
   uploads: { maxCount: 400, windowSec: HOUR_SEC, scope: 'cluster' },
   reports: { maxCount: 30, windowSec: DAY_SEC, scope: 'cluster' },
 } as const satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
+
+/** Notifications may use this share of `SMS_DAILY_LIMIT`, so that they can never stop sign-in. */
+export const NOTIFICATION_SMS_SHARE = 0.5;

@@ -24,6 +24,13 @@ export const cursorTimeSchema = z
   .regex(/^\d{1,14}$/)
   .transform(text => new Date(Number(text)));
 
+/** The options for a list of one table, ordered by its columns `createdAt` and `id`. */
+export const CREATION_ORDER = {
+  timeColumn: 'createdAt',
+  idColumn: 'id',
+  getSortKey: (row: { createdAt: Date; id: string }): SortKey => ({ time: row.createdAt, id: row.id }),
+} as const;
+
 const cursorPartsSchema = z.tuple([cursorTimeSchema, idSchema]);
 
 /** Orders `query` by time and returns the page after `options.cursor`, by keyset pagination. */

@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import type { RawBuilder } from 'kysely';
 import type { QueryResultRow } from 'pg';
 
 import type { Context } from '../context';
+import { hashText } from '../hashing';
 
 /**
  * Runs `query` as a named prepared statement, so that a connection can reuse its plan. Each distinct SQL text stays
@@ -14,7 +13,7 @@ export async function runPreparedQuery<Row extends QueryResultRow>(
   query: RawBuilder<Row>,
 ): Promise<Row[]> {
   const { sql: text, parameters } = query.compile(database);
-  const name = createHash('sha256').update(text).digest('base64url');
+  const name = hashText(text);
   const { rows } = await pool.query<Row>({ name, text, values: [...parameters] });
   return rows;
 }

@@ -9,6 +9,7 @@ import Fastify, {
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from '../context';
+import { registerAbsentInputHooks } from './absent-input';
 import { sendErrorResponse, sendNotFoundResponse } from './error-responses';
 
 export type HttpApp = FastifyInstance<
@@ -39,6 +40,9 @@ export function createHttpApp({ logger, settings }: ServerDependencies): HttpApp
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(sendNotFoundResponse);
+  // fetch() labels a string body text/plain by default. A 415 names that mistake, and a schema error would not.
+  app.removeContentTypeParser('text/plain');
+  registerAbsentInputHooks(app);
 
   // The route pattern is logged in place of the URL, which can hold coordinates and media keys.
   app.addHook('onResponse', async (request, reply) => {

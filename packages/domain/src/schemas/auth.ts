@@ -10,6 +10,7 @@ export const REGISTRATION_TOKEN_TTL_MINUTES = 30;
 
 /** The longest address that SMTP can carry (RFC 5321). */
 const MAX_EMAIL_LENGTH = 254;
+const MAX_TOKEN_LENGTH = 100;
 
 const phoneSchema = z.string('phone_invalid').transform((text, context) => {
   const parsed = parseMobileNumber(text);
@@ -72,7 +73,9 @@ export const smsVerificationResultSchema = z.union([
 ]);
 export type SmsVerificationResult = z.infer<typeof smsVerificationResultSchema>;
 
-export const smsRegistrationSchema = newAccountSchema.extend({ registrationToken: z.string().max(100) });
+export const smsRegistrationSchema = newAccountSchema.extend({
+  registrationToken: z.string().max(MAX_TOKEN_LENGTH),
+});
 export type SmsRegistration = z.infer<typeof smsRegistrationSchema>;
 
 export const emailRegistrationSchema = newAccountSchema.extend({

@@ -7,6 +7,9 @@ import { findWilayaByCode } from '../wilayas';
 
 // The message of a check on a form field is a field error code, which the phone translates as `fieldErrors.<code>`.
 
+const MAX_CURSOR_LENGTH = 300;
+const MAX_UPLOAD_URL_LENGTH = 500;
+
 /** At most 18 digits, so that every id fits a PostgreSQL bigint. */
 export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/, 'Expected an id of 1 to 18 digits');
 export const idParamsSchema = z.object({ id: idSchema });
@@ -41,7 +44,10 @@ export const userTextSchema = z
 
 export const singleLineTextSchema = userTextSchema.overwrite(text => text.replace(/\s+/g, ' '));
 
-export const pageQuerySchema = z.object({ cursor: z.string().max(300).optional() });
+/** A `url` that `POST /media` returned. */
+export const uploadUrlSchema = z.string().max(MAX_UPLOAD_URL_LENGTH);
+
+export const pageQuerySchema = z.object({ cursor: z.string().max(MAX_CURSOR_LENGTH).optional() });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export interface Page<Item> {

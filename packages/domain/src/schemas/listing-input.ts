@@ -13,6 +13,7 @@ import {
   coordinatesSchema,
   priceDzdSchema,
   singleLineTextSchema,
+  uploadUrlSchema,
   userTextSchema,
   wilayaSchema,
 } from './common';
@@ -44,9 +45,7 @@ export const listingInputSchema = z.object({
     .overwrite(categories => [...new Set(categories)])
     .max(MAX_WISH_CATEGORIES, 'wish_categories_too_many')
     .describe('Stored only when mode is swap or both'),
-  photos: createPhotoListSchema(z.string().max(500)).describe(
-    'URLs from POST /media. The first is the cover',
-  ),
+  photos: createPhotoListSchema(uploadUrlSchema).describe('URLs from POST /media. The first is the cover'),
   geo: coordinatesSchema,
   wilaya: wilayaSchema,
 });

@@ -62,7 +62,12 @@ export const listingSummarySchema = listingSchema
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
 
 export const ownListingSchema = listingSchema
-  .extend({ pendingOfferCount: z.int() })
+  .extend({
+    reservedFor: idSchema.nullable(),
+    reservationId: idSchema.nullable(),
+    waitlist: z.array(idSchema).describe('User ids in order'),
+    pendingOfferCount: z.int(),
+  })
   .meta({ id: 'OwnListing' });
 export type OwnListing = z.infer<typeof ownListingSchema>;
 

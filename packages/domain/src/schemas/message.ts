@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_MESSAGE_LENGTH, MAX_VOICE_DURATION_SEC } from '../limits';
-import { clientIdSchema, idSchema, timestampSchema, userTextSchema } from './common';
+import { clientIdSchema, idSchema, timestampSchema, uploadUrlSchema, userTextSchema } from './common';
 import { systemEventSchema } from './system-event';
 
 const MAX_VOICE_LEVEL_COUNT = 64;
@@ -44,12 +44,12 @@ export const outgoingMessageSchema = z.discriminatedUnion('type', [
   outgoingFieldsSchema.extend({ type: z.literal('text'), body: messageBodySchema }),
   outgoingFieldsSchema.extend({
     type: z.literal('photo'),
-    mediaUrl: z.string(),
+    mediaUrl: uploadUrlSchema,
     body: captionSchema.nullish(),
   }),
   outgoingFieldsSchema.extend({
     type: z.literal('voice'),
-    mediaUrl: z.string(),
+    mediaUrl: uploadUrlSchema,
     // The server stores the duration that it measured in the upload.
     durationSec: z.number().min(0).max(MAX_VOICE_DURATION_SEC).nullish(),
     payload: z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, pageQuerySchema, timestampSchema } from './common';
+import { idSchema, pageQuerySchema, timestampSchema, uploadUrlSchema } from './common';
 import { reasonSchema } from './reason';
 import { publicUserSchema } from './user';
 
@@ -18,7 +18,6 @@ export const REJECTION_REASONS = [
 
 const verificationStatusSchema = z.enum(['pending', 'approved', 'rejected']);
 const storedImageUrlSchema = z.string().nullable().describe('Null once the image has been deleted');
-const uploadUrlSchema = z.string().max(500);
 
 export const verificationSchema = z
   .object({

@@ -11,6 +11,7 @@ import { banContacts, eraseAuthRecords } from '../auth/banned-contacts';
 import { revokeAllSessions } from '../auth/session-operations';
 import { prepareFeedColumns } from '../feed/feed-index';
 import { deleteMedia } from '../media/media-deletion';
+import { listMediaKeys } from '../media/media-queries';
 import { TAKEDOWN_REPEAT_DELAY, takeDownMember } from '../reports/takedown-operations';
 import { lockUser, updateUser } from '../users/user-queries';
 import { eraseVerifications } from '../verifications/verification-erasure';
@@ -20,11 +21,12 @@ import {
   eraseListingContent,
   eraseReceivedReviewComments,
   eraseReports,
-  listMediaKeysByOwner,
 } from './erasure-queries';
 
+const ALGIERS_WILAYA_CODE = 16;
+
 /** A listing must have a position, so an erased one moves to the centre of Algiers. */
-const ERASED_LISTING_CELL = snapToCell(getWilayaByCode(16));
+const ERASED_LISTING_CELL = snapToCell(getWilayaByCode(ALGIERS_WILAYA_CODE));
 
 const ERASED_USER_COLUMNS = {
   displayName: '',
@@ -51,7 +53,7 @@ async function eraseMemberContent(transaction: Transaction, userId: string): Pro
   await eraseReceivedReviewComments(transaction, userId);
   await eraseVerifications(transaction, userId);
   await deletePrivateRows(transaction, userId);
-  await deleteMedia(transaction, await listMediaKeysByOwner(transaction, userId));
+  await deleteMedia(transaction, await listMediaKeys(transaction, { ownerId: userId }));
 }
 
 /** The users row stays without personal data, because chats, deals and reviews reference it. */

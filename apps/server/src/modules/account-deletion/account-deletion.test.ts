@@ -16,6 +16,7 @@ import {
   createVerification,
   suspendUser,
 } from '../../../test/moderation-factory';
+import { getLastCode } from '../../../test/sent-codes';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
 import { createUser } from '../../../test/user-factory';
@@ -155,8 +156,7 @@ describe('DELETE /me', () => {
     await seller.delete('/me');
     await server.pool.query(`UPDATE listings SET status = 'active', title = $1`, [MARKER]);
 
-    await server.advanceClock({ minutes: 3 });
-    await server.runDueJobs();
+    await server.runDueJobsAfter({ minutes: 3 });
 
     expect(await findColumnsContaining([MARKER])).toEqual([]);
   });
@@ -242,6 +242,20 @@ describe('DELETE /me', () => {
     await member.delete('/me');
 
     expect((await registerAgain()).status).toBe(201);
+  });
+
+  it('lets the phone number register again', async () => {
+    const member = await createUser(server, { phone: PHONE });
+    await member.delete('/me');
+    await server.visitor.post('/auth/sms/request', { phone: PHONE });
+    await server.runDueJobs();
+
+    const response = await server.visitor.post('/auth/sms/verify', {
+      phone: PHONE,
+      code: getLastCode(server.smsGateway),
+    });
+
+    expect(response.body).toEqual({ registrationToken: expect.any(String) });
   });
 
   it('bans the address of a suspended account', async () => {

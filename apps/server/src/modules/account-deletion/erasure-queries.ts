@@ -69,8 +69,3 @@ export async function eraseReports({ database }: Context, userId: string): Promi
 export async function eraseReceivedReviewComments({ database }: Context, userId: string): Promise<void> {
   await database.updateTable('reviews').set({ comment: null }).where('targetId', '=', userId).execute();
 }
-
-export async function listMediaKeysByOwner({ database }: Context, ownerId: string): Promise<string[]> {
-  const rows = await database.selectFrom('media').select('key').where('ownerId', '=', ownerId).execute();
-  return rows.map(row => row.key);
-}

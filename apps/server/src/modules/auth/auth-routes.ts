@@ -16,15 +16,11 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { getViewer } from '../../http/authentication';
 import type { HttpApp } from '../../http/http-app';
+import { requestCode } from './code-operations';
 import { confirmEmail, requestEmailConfirmation } from './email-confirmation-operations';
-import {
-  registerWithEmail,
-  requestPasswordReset,
-  resetPassword,
-  signInWithPassword,
-} from './password-operations';
+import { registerWithEmail, resetPassword, signInWithPassword } from './password-operations';
 import { revokeSession } from './session-operations';
-import { registerWithPhone, requestSmsCode, verifySmsCode } from './sms-auth-operations';
+import { registerWithPhone, verifySmsCode } from './sms-auth-operations';
 
 function registerSmsRoutes(app: HttpApp, context: Context): void {
   app.post(
@@ -37,7 +33,8 @@ function registerSmsRoutes(app: HttpApp, context: Context): void {
         response: { 200: codeDeliverySchema },
       },
     },
-    request => requestSmsCode(context, request.body, request.ip),
+    ({ body, ip }) =>
+      requestCode(context, { contact: body.phone, purpose: 'sign_in', language: body.language, ip }),
   );
 
   app.post(
@@ -104,7 +101,7 @@ function registerPasswordRoutes(app: HttpApp, context: Context): void {
         response: { 200: codeDeliverySchema },
       },
     },
-    request => requestPasswordReset(context, request.body.email, request.ip),
+    ({ body, ip }) => requestCode(context, { contact: body.email, purpose: 'password_reset', ip }),
   );
 
   app.post(

@@ -59,6 +59,7 @@ export async function issueCode(
   return { expiresInSec: CODE_TTL_MINUTES * 60, resendAfterSec: RESEND_INTERVAL_SEC };
 }
 
+/** The result is the same whether or not an account has `request.contact`. */
 export async function requestCode(
   context: Context,
   request: CodeRequest & { ip: string },

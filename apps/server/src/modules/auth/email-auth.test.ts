@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createApiClient, getSuccessBody } from '../../../test/api-client';
+import { uploadIdentityImage } from '../../../test/media-factory';
 import { getLastCode } from '../../../test/sent-codes';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser } from '../../../test/user-factory';
@@ -245,6 +246,14 @@ describe('password reset', () => {
     await server.runDueJobs();
 
     expect(server.mailer.sentMessages).toEqual([]);
+  });
+
+  it('through an unconfirmed address deletes an ID image that was never submitted', async () => {
+    const imageUrl = await uploadIdentityImage(await registerMember());
+
+    const { body: session } = await resetPassword();
+
+    expect((await createApiClient(server.url, session.token).get(imageUrl)).status).toBe(404);
   });
 
   it('refuses a code that was sent for another purpose', async () => {

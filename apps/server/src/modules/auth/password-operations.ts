@@ -1,18 +1,13 @@
 import { hash, verify } from '@node-rs/argon2';
 import { DomainError } from '@tebdila/domain/errors';
-import type {
-  CodeDelivery,
-  Credentials,
-  EmailRegistration,
-  PasswordReset,
-} from '@tebdila/domain/schemas/auth';
+import type { Credentials, EmailRegistration, PasswordReset } from '@tebdila/domain/schemas/auth';
 import type { Session } from '@tebdila/domain/schemas/user';
 
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { findUserByContact, insertUser, lockUser, updateUser } from '../users/user-queries';
 import { eraseVerifications } from '../verifications/verification-erasure';
-import { createCodeExpiredError, redeemCode, requestCode } from './code-operations';
+import { createCodeExpiredError, redeemCode } from './code-operations';
 import { lockAvailableEmail } from './email-availability';
 import { revokeAllSessions, signInUser } from './session-operations';
 
@@ -52,10 +47,6 @@ export async function signInWithPassword(
     }
     return signInUser(transaction, lockedUser);
   });
-}
-
-export function requestPasswordReset(context: Context, email: string, ip: string): Promise<CodeDelivery> {
-  return requestCode(context, { contact: email, purpose: 'password_reset', ip });
 }
 
 export async function resetPassword(

@@ -48,11 +48,14 @@ describe('a session', () => {
     expect(JSON.stringify(rows)).not.toContain(member.token);
   });
 
-  it('expires after 90 days without use', async () => {
+  it.each([
+    [-1, 200],
+    [0, 401],
+  ])('unused for 90 days plus %i ms gets status %i', async (milliseconds, expectedStatus) => {
     const member = await createUser(server);
-    await server.advanceClock({ days: 90 });
+    await server.advanceClock({ days: 90, milliseconds });
 
-    expect((await member.get('/me')).status).toBe(401);
+    expect((await member.get('/me')).status).toBe(expectedStatus);
   });
 
   it('is extended by use', async () => {

@@ -1,8 +1,6 @@
 import { DomainError } from '@tebdila/domain/errors';
 import {
   REGISTRATION_TOKEN_TTL_MINUTES,
-  type CodeDelivery,
-  type SmsCodeRequest,
   type SmsRegistration,
   type SmsVerification,
   type SmsVerificationResult,
@@ -15,17 +13,9 @@ import { runInTransaction } from '../../database/transaction';
 import { generateToken, hashText } from '../../hashing';
 import { findUserByContact, insertUser } from '../users/user-queries';
 import { assertContactNotBanned } from './banned-contacts';
-import { redeemCode, requestCode } from './code-operations';
+import { redeemCode } from './code-operations';
 import { consumeRegistrationToken, replaceRegistrationToken } from './registration-token-queries';
 import { signInUser } from './session-operations';
-
-export function requestSmsCode(
-  context: Context,
-  { phone, language }: SmsCodeRequest,
-  ip: string,
-): Promise<CodeDelivery> {
-  return requestCode(context, { contact: phone, purpose: 'sign_in', language, ip });
-}
 
 export function verifySmsCode(
   context: Context,

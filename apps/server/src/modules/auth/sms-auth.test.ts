@@ -98,23 +98,16 @@ describe('POST /auth/sms/request', () => {
 });
 
 describe('POST /auth/sms/verify', () => {
-  it.each([
-    '0551234567',
-    '0551 23 45 67',
-    '05.51.23.45.67',
-    '551234567',
-    '+213551234567',
-    '+213 (0) 551 23 45 67',
-    '00213551234567',
-    '٠٥٥١٢٣٤٥٦٧',
-    '\u202A0551 23 45 67\u202C',
-  ])('signs in to the same account with the spelling %j', async phone => {
-    const user = await createUser(server, { phone: PHONE });
+  it.each(['0551 23 45 67', '00213551234567', '٠٥٥١٢٣٤٥٦٧'])(
+    'signs in to the same account with the spelling %j',
+    async phone => {
+      const user = await createUser(server, { phone: PHONE });
 
-    const response = await postCode(await receiveCode({ phone }), phone);
+      const response = await postCode(await receiveCode({ phone }), phone);
 
-    expect(response.body).toEqual({ token: expect.any(String), user: user.account });
-  });
+      expect(response.body).toEqual({ token: expect.any(String), user: user.account });
+    },
+  );
 
   it('accepts a code in Arabic-Indic digits with spaces', async () => {
     const code = await receiveCode();

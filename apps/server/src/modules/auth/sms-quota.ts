@@ -1,10 +1,8 @@
 import { DomainError } from '@tebdila/domain/errors';
+import { NOTIFICATION_SMS_SHARE } from '@tebdila/domain/rate-limits';
 
 import { addDuration } from '../../clock';
 import type { Context } from '../../context';
-
-/** Notifications may use this share of `SMS_DAILY_LIMIT`, so that they can never stop sign-in. */
-const NOTIFICATION_QUOTA_SHARE = 0.5;
 
 function getUtcDayStart(time: Date): Date {
   return new Date(Date.UTC(time.getUTCFullYear(), time.getUTCMonth(), time.getUTCDate()));
@@ -17,7 +15,7 @@ export async function consumeSmsQuota(
 ): Promise<boolean> {
   const dayStart = getUtcDayStart(clock.getNow());
   const notificationIncrement = kind === 'notification' ? 1 : 0;
-  const maxNotificationCount = Math.floor(settings.smsDailyLimit * NOTIFICATION_QUOTA_SHARE);
+  const maxNotificationCount = Math.floor(settings.smsDailyLimit * NOTIFICATION_SMS_SHARE);
 
   await database
     .insertInto('smsDailyCounts')

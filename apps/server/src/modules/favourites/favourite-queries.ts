@@ -51,10 +51,12 @@ export function listFavouritesByUser(
   const query = database
     .selectFrom('favourites')
     .innerJoin('listings', 'listings.id', 'favourites.listingId')
+    .innerJoin('users as sellers', 'sellers.id', 'listings.sellerId')
     .select(LISTING_SELECTION)
     .select(FAVOURITE_SELECTION)
     .where('userId', '=', userId)
     .where('status', 'in', ['active', 'reserved', 'sold'])
+    .where('sellers.suspendedAt', 'is', null)
     .where('sellerId', 'not in', selectUserIdsBlockedEitherWay(userId));
   return selectNewestFirstPage(query, {
     cursor,

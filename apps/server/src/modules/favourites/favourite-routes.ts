@@ -4,7 +4,8 @@ import { favouriteSchema, listingIdParamsSchema } from '@tebdila/domain/schemas/
 import type { Context } from '../../context';
 import { getViewer } from '../../http/authentication';
 import type { HttpApp } from '../../http/http-app';
-import { listFavourites, removeFavourite, saveFavourite } from './favourite-operations';
+import { listFavourites, saveFavourite } from './favourite-operations';
+import { deleteFavourite } from './favourite-queries';
 
 export function registerFavouriteRoutes(app: HttpApp, context: Context): void {
   app.get(
@@ -44,7 +45,10 @@ export function registerFavouriteRoutes(app: HttpApp, context: Context): void {
       },
     },
     async (request, reply) => {
-      await removeFavourite(context, getViewer(request).userId, request.params.listingId);
+      await deleteFavourite(context, {
+        userId: getViewer(request).userId,
+        listingId: request.params.listingId,
+      });
       return reply.code(204).send(null);
     },
   );

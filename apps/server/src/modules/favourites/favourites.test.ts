@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { getItemIds } from '../../../test/api-client';
+import { sellListing } from '../../../test/deal-factory';
 import { createListing } from '../../../test/listing-factory';
+import { suspendUser } from '../../../test/moderation-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser, insertBlockRow } from '../../../test/user-factory';
 
@@ -32,6 +34,14 @@ describe('PUT /favourites/:listingId', () => {
     expect(response.body.savedAt).toBe('2100-01-04T09:00:00.000Z');
   });
 
+  it("returns 404 for a suspended seller's sold listing", async () => {
+    const { seller, buyer, listing } = await createSavedListing();
+    await sellListing(seller, buyer, listing);
+    await suspendUser(seller);
+
+    expect((await buyer.put(`/favourites/${listing.id}`)).status).toBe(404);
+  });
+
   it('returns 404 for an unknown listing', async () => {
     const buyer = await createUser(server);
 
@@ -60,6 +70,15 @@ describe('GET /favourites', () => {
     const response = await buyer.get('/favourites');
 
     expect(getItemIds(response)).toEqual([]);
+  });
+
+  it("omits a suspended seller's sold listing", async () => {
+    const { seller, buyer, listing } = await createSavedListing();
+    await sellListing(seller, buyer, listing);
+
+    await suspendUser(seller);
+
+    expect(getItemIds(await buyer.get('/favourites'))).toEqual([]);
   });
 
   it('pages through favourites that share one savedAt', async () => {

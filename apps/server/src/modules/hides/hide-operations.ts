@@ -4,19 +4,11 @@ import type { Hide } from '@tebdila/domain/schemas/favourite';
 import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import { getListingById } from '../listings/listing-queries';
-import { deleteHides, upsertHide } from './hide-queries';
+import { upsertHide } from './hide-queries';
 
 export async function hideListing(context: Context, userId: string, listingId: string): Promise<Hide> {
   const listing = await getListingById(context, listingId);
   const until = addDuration(context.clock.getNow(), { days: HIDE_TTL_DAYS });
   await upsertHide(context, { userId, listingId: listing.id, until });
   return { userId, listingId, until: until.toISOString() };
-}
-
-export async function unhideListing(context: Context, userId: string, listingId: string): Promise<void> {
-  await deleteHides(context, { userId, listingId });
-}
-
-export async function unhideAllListings(context: Context, userId: string): Promise<void> {
-  await deleteHides(context, { userId });
 }

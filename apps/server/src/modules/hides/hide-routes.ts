@@ -4,7 +4,8 @@ import { hideSchema, listingIdParamsSchema } from '@tebdila/domain/schemas/favou
 import type { Context } from '../../context';
 import { getViewer } from '../../http/authentication';
 import type { HttpApp } from '../../http/http-app';
-import { hideListing, unhideAllListings, unhideListing } from './hide-operations';
+import { hideListing } from './hide-operations';
+import { deleteHides } from './hide-queries';
 
 export function registerHideRoutes(app: HttpApp, context: Context): void {
   app.put(
@@ -31,7 +32,7 @@ export function registerHideRoutes(app: HttpApp, context: Context): void {
       },
     },
     async (request, reply) => {
-      await unhideListing(context, getViewer(request).userId, request.params.listingId);
+      await deleteHides(context, { userId: getViewer(request).userId, listingId: request.params.listingId });
       return reply.code(204).send(null);
     },
   );
@@ -43,7 +44,7 @@ export function registerHideRoutes(app: HttpApp, context: Context): void {
       schema: { summary: 'Show all hidden listings again', response: { 204: noContentSchema } },
     },
     async (request, reply) => {
-      await unhideAllListings(context, getViewer(request).userId);
+      await deleteHides(context, { userId: getViewer(request).userId });
       return reply.code(204).send(null);
     },
   );

@@ -5,7 +5,7 @@ import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Listings } from '../../database/generated-types';
-import { selectNewestFirstPage } from '../../database/pagination';
+import { CREATION_ORDER, selectNewestFirstPage } from '../../database/pagination';
 import type { Transaction } from '../../database/transaction';
 
 const LISTING_COLUMNS = [
@@ -108,12 +108,7 @@ export function listListingsBySeller(
     .select(LISTING_COLUMNS)
     .where('sellerId', '=', sellerId)
     .where('status', 'in', statuses);
-  return selectNewestFirstPage(query, {
-    cursor,
-    timeColumn: 'createdAt',
-    idColumn: 'id',
-    getSortKey: row => ({ time: row.createdAt, id: row.id }),
-  });
+  return selectNewestFirstPage(query, { ...CREATION_ORDER, cursor });
 }
 
 export async function countListingsByStatus({ database }: Context, sellerId: string): Promise<ListingCounts> {

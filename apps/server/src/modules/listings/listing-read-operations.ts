@@ -1,4 +1,3 @@
-import { DomainError } from '@tebdila/domain/errors';
 import type { Page, PageQuery } from '@tebdila/domain/schemas/common';
 import {
   LISTING_STATUSES,
@@ -9,9 +8,13 @@ import {
 import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
 
 import type { Context } from '../../context';
-import { countPendingOffers, loadDealState } from '../reservations/deal-state';
-import { loadPublicUsers } from '../users/user-responses';
-import { getListingById, isListingSaved, listListingsBySeller, type ListingRow } from './listing-queries';
+import { createLookup } from '../../database/lookup';
+import { listSellerDealStates } from '../reservations/deal-queries';
+import { loadDealState } from '../reservations/deal-state';
+import { getExistingUser } from '../users/user-queries';
+import { buildPublicUser, loadPublicUsers } from '../users/user-responses';
+import { getVisibleListing } from './listing-access';
+import { isListingSaved, listListingsBySeller, type ListingRow } from './listing-queries';
 import { buildListing } from './listing-responses';
 import { isSellerVisible } from './seller-queries';
 
@@ -32,12 +35,7 @@ export async function getListingDetail(
   viewerId: string | null,
   listingId: string,
 ): Promise<ListingDetail> {
-  const row = await getListingById(context, listingId);
-  const isPrivate = row.status === 'archived' && row.sellerId !== viewerId;
-  if (isPrivate || !(await isSellerVisible(context, row.sellerId, viewerId))) {
-    throw new DomainError('listing_not_found', `Listing ${listingId} does not exist`);
-  }
-  return buildListingDetail(context, row, viewerId);
+  return buildListingDetail(context, await getVisibleListing(context, viewerId, listingId), viewerId);
 }
 
 export async function listOwnListings(
@@ -48,13 +46,11 @@ export async function listOwnListings(
   const statuses = status ? [status] : LISTING_STATUSES;
   const { items: rows, nextCursor } = await listListingsBySeller(context, sellerId, { statuses, cursor });
   const getUser = await loadPublicUsers(context, [sellerId]);
-  const offerCounts = await countPendingOffers(
-    context,
-    rows.map(row => row.id),
-  );
+  const listingIds = rows.map(row => row.id);
+  const getDealState = createLookup('listings', await listSellerDealStates(context, listingIds));
   const items = rows.map(row => ({
     ...buildListing(context, row, getUser(sellerId)),
-    pendingOfferCount: offerCounts.get(row.id) ?? 0,
+    ...getDealState(row.id),
   }));
   return { items, nextCursor };
 }
@@ -64,10 +60,10 @@ export async function listMemberListings(
   viewerId: string | null,
   { sellerId, cursor }: PageQuery & { sellerId: string },
 ): Promise<Page<Listing>> {
+  const seller = buildPublicUser(await getExistingUser(context, sellerId));
   if (!(await isSellerVisible(context, sellerId, viewerId))) {
     return { items: [], nextCursor: null };
   }
   const page = await listListingsBySeller(context, sellerId, { statuses: ['active', 'reserved'], cursor });
-  const getUser = await loadPublicUsers(context, [sellerId]);
-  return { ...page, items: page.items.map(row => buildListing(context, row, getUser(sellerId))) };
+  return { ...page, items: page.items.map(row => buildListing(context, row, seller)) };
 }

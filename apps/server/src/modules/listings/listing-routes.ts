@@ -38,8 +38,8 @@ export function registerListingRoutes(app: HttpApp, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { listing, isNew } = await publishListing(context, getViewer(request).userId, request.body);
-      return reply.code(isNew ? 201 : 200).send(listing);
+      const { listing, isCreated } = await publishListing(context, getViewer(request).userId, request.body);
+      return reply.code(isCreated ? 201 : 200).send(listing);
     },
   );
 

@@ -15,6 +15,7 @@ import { scheduleReferenceCheck } from '../media/media-deletion';
 import { resolveOwnMedia } from '../media/media-ownership';
 import { declineOffersNotAllowedByMode } from '../reservations/deal-effects';
 import { lockListingWithDeals } from '../reservations/deal-locks';
+import { assertIsSeller } from './listing-access';
 import { emitListingUpdate } from './listing-events';
 import {
   findListingIdByClientId,
@@ -35,7 +36,7 @@ interface OwnListingKey {
 interface Publication {
   listing: ListingDetail;
   /** False when an earlier request with the same `clientId` created the listing. */
-  isNew: boolean;
+  isCreated: boolean;
 }
 
 type ContentColumns = Omit<
@@ -82,10 +83,7 @@ async function lockOwnListing(
   transaction: Transaction,
   { sellerId, listingId }: OwnListingKey,
 ): Promise<ListingRow> {
-  const listing = await getListingById(transaction, listingId);
-  if (listing.sellerId !== sellerId) {
-    throw new DomainError('forbidden', `User ${sellerId} is not the seller of listing ${listingId}`);
-  }
+  assertIsSeller(await getListingById(transaction, listingId), sellerId);
   return lockListingWithDeals(transaction, listingId);
 }
 
@@ -96,7 +94,7 @@ async function findPublication(
 ): Promise<Publication | undefined> {
   const listingId = await findListingIdByClientId(context, { sellerId, clientId });
   return listingId
-    ? { listing: await getListingDetail(context, sellerId, listingId), isNew: false }
+    ? { listing: await getListingDetail(context, sellerId, listingId), isCreated: false }
     : undefined;
 }
 
@@ -131,7 +129,7 @@ export async function publishListing(
       ...(await prepareContentColumns(transaction, content)),
     });
     await handleListingChange(transaction, { listing });
-    return { listing: await buildListingDetail(transaction, listing, sellerId), isNew: true };
+    return { listing: await buildListingDetail(transaction, listing, sellerId), isCreated: true };
   });
 }
 

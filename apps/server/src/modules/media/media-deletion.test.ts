@@ -15,12 +15,6 @@ import { createUser } from '../../../test/user-factory';
 
 const server = await setUpServer();
 
-async function runCleanupAfter(duration) {
-  await server.advanceClock(duration);
-  await server.runScheduledJobs();
-  await server.runDueJobs();
-}
-
 async function createListingWithUpload() {
   const seller = await createUser(server);
   const url = await uploadPhoto(seller);
@@ -41,7 +35,7 @@ describe('an upload that nothing references', () => {
   ])('loses every file of its %s after 7 days', async (_kind, uploadMedia) => {
     await uploadMedia(await createUser(server));
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     expect(await listStoredFileNames(server)).toEqual([]);
   });
@@ -49,7 +43,7 @@ describe('an upload that nothing references', () => {
   it('stays until 7 days have passed', async () => {
     const url = await uploadPhoto(await createUser(server));
 
-    await runCleanupAfter({ days: 7, milliseconds: -1 });
+    await server.runAllJobsAfter({ days: 7, milliseconds: -1 });
 
     expect((await server.visitor.get(url)).status).toBe(200);
   });
@@ -73,10 +67,10 @@ describe('an upload that nothing references', () => {
 
   it('is deleted 7 days after an edit removes it from an old listing', async () => {
     const { seller, url, listing } = await createListingWithUpload();
-    await runCleanupAfter({ days: 30 });
+    await server.runAllJobsAfter({ days: 30 });
     await replacePhotos(seller, listing);
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     expect((await seller.get(url)).status).toBe(404);
   });
@@ -86,7 +80,7 @@ describe('a referenced upload', () => {
   it('stays in a listing', async () => {
     const { url } = await createListingWithUpload();
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     expect((await server.visitor.get(url)).status).toBe(200);
   });
@@ -94,7 +88,7 @@ describe('a referenced upload', () => {
   it('is not scheduled for another check', async () => {
     await createListingWithUpload();
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     const rows = await server.context.database.selectFrom('media').select('referenceCheckAt').execute();
     expect(rows).toEqual([{ referenceCheckAt: null }]);
@@ -104,10 +98,10 @@ describe('a referenced upload', () => {
     const seller = await createUser(server);
     const photos = [await uploadPhoto(seller), await uploadPhoto(seller)];
     const listing = await createListing(seller, { photos });
-    await runCleanupAfter({ days: 30 });
+    await server.runAllJobsAfter({ days: 30 });
     await seller.delete(`/listings/${listing.id}`);
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     const responses = await Promise.all(photos.map(url => seller.get(url)));
     expect(responses.map(response => response.status)).toEqual([200, 404]);
@@ -118,7 +112,7 @@ describe('a referenced upload', () => {
     await createCashOffer(await createUser(server), listing);
     await replacePhotos(seller, listing);
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     expect((await seller.get(url)).status).toBe(200);
   });
@@ -129,7 +123,7 @@ describe('a referenced upload', () => {
     const mediaUrl = await uploadPhoto(buyer);
     await sendMessage(buyer, { conversationId: conversation.id, type: 'photo', mediaUrl });
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     expect((await buyer.get(mediaUrl)).status).toBe(200);
   });
@@ -141,7 +135,7 @@ describe('a referenced upload', () => {
     );
     await getSuccessBody(member.post('/verifications', { frontUrl, backUrl, selfieUrl }));
 
-    await runCleanupAfter({ days: 7 });
+    await server.runAllJobsAfter({ days: 7 });
 
     expect(await listStoredFileNames(server)).toHaveLength(3);
   });

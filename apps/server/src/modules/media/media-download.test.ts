@@ -37,9 +37,7 @@ describe('GET /media/:key', () => {
 
   it('serves a visitor who is over the request limit', async () => {
     const url = await uploadPhoto(await createUser(server));
-    for (let requestCount = 0; requestCount < 600; requestCount += 1) {
-      await server.context.rateLimiter.consumeQuota('visitorRequestsPerIp', '127.0.0.1');
-    }
+    await server.consumeQuota('visitorRequestsPerIp', '127.0.0.1', 600);
 
     expect((await server.visitor.get(url)).status).toBe(200);
   });

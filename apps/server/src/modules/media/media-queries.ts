@@ -1,7 +1,7 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
 
 import type { Context } from '../../context';
-import type { Media } from '../../database/generated-types';
+import type { Media, MediaKind } from '../../database/generated-types';
 import type { Transaction } from '../../database/transaction';
 
 export type MediaRow = Selectable<Media>;
@@ -22,6 +22,18 @@ export function lockMediaByKeys({ database }: Context, keys: string[]): Promise<
 
 export function findMediaByKey({ database }: Context, key: string): Promise<MediaRow | undefined> {
   return database.selectFrom('media').selectAll().where('key', '=', key).executeTakeFirst();
+}
+
+export async function listMediaKeys(
+  { database }: Context,
+  filter: { ownerId: string; kind?: MediaKind },
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('media')
+    .select('key')
+    .where(builder => builder.and(filter))
+    .execute();
+  return rows.map(row => row.key);
 }
 
 export function deleteMediaByKeys({ database }: Context, keys: string[]): Promise<MediaRow[]> {

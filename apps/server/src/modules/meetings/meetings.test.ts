@@ -85,6 +85,13 @@ describe('POST /meetings', () => {
     expect(Object.keys(response.body.error.fields)).toEqual([field]);
   });
 
+  it('returns 429 for the 61st proposal in an hour', async () => {
+    const { buyer, conversationId } = await createConversationWithMembers(server);
+    await server.consumeQuota('meetings', buyer.id, 60);
+
+    expect((await buyer.post('/meetings', { ...TERMS, conversationId })).status).toBe(429);
+  });
+
   it('returns 403 in a read-only conversation', async () => {
     const { seller, buyer, conversationId } = await createConversationWithMembers(server);
     await insertBlockRow(seller, buyer);

@@ -13,11 +13,6 @@ async function notifyBuyer(buyer, type) {
   await notifyUser(buyer, { type, actorId: seller.id, listingId: listing.id });
 }
 
-async function runJobsAfter(duration) {
-  await server.advanceClock(duration);
-  await server.runDueJobs();
-}
-
 describe('push', () => {
   async function createBuyerWithDevice() {
     const buyer = await createUser(server, { language: 'fr' });
@@ -78,7 +73,7 @@ describe('fallback', () => {
   ])('texts an unread %s in language %s after 10 minutes', async (type, language, expectedText) => {
     await notifyBuyer(await createUser(server, { phone: '+213551234567', language }), type);
 
-    await runJobsAfter({ minutes: 10 });
+    await server.runDueJobsAfter({ minutes: 10 });
 
     expect(server.smsGateway.sentMessages).toEqual([
       { to: '+213551234567', text: expect.stringContaining(expectedText) },
@@ -91,7 +86,7 @@ describe('fallback', () => {
   ])('does not text %s after %i minutes', async (type, minutes) => {
     await notifyBuyer(await createUser(server), type);
 
-    await runJobsAfter({ minutes });
+    await server.runDueJobsAfter({ minutes });
 
     expect(server.smsGateway.sentMessages).toEqual([]);
   });
@@ -101,7 +96,7 @@ describe('fallback', () => {
     await notifyBuyer(buyer, 'waitlist_turn');
     await buyer.post('/notifications/read');
 
-    await runJobsAfter({ minutes: 10 });
+    await server.runDueJobsAfter({ minutes: 10 });
 
     expect(server.smsGateway.sentMessages).toEqual([]);
   });
@@ -113,7 +108,7 @@ describe('fallback', () => {
     const buyer = await createUser(server, { phone: null, email: 'sara@example.com', emailConfirmedAt });
     await notifyBuyer(buyer, 'waitlist_turn');
 
-    await runJobsAfter({ minutes: 10 });
+    await server.runDueJobsAfter({ minutes: 10 });
 
     expect(server.mailer.sentMessages.map(mail => mail.to)).toEqual(expectedRecipients);
   });
@@ -121,7 +116,7 @@ describe('fallback', () => {
   async function deliverFourFallbacks() {
     const buyer = await createUser(server);
     await Promise.all(Array.from({ length: 4 }, () => notifyBuyer(buyer, 'waitlist_turn')));
-    await runJobsAfter({ minutes: 10 });
+    await server.runDueJobsAfter({ minutes: 10 });
   }
 
   it('uses at most half of SMS_DAILY_LIMIT', async () => {

@@ -4,7 +4,7 @@ import { sql, type Selectable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Notifications } from '../../database/generated-types';
-import { selectNewestFirstPage } from '../../database/pagination';
+import { CREATION_ORDER, selectNewestFirstPage } from '../../database/pagination';
 import type { Transaction } from '../../database/transaction';
 
 export type NotificationRow = Selectable<Notifications>;
@@ -67,12 +67,7 @@ export function listNotificationsByUser(
 ): Promise<Page<NotificationRow>> {
   return selectNewestFirstPage(
     database.selectFrom('notifications').selectAll().where('userId', '=', userId),
-    {
-      cursor,
-      timeColumn: 'createdAt',
-      idColumn: 'id',
-      getSortKey: row => ({ time: row.createdAt, id: row.id }),
-    },
+    { ...CREATION_ORDER, cursor },
   );
 }
 

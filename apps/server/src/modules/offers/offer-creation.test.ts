@@ -219,9 +219,7 @@ describe('POST /offers', () => {
 
   it('refuses the 61st offer in an hour', async () => {
     const { buyer, listing } = await createDealScene(server);
-    for (let count = 0; count < 60; count += 1) {
-      await server.context.rateLimiter.consumeQuota('offers', buyer.id);
-    }
+    await server.consumeQuota('offers', buyer.id, 60);
 
     await expect(createCashOffer(buyer, listing)).rejects.toThrow('rate_limited');
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getItemIds, getSuccessBody } from '../../../test/api-client';
-import { createCashOffer } from '../../../test/deal-factory';
+import { createCashOffer, reserveListing } from '../../../test/deal-factory';
 import {
   createDealScene,
   formatResult,
@@ -126,6 +126,16 @@ describe('POST /offers/:id/counter', () => {
     expect(formatResult(response)).toBe(expectedResult);
   });
 
+  it('by the seller keeps the sign of the top-up', async () => {
+    const { seller, buyer, offer } = await createOfferScene();
+    const item = await createListing(buyer);
+    const terms = { type: 'swap', offeredListingIds: [item.id], topUpDzd: 20_000 };
+
+    const { body: counter } = await seller.post(`/offers/${offer.id}/counter`, terms);
+
+    expect((await buyer.get(`/offers/${counter.id}`)).body.topUpDzd).toBe(20_000);
+  });
+
   it('leaves the parent pending when the mode refuses the new type', async () => {
     const { seller, buyer, offer } = await createOfferScene({ mode: 'cash' });
     const item = await createListing(buyer);
@@ -133,6 +143,20 @@ describe('POST /offers/:id/counter', () => {
     await seller.post(`/offers/${offer.id}/counter`, { type: 'swap', offeredListingIds: [item.id] });
 
     expect(await getOfferStatus(seller, offer)).toBe('pending');
+  });
+});
+
+describe('an offer on a listing that is reserved for another buyer', () => {
+  it.each([
+    ['counter', 'countered'],
+    ['decline', 'declined'],
+  ])('allows the action %s', async (action, expectedStatus) => {
+    const { seller, otherBuyer, listing, offer } = await createOfferScene();
+    await reserveListing(seller, otherBuyer, listing);
+
+    await seller.post(`/offers/${offer.id}/${action}`, COUNTER_TERMS);
+
+    expect(await getOfferStatus(seller, offer)).toBe(expectedStatus);
   });
 });
 

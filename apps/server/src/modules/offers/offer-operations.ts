@@ -9,7 +9,7 @@ import { emitOfferUpdate, getActionAudience } from '../reservations/deal-events'
 import { assertBuyerCanDeal } from '../reservations/deal-guards';
 import { lockDeals } from '../reservations/deal-locks';
 import { openReservationForOffer } from '../reservations/reservation-opening';
-import { getOfferOfParty, listOfferItems, listOfferPage, updateOfferStatus } from './offer-queries';
+import { getOfferOfParty, listOfferItems, listOffersByFilter, updateOfferStatus } from './offer-queries';
 import { buildOffer, buildOffers } from './offer-responses';
 import { sendOffer } from './offer-sending';
 import { closeOffer } from './offer-transitions';
@@ -54,7 +54,7 @@ export async function listOffers(
   { direction, cursor }: OfferListQuery,
 ): Promise<Page<Offer>> {
   const filter = direction === 'sent' ? { fromUserId: userId } : { toUserId: userId };
-  const { items, nextCursor } = await listOfferPage(context, filter, cursor);
+  const { items, nextCursor } = await listOffersByFilter(context, filter, cursor);
   return { items: await buildOffers(context, userId, items), nextCursor };
 }
 
@@ -65,7 +65,7 @@ export async function listOfferHistory(
   { cursor }: PageQuery,
 ): Promise<Page<Offer>> {
   const { conversationId } = await getOfferOfParty(context, userId, offerId);
-  const { items, nextCursor } = await listOfferPage(context, { conversationId }, cursor);
+  const { items, nextCursor } = await listOffersByFilter(context, { conversationId }, cursor);
   return { items: await buildOffers(context, userId, items), nextCursor };
 }
 

@@ -5,7 +5,7 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { OfferItems, Offers } from '../../database/generated-types';
-import { selectNewestFirstPage } from '../../database/pagination';
+import { CREATION_ORDER, selectNewestFirstPage } from '../../database/pagination';
 
 export type OfferRow = Selectable<Offers>;
 export type OfferItemRow = Selectable<OfferItems> & { isAvailable: boolean };
@@ -82,7 +82,7 @@ export function listPendingOffersByUser({ database }: Context, userId: string): 
     .execute();
 }
 
-export function listOfferPage(
+export function listOffersByFilter(
   { database }: Context,
   filter: Partial<Pick<OfferRow, 'fromUserId' | 'toUserId' | 'conversationId'>>,
   cursor: string | undefined,
@@ -91,12 +91,7 @@ export function listOfferPage(
     .selectFrom('offers')
     .selectAll()
     .where(builder => builder.and(filter));
-  return selectNewestFirstPage(query, {
-    cursor,
-    timeColumn: 'createdAt',
-    idColumn: 'id',
-    getSortKey: row => ({ time: row.createdAt, id: row.id }),
-  });
+  return selectNewestFirstPage(query, { ...CREATION_ORDER, cursor });
 }
 
 export function listOfferItems({ database }: Context, offerIds: string[]): Promise<OfferItemRow[]> {
@@ -128,19 +123,4 @@ export async function countOffersByConversation(
     .groupBy('conversationId')
     .execute();
   return new Map(rows.map(row => [row.conversationId, row.offerCount]));
-}
-
-/** A listing without a pending offer has no entry in the result. */
-export async function countPendingOffers(
-  { database }: Context,
-  listingIds: string[],
-): Promise<Map<string, number>> {
-  const rows = await database
-    .selectFrom('offers')
-    .select(['listingId', sql<number>`count(*)::integer`.as('offerCount')])
-    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
-    .where('status', '=', 'pending')
-    .groupBy('listingId')
-    .execute();
-  return new Map(rows.map(row => [row.listingId, row.offerCount]));
 }

@@ -9,7 +9,8 @@ import { ZodError } from 'zod';
 import type { Context } from '../../context';
 import { mapToDomainError } from '../../error-mapping';
 import { deleteAccount } from '../account-deletion/account-deletion-operations';
-import { requestDeletionCode, verifyDeletionCode } from '../auth/deletion-codes';
+import { requestCode } from '../auth/code-operations';
+import { verifyDeletionCode } from '../auth/deletion-codes';
 import type { WebPage } from './page-replies';
 import { compileTemplate, renderOutcome } from './page-templates';
 
@@ -91,7 +92,7 @@ export async function submitContactForm(
 ): Promise<WebPage> {
   try {
     const contact = contactSchema.parse(form.contact);
-    await requestDeletionCode(context, { contact, language, ip });
+    await requestCode(context, { contact, purpose: 'account_deletion', language, ip });
     return buildDeletionFormPage({ step: 'code', language, contact });
   } catch (error) {
     return buildDeletionFormPage({

@@ -74,7 +74,7 @@ describe('POST /reports', () => {
 
   it('refuses the 31st report of a day', async () => {
     const { seller, buyer } = await createMembers();
-    await Promise.all(Array.from({ length: 30 }, () => createReport(buyer, 'user', seller)));
+    await server.consumeQuota('reports', buyer.id, 30);
 
     await expect(createReport(buyer, 'user', seller)).rejects.toThrow('rate_limited');
   });

@@ -27,8 +27,7 @@ describe('a suspension', () => {
     await suspendUser(seller);
     await server.pool.query(`UPDATE listings SET status = 'active' WHERE id = $1`, [listing.id]);
 
-    await server.advanceClock({ minutes: 3 });
-    await server.runDueJobs();
+    await server.runDueJobsAfter({ minutes: 3 });
 
     expect(await listFeedIds()).toEqual([]);
   });
@@ -76,14 +75,13 @@ describe('a suspension', () => {
 });
 
 describe('DELETE /users/:id/suspension', () => {
-  it('lets the member republish a listing for good', async () => {
+  it('keeps a republished listing active when the enforcement job runs', async () => {
     const { seller, listing } = await createConversationWithMembers(server);
     const reviewer = await suspendUser(seller);
 
     await reviewer.delete(`/users/${seller.id}/suspension`);
     await seller.post(`/listings/${listing.id}/republish`);
-    await server.advanceClock({ minutes: 3 });
-    await server.runDueJobs();
+    await server.runDueJobsAfter({ minutes: 3 });
 
     expect(await listFeedIds()).toEqual([listing.id]);
   });

@@ -15,11 +15,6 @@ import { setUpServer } from '../../../test/server-fixture';
 
 const server = await setUpServer();
 
-async function runJobsAfter(duration: Parameters<typeof server.advanceClock>[0]) {
-  await server.advanceClock(duration);
-  await server.runDueJobs();
-}
-
 describe('an offer', () => {
   it.each([
     [-1, '200'],
@@ -54,7 +49,7 @@ describe('an offer', () => {
     const offer = await createCashOffer(buyer, listing);
     await server.restartServer();
 
-    await runJobsAfter({ hours: 72 });
+    await server.runDueJobsAfter({ hours: 72 });
 
     expect(await getLastMessage(server, offer)).toEqual({
       type: 'system',
@@ -82,7 +77,7 @@ describe('a reservation', () => {
   ])('at 72 hours plus %i ms leaves the listing %s', async (milliseconds, expectedStatus) => {
     const { seller, listing } = await createReservedScene(server);
 
-    await runJobsAfter({ hours: 72, milliseconds });
+    await server.runDueJobsAfter({ hours: 72, milliseconds });
 
     expect(await getListing(seller, listing)).toMatchObject({ status: expectedStatus });
   });
@@ -109,7 +104,7 @@ describe('a reservation', () => {
   it.each(['seller', 'buyer'] as const)('lapses without a cancelled deal for the %s', async role => {
     const scene = await createReservedScene(server);
 
-    await runJobsAfter({ hours: 72 });
+    await server.runDueJobsAfter({ hours: 72 });
 
     expect(await getAccount(scene[role])).toMatchObject({ cancelledDeals: 0 });
   });
@@ -117,7 +112,7 @@ describe('a reservation', () => {
   it.each(['seller', 'buyer'] as const)('notifies the %s of its lapse', async role => {
     const scene = await createReservedScene(server);
 
-    await runJobsAfter({ hours: 72 });
+    await server.runDueJobsAfter({ hours: 72 });
 
     expect(await listNotificationTypes(scene[role])).toContain('reservation_lapsed');
   });
@@ -126,7 +121,7 @@ describe('a reservation', () => {
     const { seller, otherBuyer, listing } = await createReservedScene(server);
     await joinWaitlist(otherBuyer, listing);
 
-    await runJobsAfter({ hours: 77 });
+    await server.runDueJobsAfter({ hours: 77 });
 
     expect(await getListing(seller, listing)).toMatchObject({
       reservedFor: otherBuyer.id,
@@ -144,7 +139,7 @@ describe('a reservation', () => {
       await joinWaitlist(otherBuyer, listing);
       await seller.post(`/reservations/${reservation.id}/release`);
 
-      await runJobsAfter({ hours: 24, milliseconds });
+      await server.runDueJobsAfter({ hours: 24, milliseconds });
 
       expect(await getListing(seller, listing)).toMatchObject({ status: expectedStatus });
     },
@@ -156,7 +151,7 @@ describe('a reservation', () => {
     await server.advanceClock({ hours: 24 });
     await acceptOffer(seller, offer);
 
-    await runJobsAfter({ hours: 48 });
+    await server.runDueJobsAfter({ hours: 48 });
 
     expect(await getListing(seller, listing)).toMatchObject({ status: 'reserved' });
   });
@@ -164,7 +159,7 @@ describe('a reservation', () => {
   it.each(['seller', 'buyer'] as const)('reminds the %s 12 hours before its lapse', async role => {
     const scene = await createReservedScene(server);
 
-    await runJobsAfter({ hours: 60 });
+    await server.runDueJobsAfter({ hours: 60 });
 
     expect(await listNotificationTypes(scene[role])).toContain('reservation_reminder');
   });
@@ -176,10 +171,8 @@ describe('a reservation', () => {
     'at 60 hours plus %i ms has sent %j after the sweep and the job',
     async (milliseconds, expectedTypes) => {
       const { buyer } = await createReservedScene(server);
-      await server.advanceClock({ hours: 60, milliseconds });
 
-      await server.runScheduledJobs();
-      await server.runDueJobs();
+      await server.runAllJobsAfter({ hours: 60, milliseconds });
 
       expect(await listNotificationTypes(buyer)).toEqual(expectedTypes);
     },

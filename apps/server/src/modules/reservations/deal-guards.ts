@@ -62,9 +62,3 @@ export async function assertReservationActionAllowed(
     );
   }
 }
-
-export function assertIsSeller(listing: ListingRow, userId: string): void {
-  if (listing.sellerId !== userId) {
-    throw new DomainError('forbidden', `User ${userId} is not the seller of listing ${listing.id}`);
-  }
-}

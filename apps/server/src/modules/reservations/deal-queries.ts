@@ -1,4 +1,5 @@
 import type { Page } from '@tebdila/domain/schemas/common';
+import type { OwnListing } from '@tebdila/domain/schemas/listing';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
@@ -8,6 +9,11 @@ import type { ListingRow } from '../listings/listing-queries';
 import type { UserRow } from '../users/user-queries';
 
 const MAX_SWEEP_LISTING_COUNT = 1000;
+
+type SellerDealState = Pick<
+  OwnListing,
+  'id' | 'reservationId' | 'reservedFor' | 'waitlist' | 'pendingOfferCount'
+>;
 
 /**
  * Returns `listingIds`, the other items of their open reservations, and the targets of the pending offers that
@@ -113,7 +119,7 @@ export async function hasConversation(
 }
 
 /** Every member who wrote, offered or reached the front of the waiting list has a conversation with a message. */
-export function listInterestedBuyerPage(
+export function listInterestedBuyersByListing(
   { database }: Context,
   listing: ListingRow,
   cursor: string | undefined,
@@ -134,4 +140,20 @@ export function listInterestedBuyerPage(
     idColumn: 'users.id',
     getSortKey: row => ({ time: row.lastMessageAt, id: row.id }),
   });
+}
+
+/** Returns what only the seller of the listings may see. An offered item is reserved for the swap's other party. */
+export async function listSellerDealStates(
+  { database }: Context,
+  listingIds: string[],
+): Promise<SellerDealState[]> {
+  const { rows } = await sql<SellerDealState>`
+    SELECT listings.id, reservation_id,
+      CASE buyer_id WHEN listings.seller_id THEN reservations.seller_id ELSE buyer_id END AS reserved_for,
+      ARRAY(SELECT user_id::text FROM waitlist_entries WHERE listing_id = listings.id ORDER BY id) AS waitlist,
+      (SELECT count(*)::integer FROM offers WHERE listing_id = listings.id AND status = 'pending') AS pending_offer_count
+    FROM listings LEFT JOIN reservations ON reservations.id = reservation_id
+    WHERE listings.id = ANY(${listingIds})
+  `.execute(database);
+  return rows;
 }

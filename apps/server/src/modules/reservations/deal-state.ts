@@ -9,8 +9,6 @@ import { listWaitlistEntries } from '../waitlist/waitlist-queries';
 import { findReservationOfParty } from './reservation-queries';
 import { buildReservation } from './reservation-responses';
 
-export { countPendingOffers } from '../offers/offer-queries';
-
 async function loadOwnReservation(
   context: Context,
   listing: ListingRow,

@@ -6,14 +6,15 @@ import type { InterestedBuyer, Reservation, ReservationListQuery } from '@tebdil
 import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
+import { assertIsSeller } from '../listings/listing-access';
 import { getListingById } from '../listings/listing-queries';
 import { buildPublicUser } from '../users/user-responses';
-import { assertBuyerCanDeal, assertIsSeller, assertReservationActionAllowed } from './deal-guards';
+import { assertBuyerCanDeal, assertReservationActionAllowed } from './deal-guards';
 import { lockDeals, lockListingWithDeals } from './deal-locks';
-import { hasConversation, listInterestedBuyerPage } from './deal-queries';
+import { hasConversation, listInterestedBuyersByListing } from './deal-queries';
 import { completeReservation, declineReservation, releaseReservation } from './reservation-closing';
 import { openReservation } from './reservation-opening';
-import { getReservationOfParty, listActionableReservationPage } from './reservation-queries';
+import { getReservationOfParty, listActionableReservationsByUser } from './reservation-queries';
 import { buildReservation, buildReservations } from './reservation-responses';
 
 const CLOSING_TRANSITIONS = {
@@ -36,7 +37,7 @@ export async function listActionableReservations(
   query: ReservationListQuery,
 ): Promise<Page<Reservation>> {
   const completedSince = addDuration(context.clock.getNow(), { days: -REVIEW_WINDOW_DAYS });
-  const { items, nextCursor } = await listActionableReservationPage(context, userId, {
+  const { items, nextCursor } = await listActionableReservationsByUser(context, userId, {
     ...query,
     completedSince,
   });
@@ -51,7 +52,7 @@ export async function listInterestedBuyers(
 ): Promise<Page<InterestedBuyer>> {
   const listing = await getListingById(context, listingId);
   assertIsSeller(listing, userId);
-  const { items, nextCursor } = await listInterestedBuyerPage(context, listing, cursor);
+  const { items, nextCursor } = await listInterestedBuyersByListing(context, listing, cursor);
   return {
     items: items.map(row => ({ ...buildPublicUser(row), lastMessageAt: row.lastMessageAt.toISOString() })),
     nextCursor,

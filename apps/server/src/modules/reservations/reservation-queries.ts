@@ -5,7 +5,8 @@ import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Reservations } from '../../database/generated-types';
-import { selectNewestFirstPage } from '../../database/pagination';
+import { CREATION_ORDER, selectNewestFirstPage } from '../../database/pagination';
+import type { Transaction } from '../../database/transaction';
 import { LISTING_SELECTION, type ListingRow } from '../listings/listing-queries';
 
 export type ReservationRow = Selectable<Reservations>;
@@ -32,7 +33,7 @@ export function updateReservation(
 
 /** Adds the listings to `reservation` and copies its deadline to them. */
 export async function reserveItems(
-  { database }: Context,
+  { database, now }: Transaction,
   { id: reservationId, reservedUntil }: ReservationRow,
   listingIds: string[],
 ): Promise<void> {
@@ -43,14 +44,14 @@ export async function reserveItems(
     .execute();
   await database
     .updateTable('listings')
-    .set({ status: 'reserved', reservationId, reservedUntil })
+    .set({ status: 'reserved', reservationId, reservedUntil, updatedAt: now })
     .where('id', 'in', listingIds)
     .execute();
 }
 
 /** Gives every listing of the reservation the new `status`, and returns them. */
 export async function closeItems(
-  { database }: Context,
+  { database, now }: Transaction,
   reservationId: string,
   status: 'active' | 'sold',
 ): Promise<ListingRow[]> {
@@ -63,7 +64,12 @@ export async function closeItems(
   const listingIds = items.map(item => item.listingId);
   return database
     .updateTable('listings')
-    .set({ status, reservationId: status === 'sold' ? reservationId : null, reservedUntil: null })
+    .set({
+      status,
+      reservationId: status === 'sold' ? reservationId : null,
+      reservedUntil: null,
+      updatedAt: now,
+    })
     .where('id', 'in', listingIds)
     .returning(LISTING_SELECTION)
     .execute();
@@ -141,7 +147,7 @@ export function listReservationsByOffers(
 }
 
 /** The reservations of `userId` that are open, or were completed since `completedSince` and have no review by `userId`. */
-export function listActionableReservationPage(
+export function listActionableReservationsByUser(
   { database }: Context,
   userId: string,
   { listingId, cursor, completedSince }: ReservationListQuery & { completedSince: Date },
@@ -156,10 +162,8 @@ export function listActionableReservationPage(
     .where(builder => builder.or({ buyerId: userId, sellerId: userId }))
     .where(isActionable);
   return selectNewestFirstPage(listingId ? query.where('listingId', '=', listingId) : query, {
+    ...CREATION_ORDER,
     cursor,
-    timeColumn: 'createdAt',
-    idColumn: 'id',
-    getSortKey: row => ({ time: row.createdAt, id: row.id }),
   });
 }
 

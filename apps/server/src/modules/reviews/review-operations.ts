@@ -10,9 +10,9 @@ import { getListingById } from '../listings/listing-queries';
 import { getActionAudience, getPartyIds, notifyParties } from '../reservations/deal-events';
 import { assertReservationActionAllowed } from '../reservations/deal-guards';
 import { findCompletedReservation, type ReservationRow } from '../reservations/reservation-queries';
-import { getUserById, listPublicUsersByIds } from '../users/user-queries';
+import { getExistingUser, getUserById } from '../users/user-queries';
 import { buildPublicUser, loadPublicUsers } from '../users/user-responses';
-import { addRating, insertReview, listReviewPageByTarget, type ReviewRow } from './review-queries';
+import { addRating, insertReview, listReviewsByTarget, type ReviewRow } from './review-queries';
 
 function buildReview(row: ReviewRow, author: PublicUser): Review {
   return { ...row, author, createdAt: row.createdAt.toISOString() };
@@ -73,11 +73,8 @@ export async function listReviews(
   targetId: string,
   { cursor }: PageQuery,
 ): Promise<Page<Review>> {
-  const [target] = await listPublicUsersByIds(context, [targetId]);
-  if (!target || target.deletedAt !== null) {
-    throw new DomainError('user_not_found', `User ${targetId} does not exist`);
-  }
-  const { items: rows, nextCursor } = await listReviewPageByTarget(context, targetId, cursor);
+  const target = await getExistingUser(context, targetId);
+  const { items: rows, nextCursor } = await listReviewsByTarget(context, target.id, cursor);
   const getUser = await loadPublicUsers(
     context,
     rows.map(row => row.authorId),

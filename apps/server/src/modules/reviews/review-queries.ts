@@ -3,7 +3,7 @@ import type { Insertable, Selectable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Reviews } from '../../database/generated-types';
-import { selectNewestFirstPage } from '../../database/pagination';
+import { CREATION_ORDER, selectNewestFirstPage } from '../../database/pagination';
 
 export type ReviewRow = Selectable<Reviews>;
 
@@ -31,15 +31,13 @@ export async function addRating({ database }: Context, userId: string, stars: nu
     .execute();
 }
 
-export function listReviewPageByTarget(
+export function listReviewsByTarget(
   { database }: Context,
   targetId: string,
   cursor: string | undefined,
 ): Promise<Page<ReviewRow>> {
   return selectNewestFirstPage(database.selectFrom('reviews').selectAll().where('targetId', '=', targetId), {
+    ...CREATION_ORDER,
     cursor,
-    timeColumn: 'createdAt',
-    idColumn: 'id',
-    getSortKey: row => ({ time: row.createdAt, id: row.id }),
   });
 }

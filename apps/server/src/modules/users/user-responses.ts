@@ -1,3 +1,4 @@
+import { DomainError } from '@tebdila/domain/errors';
 import { getReliabilityLevel } from '@tebdila/domain/reliability';
 import type { Account, PublicUser } from '@tebdila/domain/schemas/user';
 
@@ -33,8 +34,9 @@ export async function loadPublicUsers(context: Context, userIds: string[]): Prom
 }
 
 export async function buildAccount(context: Context, row: UserRow): Promise<Account> {
+  // A request that was authenticated just before the deletion of its account gets here.
   if (row.wilaya === null) {
-    throw new Error(`Cannot build the account of user ${row.id}: the user is deleted`);
+    throw new DomainError('unauthorized', `User ${row.id} is deleted`);
   }
   return {
     ...buildPublicUser(row),

@@ -12,6 +12,15 @@ import { updateUser } from './user-queries';
 
 const server = await setUpServer();
 
+describe('GET /me', () => {
+  it('returns 401 when the account is deleted after the session was checked', async () => {
+    const member = await createUser(server);
+    await updateUser(server.context, member.id, { deletedAt: new Date(0), phone: null, wilaya: null });
+
+    expect((await member.get('/me')).status).toBe(401);
+  });
+});
+
 describe('PATCH /me', () => {
   it.each([{ displayName: 'سارة' }, { wilaya: 25 }, { language: 'ar-DZ' }, {}])(
     'changes only %j',

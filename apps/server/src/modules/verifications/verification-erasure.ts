@@ -4,6 +4,7 @@ import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../database/transaction';
 import { deleteMedia } from '../media/media-deletion';
+import { listMediaKeys } from '../media/media-queries';
 import { lockUser, updateUser } from '../users/user-queries';
 import {
   deleteVerificationsByUser,
@@ -17,11 +18,11 @@ function getImageKeys({ frontKey, backKey, selfieKey }: VerificationRow): string
   return [frontKey, backKey, selfieKey].filter(key => key !== null);
 }
 
-/** Removes the badge, every submission (a pending one too) and the ID images. */
+/** Removes the badge, every submission and every ID image, also one that was uploaded and not submitted. */
 export async function eraseVerifications(transaction: Transaction, userId: string): Promise<void> {
   await updateUser(transaction, userId, { verified: 'none' });
-  const rows = await deleteVerificationsByUser(transaction, userId);
-  await deleteMedia(transaction, rows.flatMap(getImageKeys));
+  await deleteVerificationsByUser(transaction, userId);
+  await deleteMedia(transaction, await listMediaKeys(transaction, { ownerId: userId, kind: 'identity' }));
 }
 
 async function deleteImages(transaction: Transaction, verification: VerificationRow): Promise<void> {

@@ -5,7 +5,7 @@ import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Verifications } from '../../database/generated-types';
-import { selectOldestFirstPage } from '../../database/pagination';
+import { CREATION_ORDER, selectOldestFirstPage } from '../../database/pagination';
 
 const EXPIRY_BATCH_SIZE = 100;
 
@@ -64,12 +64,7 @@ export function listVerificationsForReviewer(
     .selectAll()
     .where('status', '=', status)
     .where('userId', '<>', reviewerId);
-  return selectOldestFirstPage(query, {
-    cursor,
-    timeColumn: 'createdAt',
-    idColumn: 'id',
-    getSortKey: row => ({ time: row.createdAt, id: row.id }),
-  });
+  return selectOldestFirstPage(query, { ...CREATION_ORDER, cursor });
 }
 
 /** Returns one batch of the verifications that still have images and were decided by `cutoff`. */
@@ -94,6 +89,6 @@ export async function updateVerification(
   await database.updateTable('verifications').set(changes).where('id', '=', verificationId).execute();
 }
 
-export function deleteVerificationsByUser({ database }: Context, userId: string): Promise<VerificationRow[]> {
-  return database.deleteFrom('verifications').where('userId', '=', userId).returningAll().execute();
+export async function deleteVerificationsByUser({ database }: Context, userId: string): Promise<void> {
+  await database.deleteFrom('verifications').where('userId', '=', userId).execute();
 }

@@ -60,7 +60,7 @@ export function listWaitlistEntriesBetween(
     .execute();
 }
 
-export function listWaitlistPageByUser(
+export function listWaitlistEntriesByUser(
   { database }: Context,
   userId: string,
   cursor: string | undefined,

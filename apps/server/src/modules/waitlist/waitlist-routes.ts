@@ -34,12 +34,12 @@ export function registerWaitlistRoutes(app: HttpApp, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { position, isNewEntry } = await joinWaitlist(
+      const { position, isCreated } = await joinWaitlist(
         context,
         getViewer(request).userId,
         request.params.id,
       );
-      return reply.code(isNewEntry ? 201 : 200).send({ position });
+      return reply.code(isCreated ? 201 : 200).send({ position });
     },
   );
 

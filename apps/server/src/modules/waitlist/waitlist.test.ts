@@ -180,6 +180,16 @@ describe('a promotion', () => {
     });
   });
 
+  it('passes to the next member when its holder declines', async () => {
+    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createSceneWithTwoWaiting();
+    await seller.post(`/reservations/${reservation.id}/release`);
+    const { reservationId } = await getListing(otherBuyer, listing);
+
+    await otherBuyer.post(`/reservations/${reservationId}/decline`);
+
+    expect(await getListing(seller, listing)).toMatchObject({ reservedFor: lastBuyer.id });
+  });
+
   it('skips a suspended member', async () => {
     const { seller, otherBuyer, lastBuyer, listing, reservation } = await createSceneWithTwoWaiting();
     await markSuspended(otherBuyer);
