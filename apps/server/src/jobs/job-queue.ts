@@ -35,17 +35,34 @@ export function createJobHandler<Payload>(
   return { name, runJob: (context, payload) => operation(context, payloadSchema.parse(payload)) };
 }
 
-/** Given a transaction, the job is stored with it: it runs only if the transaction commits. */
-export async function enqueueJob<Payload>(
+/** Given a transaction, the jobs are stored with it: they run only if it commits. Their keys must differ. */
+export async function enqueueJobs<Payload>(
   { database, clock }: Context,
+  job: JobDefinition<Payload>,
+  entries: (EnqueueOptions & { payload: Payload })[],
+): Promise<void> {
+  if (entries.length === 0) {
+    return;
+  }
+  const specs = entries.map(({ payload, runAt = clock.getNow(), jobKey, maxAttempts }) => ({
+    identifier: job.name,
+    payload,
+    run_at: runAt,
+    job_key: jobKey,
+    max_attempts: maxAttempts,
+  }));
+  await sql`
+    SELECT count(*) FROM graphile_worker.add_jobs(
+      ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(specs)}))
+    )
+  `.execute(database);
+}
+
+export function enqueueJob<Payload>(
+  context: Context,
   job: JobDefinition<Payload>,
   payload: Payload,
   options: EnqueueOptions = {},
 ): Promise<void> {
-  await sql`
-    SELECT graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}, run_at => ${options.runAt ?? clock.getNow()},
-      job_key => ${options.jobKey ?? null}, max_attempts => ${options.maxAttempts ?? null}
-    )
-  `.execute(database);
+  return enqueueJobs(context, job, [{ payload, ...options }]);
 }

@@ -54,6 +54,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       attempt_count smallint NOT NULL DEFAULT 0,
       expires_at timestamptz(3) NOT NULL
     );
+    CREATE INDEX ON one_time_codes (expires_at);
 
     -- Proof that a number without an account has been verified.
     CREATE TABLE registration_tokens (
@@ -61,6 +62,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       token_hash text NOT NULL UNIQUE,
       expires_at timestamptz(3) NOT NULL
     );
+    CREATE INDEX ON registration_tokens (expires_at);
 
     -- The numbers and addresses of accounts that were deleted while suspended.
     CREATE TABLE banned_contacts (contact_hash text PRIMARY KEY);

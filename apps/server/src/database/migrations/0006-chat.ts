@@ -18,6 +18,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       -- The time of the first message if the buyer sent it, and the seller's reply time from then.
       buyer_opened_at timestamptz(3),
       reply_minutes float8,
+      -- Set until reply_minutes is recorded: the time of the seller's reply, or the time at which the wait is capped.
+      reply_sample_at timestamptz(3),
       last_message_at timestamptz(3) NOT NULL,
       created_at timestamptz(3) NOT NULL,
       UNIQUE (listing_id, buyer_id),
@@ -25,8 +27,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     ) WITH (fillfactor = 70);
     CREATE INDEX ON conversations (buyer_id);
     CREATE INDEX ON conversations (seller_id, buyer_opened_at DESC, id DESC);
-    CREATE INDEX conversations_awaiting_reply ON conversations (buyer_opened_at)
-      WHERE buyer_opened_at IS NOT NULL AND reply_minutes IS NULL;
+    CREATE INDEX ON conversations (reply_sample_at) WHERE reply_sample_at IS NOT NULL;
 
     CREATE TYPE message_type AS ENUM ('text', 'photo', 'voice', 'offer', 'meeting', 'system');
 

@@ -1,6 +1,8 @@
+import { MAX_REPLY_SAMPLE_HOURS } from '@tebdila/domain/limits';
 import type { MessageAcknowledgement } from '@tebdila/domain/socket-events';
 import { sql, type Selectable } from 'kysely';
 
+import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import type { Messages } from '../../database/generated-types';
 import type { Transaction } from '../../database/transaction';
@@ -15,6 +17,10 @@ export interface MessageRange {
   sequenceNumber: number;
 }
 
+// Conditions within `insertMessages`.
+const COUNTS_AS_REPLY = sql`type <> 'system' OR payload->>'code' IN ('offer_accepted', 'offer_declined')`;
+const IS_OPENED_BY_BUYER = sql`last_sequence_number = 0 AND sender_ids[1] = buyer_id AND NOT is_automatic`;
+
 /**
  * Appends `messages` to their conversations in array order, and counts each as unread for every member but its
  * sender. The update locks each conversation until commit, so sequence numbers have no gaps and commit in order.
@@ -24,6 +30,9 @@ export async function insertMessages(
   messages: NewMessage[],
 ): Promise<MessageRow[]> {
   const inputs = messages.map((message, index) => ({ index, ...message }));
+  const conversationIds = messages.map(message => message.conversationId);
+  const replyDeadline = addDuration(now, { hours: MAX_REPLY_SAMPLE_HOURS });
+  // The planner assumes 100 rows in any JSON array. Without the condition on conversationIds it can scan the table.
   const { rows } = await sql<Pick<MessageRow, 'id' | 'sequenceNumber'>>`
     WITH inputs AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(inputs)}) AS input (
@@ -31,7 +40,8 @@ export async function insertMessages(
         body text, "mediaKey" text, "durationSec" integer, payload jsonb
       )
     ), senders AS (
-      SELECT "conversationId", array_agg("senderId" ORDER BY index) AS sender_ids
+      SELECT "conversationId", array_agg("senderId" ORDER BY index) AS sender_ids,
+        array_agg("senderId") FILTER (WHERE ${COUNTS_AS_REPLY}) AS replier_ids
       FROM inputs GROUP BY "conversationId"
     ), updated_conversations AS (
       UPDATE conversations SET
@@ -39,11 +49,12 @@ export async function insertMessages(
         buyer_unread_count = buyer_unread_count + cardinality(array_remove(sender_ids, buyer_id)),
         seller_unread_count = seller_unread_count + cardinality(array_remove(sender_ids, seller_id)),
         last_message_at = ${now},
-        buyer_opened_at = CASE
-          WHEN last_sequence_number = 0 AND sender_ids[1] = buyer_id AND NOT is_automatic THEN ${now}
-          ELSE buyer_opened_at
-        END
-      FROM senders WHERE id = "conversationId"
+        buyer_opened_at = CASE WHEN ${IS_OPENED_BY_BUYER} THEN ${now} ELSE buyer_opened_at END,
+        reply_sample_at = CASE WHEN reply_sample_at IS NOT NULL OR (${IS_OPENED_BY_BUYER}) THEN least(
+          reply_sample_at,
+          CASE WHEN seller_id = ANY(replier_ids) THEN ${now}::timestamptz ELSE ${replyDeadline} END
+        ) END
+      FROM senders WHERE id = "conversationId" AND id = ANY(${conversationIds})
       RETURNING "conversationId", last_sequence_number - cardinality(sender_ids) AS previous_sequence_number
     )
     INSERT INTO messages (

@@ -1,38 +1,24 @@
-import { MAX_REPLY_SAMPLE_HOURS, REPLY_SAMPLE_COUNT } from '@tebdila/domain/limits';
+import { REPLY_SAMPLE_COUNT } from '@tebdila/domain/limits';
 import { sql } from 'kysely';
 
-import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
 import { READ_ONLY_REASON } from './conversation-queries';
-
-const MAX_REPLY_SAMPLE_MINUTES = MAX_REPLY_SAMPLE_HOURS * 60;
 
 /**
  * Stores `reply_minutes` for up to `limit` conversations that the seller has answered or that have reached the cap.
  * Returns the seller of each.
  */
 export async function recordReplySamples({ database, now }: Transaction, limit: number): Promise<string[]> {
-  // least() ignores null, so an unanswered conversation gets the cap.
   const { rows } = await sql<{ sellerId: string }>`
     WITH samples AS (
-      SELECT id, least(extract(epoch FROM reply.sent_at - buyer_opened_at) / 60, ${MAX_REPLY_SAMPLE_MINUTES}) AS minutes
-      FROM conversations
-      LEFT JOIN LATERAL (
-        SELECT sent_at FROM messages
-        WHERE conversation_id = conversations.id
-          AND sender_id = conversations.seller_id
-          AND (type <> 'system' OR payload->>'code' IN ('offer_accepted', 'offer_declined'))
-        ORDER BY sequence_number
-        LIMIT 1
-      ) AS reply ON true
-      WHERE buyer_opened_at IS NOT NULL
-        AND reply_minutes IS NULL
-        AND (reply.sent_at IS NOT NULL OR buyer_opened_at <= ${addDuration(now, { hours: -MAX_REPLY_SAMPLE_HOURS })})
+      SELECT id FROM conversations WHERE reply_sample_at <= ${now}
+      ORDER BY reply_sample_at
       LIMIT ${limit}
-      FOR NO KEY UPDATE OF conversations SKIP LOCKED
+      FOR NO KEY UPDATE SKIP LOCKED
     )
-    UPDATE conversations SET reply_minutes = samples.minutes
+    UPDATE conversations
+    SET reply_minutes = extract(epoch FROM reply_sample_at - buyer_opened_at) / 60, reply_sample_at = NULL
     FROM samples WHERE samples.id = conversations.id
     RETURNING seller_id
   `.execute(database);

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createConversation, createConversationWithMembers } from '../../../test/chat-factory';
 import { createListing } from '../../../test/listing-factory';
+import { insertListingRows } from '../../../test/search-helpers';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser, insertBlockRow, type TestUser } from '../../../test/user-factory';
 import { runInTransaction } from '../../database/transaction';
@@ -110,6 +111,43 @@ describe('avgReplyMinutes', () => {
     await insertBlockRow(seller, blockedBuyer);
 
     expect(await getAverageReplyMinutes(seller)).toBe(10);
+  });
+
+  it('is refreshed for more sellers than one batch holds', async () => {
+    const buyer = await createUser(server);
+    const sellers = await Promise.all(Array.from({ length: 51 }, () => createUser(server)));
+    await insertListingRows(
+      buyer,
+      sellers.map(seller => ({ sellerId: seller.id })),
+    );
+    await server.pool.query(
+      `INSERT INTO conversations (listing_id, buyer_id, seller_id, is_automatic, reply_minutes, last_message_at, created_at)
+       SELECT id, $1, seller_id, false, 10, now(), now() FROM listings`,
+      [buyer.id],
+    );
+
+    await server.runScheduledJobs();
+    await server.runDueJobs();
+
+    const { rowCount } = await server.pool.query('SELECT FROM users WHERE avg_reply_minutes = 10');
+    expect(rowCount).toBe(51);
+  });
+
+  it('counts a reply that is stored in one batch with the first message', async () => {
+    const { seller, buyer, conversationId } = await createConversationWithMembers(server);
+
+    await storeClientMessages(
+      server.context,
+      [buyer, seller].map(({ id }) => ({
+        senderId: id,
+        conversationId,
+        clientId: id,
+        type: 'text',
+        body: 'Salam',
+      })),
+    );
+
+    expect(await getAverageReplyMinutes(seller)).toBe(0);
   });
 
   it('covers the latest 50 samples', async () => {

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { addDuration } from '../../clock';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
-import { defineJob, enqueueJob } from '../../jobs/job-queue';
+import { defineJob, enqueueJob, enqueueJobs } from '../../jobs/job-queue';
 import { consumeSmsQuota } from '../auth/sms-quota';
 import { getUserById, type UserRow } from '../users/user-queries';
 import { findUnreadNotification, type NotificationRow } from './notification-queries';
@@ -60,11 +60,12 @@ async function enqueuePushes(transaction: Transaction, rows: NotificationRow[]):
     transaction,
     rows.map(row => row.userId),
   );
-  for (const { userId, sessionId } of sessions) {
-    for (const { id: notificationId } of rows.filter(row => row.userId === userId)) {
-      await enqueueJob(transaction, deliverPushJob, { notificationId, sessionId }, DELIVERY_OPTIONS);
-    }
-  }
+  const entries = sessions.flatMap(({ userId, sessionId }) =>
+    rows
+      .filter(row => row.userId === userId)
+      .map(row => ({ payload: { notificationId: row.id, sessionId }, ...DELIVERY_OPTIONS })),
+  );
+  await enqueueJobs(transaction, deliverPushJob, entries);
 }
 
 export async function enqueueDeliveries(transaction: Transaction, rows: NotificationRow[]): Promise<void> {
