@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { generateEmail, ROUTE_BODIES } from '../../test/route-access/route-bodies';
+import { buildRouteRequest, generateEmail } from '../../test/route-access/route-bodies';
 import { CALLERS, ROUTE_TABLE } from '../../test/route-access/route-table';
 import { ROUTE_TARGETS } from '../../test/route-access/route-targets';
 import { setUpServer } from '../../test/server-fixture';
@@ -9,23 +9,18 @@ import { updateUser } from '../modules/users/user-queries';
 
 const server = await setUpServer();
 
-/** Routes ignore the parameters that they do not take. */
-const QUERY_STRING = '?lat=36.75&lng=3.06&direction=received';
-
 function createCaller(overrides = {}) {
   return createUser(server, { email: generateEmail(), ...overrides });
 }
 
 async function callRoute(route, target, callerName, user) {
-  const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_match, name) => target[name]);
   // The body is built first, because building it can take a session that is allowed to write.
-  const body = await ROUTE_BODIES[route]?.(user, target);
+  const { method, path, body } = await buildRouteRequest(route, user, target);
   if (callerName === 'suspended') {
     await updateUser(server.context, user.id, { suspendedAt: server.context.clock.getNow() });
   }
   const client = callerName === 'visitor' ? server.visitor : user;
-  return client.sendRequest(method, path + QUERY_STRING, body);
+  return client.sendRequest(method, path, body);
 }
 
 it('has a row for every route', () => {

@@ -1,11 +1,20 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { addDuration } from '../../src/clock';
-import { getSuccessBody } from '../api-client';
+import { getSuccessBody, type ApiResponse } from '../api-client';
 import { createListingBody } from '../listing-factory';
 import { createImage } from '../media-factory';
 import { createVerificationBody } from '../moderation-factory';
 import { getLastCode } from '../sent-codes';
+import type { TestServer } from '../test-server';
+import type { TestUser } from '../user-factory';
+
+export type ServerWithJobs = TestServer & { runDueJobs(): Promise<void> };
+export type Caller = TestUser & { server: ServerWithJobs };
+export type RouteTarget = Record<string, unknown>;
+
+/** Routes ignore the parameters that they do not take. */
+const QUERY_STRING = '?lat=36.75&lng=3.06&direction=received';
 
 const PASSWORD = 'correct horse';
 const PROFILE = { displayName: 'Amine', wilaya: 16, language: 'en' };
@@ -18,26 +27,30 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-async function registerAccount(server) {
+async function registerAccount(server: TestServer) {
   const credentials = { email: generateEmail(), password: PASSWORD };
   await getSuccessBody(server.visitor.post('/auth/register', { ...PROFILE, ...credentials }));
   return credentials;
 }
 
-async function receiveCode(server, gateway, pendingResponse) {
+async function receiveCode(
+  server: ServerWithJobs,
+  gateway: TestServer['smsGateway' | 'mailer'],
+  pendingResponse: Promise<ApiResponse>,
+) {
   await getSuccessBody(pendingResponse);
   await server.runDueJobs();
   return getLastCode(gateway);
 }
 
-async function receiveSmsCode(server) {
+async function receiveSmsCode(server: ServerWithJobs) {
   const phone = generatePhone();
   const request = server.visitor.post('/auth/sms/request', { phone });
   return { phone, code: await receiveCode(server, server.smsGateway, request) };
 }
 
 /** By route, a function that builds a valid body for one caller, so that only access decides the status. */
-export const ROUTE_BODIES = {
+const ROUTE_BODIES: Record<string, (user: Caller, target: RouteTarget) => unknown> = {
   'POST /auth/sms/request': () => ({ phone: generatePhone() }),
   'POST /auth/sms/verify': ({ server }) => receiveSmsCode(server),
   'POST /auth/sms/register': async ({ server }) => ({
@@ -89,3 +102,10 @@ export const ROUTE_BODIES = {
   'POST /reports': (_user, message) => ({ targetType: 'message', targetId: message.id, reason: 'scam' }),
   'POST /reports/:id/resolve': () => ({ action: 'dismiss' }),
 };
+
+/** Returns a valid request of `user` to `route`, whose path parameters are the fields of `target`. */
+export async function buildRouteRequest(route: string, user: Caller, target: RouteTarget) {
+  const [method = '', pattern = ''] = route.split(' ');
+  const path = pattern.replace(/:(\w+)/g, (_match, name) => String(target[name])) + QUERY_STRING;
+  return { method, path, body: await ROUTE_BODIES[route]?.(user, target) };
+}

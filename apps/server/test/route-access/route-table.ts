@@ -3,7 +3,7 @@ import type { ROUTE_TARGETS } from './route-targets';
 /** The callers run in this order against one target, so a refused request is shown to have changed nothing. */
 export const CALLERS = ['visitor', 'suspended', 'unrelated', 'reviewer', 'owner'] as const;
 
-type RouteRow = [route: string, target: keyof typeof ROUTE_TARGETS, expectedStatuses: number[]];
+export type RouteRow = [route: string, target: keyof typeof ROUTE_TARGETS, expectedStatuses: number[]];
 
 /** `expectedStatuses` has one entry for each of `CALLERS`. */
 export const ROUTE_TABLE: RouteRow[] = [
