@@ -1,9 +1,15 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 const TIMEOUT_MS = 60_000;
 
+/** A test server opens up to 22 connections, and PostgreSQL allows 100 by default. */
+const MAX_WORKER_COUNT = 3;
+
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       {
         test: {

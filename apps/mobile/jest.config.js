@@ -24,4 +24,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 90_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 90_000,
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
+};

@@ -14,7 +14,7 @@ async function waitUntilRendered(page: Page) {
   return image;
 }
 
-export async function expectNamedControls(page: Page) {
+async function expectNamedControls(page: Page) {
   const snapshot = await page.locator('body').ariaSnapshot();
   expect(snapshot.match(UNNAMED_CONTROL) ?? [], 'controls without an accessible name').toEqual([]);
 }
