@@ -24,7 +24,8 @@ export async function createTestServer(clock: Clock, overrides: TestServerOption
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'tebdila-media-'));
   const logLines: string[] = [];
   const logger = createLogger('info', { write: line => logLines.push(line) });
-  const pool = createPool(temporaryDatabase.url, logger);
+  // The database is temporary, so a commit need not wait for the disk.
+  const pool = createPool(temporaryDatabase.url, logger, { options: '-c synchronous_commit=off' });
   const gateways = {
     smsGateway: new RecordingSmsGateway(),
     mailer: new RecordingMailer(),

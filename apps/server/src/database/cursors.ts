@@ -9,6 +9,12 @@ export const cursorNumberSchema = z
   .regex(/^\d{1,9}(\.\d{1,30})?(e-\d{1,2})?$/)
   .transform(Number);
 
+/** Milliseconds since the epoch. */
+export const cursorTimeSchema = z
+  .string()
+  .regex(/^\d{1,14}$/)
+  .transform(text => new Date(Number(text)));
+
 /** `rows` holds more than `PAGE_SIZE` entries when there is a next page. */
 export function buildPage<Row>(rows: Row[], getCursorParts: (row: Row) => (string | number)[]): Page<Row> {
   const items = rows.slice(0, PAGE_SIZE);

@@ -3,7 +3,7 @@ import { idSchema, type Page } from '@tebdila/domain/schemas/common';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 
-import { buildPage, parseCursorParts } from './cursors';
+import { buildPage, cursorTimeSchema, parseCursorParts } from './cursors';
 
 /** The sort key of a row in a list. `id` breaks ties. */
 interface SortKey {
@@ -17,12 +17,6 @@ interface PageOptions<Tables, TableName extends keyof Tables, Row> {
   idColumn: StringReference<Tables, TableName>;
   getSortKey: (row: Row) => SortKey;
 }
-
-/** Milliseconds since the epoch. */
-export const cursorTimeSchema = z
-  .string()
-  .regex(/^\d{1,14}$/)
-  .transform(text => new Date(Number(text)));
 
 /** The options for a list of one table, ordered by its columns `createdAt` and `id`. */
 export const CREATION_ORDER = {

@@ -9,6 +9,7 @@ import { findWilayaByCode } from '../wilayas';
 
 const MAX_CURSOR_LENGTH = 300;
 const MAX_UPLOAD_URL_LENGTH = 500;
+const NON_SPACE_CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
 
 /** At most 18 digits, so that every id fits a PostgreSQL bigint. */
 export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/, 'Expected an id of 1 to 18 digits');
@@ -37,8 +38,9 @@ export const coordinatesSchema = z.object({
 /** Text that a user wrote. PostgreSQL can store neither U+0000 nor an unpaired surrogate. */
 export const userTextSchema = z
   .string()
-  .trim()
   .refine(text => !text.includes('\u0000') && !/\p{Cs}/u.test(text), 'text_invalid_character')
+  .overwrite(text => text.replace(NON_SPACE_CONTROL_CHARACTERS, ''))
+  .trim()
   // Text that holds invisible characters only counts as empty.
   .overwrite(text => (normalizeTypedInput(text) === '' ? '' : text.normalize('NFC').replace(/\r\n?/g, '\n')));
 

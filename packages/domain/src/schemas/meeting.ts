@@ -19,12 +19,18 @@ export const meetingPlaceSchema = singleLineTextSchema
   .min(1, 'meeting_place_required')
   .max(MAX_MEETING_PLACE_LENGTH, 'meeting_place_too_long');
 
+/** Converts a time with a UTC offset to UTC. Also reads the forms `2027-01-09 15:00:00Z` and `+0100`. */
+const zonedTimeSchema = z
+  .string()
+  .describe('ISO 8601, with Z or a UTC offset')
+  .overwrite(text => text.replace(' ', 'T').replace(/([+-]\d{2})(\d{2})$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 time with Z or a UTC offset' }))
+  .transform(time => new Date(time).toISOString())
+  .pipe(timestampSchema);
+
 export const newMeetingSchema = z.object({
   conversationId: idSchema,
-  at: z.iso
-    .datetime({ offset: true })
-    .transform(time => new Date(time).toISOString())
-    .pipe(timestampSchema),
+  at: zonedTimeSchema,
   place: meetingPlaceSchema,
 });
 export type NewMeeting = z.infer<typeof newMeetingSchema>;

@@ -57,9 +57,9 @@ export type Account = z.infer<typeof accountSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
-/** Control characters are removed, including the bidi controls that could reorder a sentence that holds the name. */
+/** Bidi controls are removed, because they could reorder a sentence that holds the name. */
 const displayNameSchema = singleLineTextSchema
-  .overwrite(name => name.replace(/[\p{Cc}\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/gu, '').trim())
+  .overwrite(name => name.replace(/[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/gu, '').trim())
   .min(MIN_DISPLAY_NAME_LENGTH, 'name_too_short')
   .max(MAX_DISPLAY_NAME_LENGTH, 'name_too_long')
   .refine(name => !/[\u2611\u2705\u2713\u2714]/.test(name), 'name_imitates_badge');

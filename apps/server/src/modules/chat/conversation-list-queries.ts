@@ -1,34 +1,25 @@
-import { DomainError } from '@tebdila/domain/errors';
 import { PAGE_SIZE } from '@tebdila/domain/limits';
-import type { Page } from '@tebdila/domain/schemas/common';
+import { idSchema, type Page } from '@tebdila/domain/schemas/common';
 import type { ConversationFilter, ConversationQuery } from '@tebdila/domain/schemas/conversation';
 import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
 
 import type { Context } from '../../context';
+import { buildPage, cursorTimeSchema, parseCursorParts } from '../../database/cursors';
 import { READ_ONLY_REASON, type ConversationState } from './conversation-queries';
 
 /** `listingActivityAt` is the latest `lastMessageAt` among the listed conversations of the same listing. */
 type ListedConversation = ConversationState & { listingActivityAt: Date };
 
-const CURSOR_PATTERN = /^\d{1,14}_\d{1,18}_\d{1,14}_\d{1,18}$/;
+const cursorPartsSchema = z.tuple([cursorTimeSchema, idSchema, cursorTimeSchema, idSchema]);
 const SORT_ORDER = sql`listing_activity_at DESC, listing_id DESC, last_message_at DESC, id DESC`;
-
-function formatCursor(row: ListedConversation): string {
-  return [row.listingActivityAt.getTime(), row.listingId, row.lastMessageAt.getTime(), row.id].join('_');
-}
 
 function buildCursorCondition(cursor: string | undefined): RawBuilder<boolean> {
   if (cursor === undefined) {
     return sql`true`;
   }
-  if (!CURSOR_PATTERN.test(cursor)) {
-    throw new DomainError('invalid_request', `cursor "${cursor}" is not a nextCursor of this list`);
-  }
-  const [listingActivityMs, listingId, lastMessageMs, id] = cursor.split('_');
-  return sql`
-    (listing_activity_at, listing_id, last_message_at, id)
-    < (${new Date(Number(listingActivityMs))}, ${listingId}, ${new Date(Number(lastMessageMs))}, ${id})
-  `;
+  const sortKey = sql.join(parseCursorParts(cursor, cursorPartsSchema));
+  return sql`(listing_activity_at, listing_id, last_message_at, id) < (${sortKey})`;
 }
 
 function buildFilterCondition(userId: string, filter: ConversationFilter): RawBuilder<unknown> {
@@ -67,9 +58,12 @@ export async function listConversationsByUser(
     ORDER BY ${SORT_ORDER}
   `.execute(database);
 
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastItem = items.at(-1);
-  return { items, nextCursor: lastItem && rows.length > PAGE_SIZE ? formatCursor(lastItem) : null };
+  return buildPage(rows, row => [
+    row.listingActivityAt.getTime(),
+    row.listingId,
+    row.lastMessageAt.getTime(),
+    row.id,
+  ]);
 }
 
 export async function sumUnreadCounts({ database }: Context, userId: string): Promise<number> {

@@ -1,17 +1,13 @@
 import { DomainError } from '@tebdila/domain/errors';
 import type { Page } from '@tebdila/domain/schemas/common';
-import type {
-  Conversation,
-  ConversationQuery,
-  UnreadMessageCount,
-} from '@tebdila/domain/schemas/conversation';
+import type { Conversation, ConversationQuery } from '@tebdila/domain/schemas/conversation';
 
 import type { Context } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { hasBlockBetween } from '../blocks/block-queries';
 import { getListingById } from '../listings/listing-queries';
 import { getUserById } from '../users/user-queries';
-import { listConversationsByUser, sumUnreadCounts } from './conversation-list-queries';
+import { listConversationsByUser } from './conversation-list-queries';
 import { findConversationByListing, getOwnConversation, upsertConversation } from './conversation-queries';
 import { buildConversation, buildConversations } from './conversation-responses';
 
@@ -68,8 +64,4 @@ export async function listConversations(
 ): Promise<Page<Conversation>> {
   const { items: rows, nextCursor } = await listConversationsByUser(context, userId, query);
   return { items: await buildConversations(context, userId, rows), nextCursor };
-}
-
-export async function getUnreadMessageCount(context: Context, userId: string): Promise<UnreadMessageCount> {
-  return { count: await sumUnreadCounts(context, userId) };
 }

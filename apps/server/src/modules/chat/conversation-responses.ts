@@ -1,3 +1,4 @@
+import { getOtherPartyId } from '@tebdila/domain/offer-rules';
 import type { Conversation } from '@tebdila/domain/schemas/conversation';
 
 import type { Context } from '../../context';
@@ -5,7 +6,7 @@ import { createLookup } from '../../database/lookup';
 import { loadListingSummaries } from '../listings/listing-responses';
 import { loadPublicUsers } from '../users/user-responses';
 import type { ConversationState } from './conversation-queries';
-import { getConversationRoom, getOtherMemberId } from './conversation-rules';
+import { getConversationRoom } from './conversation-rules';
 import { listLastMessages } from './message-queries';
 import { buildMessage } from './message-responses';
 
@@ -14,7 +15,7 @@ export async function buildConversations(
   viewerId: string,
   rows: ConversationState[],
 ): Promise<Conversation[]> {
-  const otherMemberIds = rows.map(row => getOtherMemberId(row, viewerId));
+  const otherMemberIds = rows.map(row => getOtherPartyId(row, viewerId));
   const listingIds = rows.map(row => row.listingId);
   const conversationIds = rows.map(row => row.id);
   const getUser = await loadPublicUsers(context, otherMemberIds);
@@ -32,7 +33,7 @@ export async function buildConversations(
       memberIds: [row.buyerId, row.sellerId],
       channelUrl: getConversationRoom(row.id),
       listing: getListing(row.listingId),
-      otherMember: getUser(getOtherMemberId(row, viewerId)),
+      otherMember: getUser(getOtherPartyId(row, viewerId)),
       lastMessage: lastMessage ? buildMessage(context, lastMessage) : null,
       lastMessageAt: row.lastMessageAt.toISOString(),
       unreadCount: isBuyer ? row.buyerUnreadCount : row.sellerUnreadCount,

@@ -10,12 +10,8 @@ import { messageQuerySchema, messageSchema } from '@tebdila/domain/schemas/messa
 import type { Context } from '../../context';
 import { getViewer } from '../../http/authentication';
 import type { HttpApp } from '../../http/http-app';
-import {
-  getConversation,
-  getUnreadMessageCount,
-  listConversations,
-  openConversation,
-} from './conversation-operations';
+import { sumUnreadCounts } from './conversation-list-queries';
+import { getConversation, listConversations, openConversation } from './conversation-operations';
 import { listMessages } from './message-operations';
 
 export function registerConversationRoutes(app: HttpApp, context: Context): void {
@@ -58,7 +54,7 @@ export function registerConversationRoutes(app: HttpApp, context: Context): void
         response: { 200: unreadMessageCountSchema },
       },
     },
-    request => getUnreadMessageCount(context, getViewer(request).userId),
+    async request => ({ count: await sumUnreadCounts(context, getViewer(request).userId) }),
   );
 
   app.get(

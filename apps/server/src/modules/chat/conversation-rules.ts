@@ -6,13 +6,6 @@ export function getConversationRoom(conversationId: string): string {
   return `conversation:${conversationId}`;
 }
 
-export function getOtherMemberId(
-  { buyerId, sellerId }: Pick<ConversationAccess, 'buyerId' | 'sellerId'>,
-  userId: string,
-): string {
-  return userId === buyerId ? sellerId : buyerId;
-}
-
 export function assertConversationWritable({ id, readOnlyReason }: ConversationAccess): void {
   if (readOnlyReason !== null) {
     throw new DomainError(

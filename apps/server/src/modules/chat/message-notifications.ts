@@ -1,9 +1,10 @@
+import { getOtherPartyId } from '@tebdila/domain/offer-rules';
+
 import type { Lookup } from '../../database/lookup';
 import type { Transaction } from '../../database/transaction';
 import { createNotifications } from '../notifications/create-notification';
 import type { NewNotification } from '../notifications/notification-queries';
 import type { ConversationAccess } from './conversation-queries';
-import { getOtherMemberId } from './conversation-rules';
 
 /** Requests one notification for each recipient and conversation, however many messages they have in `messages`. */
 export async function notifyMessageRecipients(
@@ -14,7 +15,7 @@ export async function notifyMessageRecipients(
   const notificationsByRecipient = new Map<string, NewNotification>();
   for (const { conversationId, senderId } of messages) {
     const conversation = getConversation(conversationId);
-    const userId = getOtherMemberId(conversation, senderId);
+    const userId = getOtherPartyId(conversation, senderId);
     notificationsByRecipient.set(`${conversationId}:${userId}`, {
       userId,
       type: 'message',

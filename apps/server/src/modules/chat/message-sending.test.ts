@@ -138,9 +138,7 @@ describe('message:send', () => {
 
   it('refuses the 121st message of a minute', async () => {
     const { buyer, conversationId } = await createConversationWithMembers(server);
-    for (let index = 0; index < 120; index += 1) {
-      await server.context.rateLimiter.consumeQuota('messages', buyer.id);
-    }
+    await server.consumeQuota('messages', buyer.id, 120);
 
     await expect(sendTextMessage(buyer, conversationId, 'Salam')).rejects.toThrow('rate_limited');
   });

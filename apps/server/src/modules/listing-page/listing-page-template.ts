@@ -4,6 +4,7 @@ export const LISTING_STYLES = `
 .photos { display: flex; gap: 8px; overflow-x: auto; scroll-snap-type: x mandatory; margin-inline: -16px; padding-inline: 16px; }
 .photos a { flex: 1 0 92%; scroll-snap-align: center; }
 .photos img { display: block; width: 100%; height: min(44vh, 26rem); border-radius: 24px; object-fit: cover; }
+.card h1 { font-size: 1.25rem; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .price, .avatar { border-radius: 999px; background: var(--gradient); color: #FFFFFF; font-weight: 800; }
 .price { padding: 8px 18px; font-size: 1.15rem; }
@@ -23,14 +24,14 @@ export const renderListing = compileTemplate(`
   <% }) %>
 </div>
 <div class="card">
-  <div>
-    <h1><bdi><%= it.listing.title %></bdi></h1>
-    <p class="muted"><%= it.wilaya %> · <%= it.timeAgo %></p>
-  </div>
   <p class="row">
     <span class="price"><%= it.price %></span>
     <% if (it.listing.mode === 'swap') { %><span class="muted"><%= it.t('price.estimatedValue') %></span><% } %>
   </p>
+  <div>
+    <h1><bdi><%= it.listing.title %></bdi></h1>
+    <p class="muted"><%= it.wilaya %> · <%= it.timeAgo %></p>
+  </div>
   <p class="row">
     <% if (it.status) { %><span class="tag status"><%= it.status %></span><% } %>
     <% for (const tag of it.tags) { %><span class="tag"><%= tag %></span><% } %>

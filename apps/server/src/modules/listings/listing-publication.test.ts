@@ -37,6 +37,7 @@ describe('POST /listings', () => {
 
   it.each([
     [{ title: '  Ve\u0301lo \n de   ville ' }, { title: 'Vélo de ville' }],
+    [{ description: '\u0007 Boxed\n\tnew\u001B' }, { description: 'Boxed\n\tnew' }],
     [{ description: undefined }, { description: '' }],
     [{ swapWishes: '  ' }, { swapWishes: null }],
     [{ wishCategories: ['home', 'sport', 'home'] }, { wishCategories: ['home', 'sport'] }],
@@ -69,6 +70,7 @@ describe('POST /listings', () => {
 
   it.each([
     ['title_too_short', 'title', ' abcd '],
+    ['title_too_short', 'title', '\u0001'.repeat(5)],
     ['title_too_long', 'title', 'a'.repeat(81)],
     ['text_invalid_character', 'title', 'iPhone\u0000'],
     ['description_too_long', 'description', 'a'.repeat(2001)],

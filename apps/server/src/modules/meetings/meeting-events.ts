@@ -1,7 +1,7 @@
+import { getOtherPartyId } from '@tebdila/domain/offer-rules';
 import type { NotificationType } from '@tebdila/domain/schemas/notification';
 
 import type { Transaction } from '../../database/transaction';
-import { getOtherMemberId } from '../chat/conversation-rules';
 import { createNotification } from '../notifications/create-notification';
 import type { MeetingRow } from './meeting-queries';
 import { buildMeeting } from './meeting-responses';
@@ -19,6 +19,6 @@ export function notifyOtherMember(
   { type, actorId }: { type: NotificationType; actorId: string },
 ): Promise<void> {
   const { listingId, conversationId } = row;
-  const userId = getOtherMemberId(row, actorId);
+  const userId = getOtherPartyId(row, actorId);
   return createNotification(transaction, { userId, type, actorId, listingId, conversationId });
 }

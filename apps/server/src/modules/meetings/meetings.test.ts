@@ -45,6 +45,14 @@ describe('POST /meetings', () => {
     });
   });
 
+  it.each(['2100-01-05 14:00:00Z', '2100-01-05T15:00:00+0100'])('reads the time "%s"', async at => {
+    const { buyer, conversationId } = await createConversationWithMembers(server);
+
+    const meeting = await createMeeting(buyer, conversationId, { at });
+
+    expect(meeting.at).toBe('2100-01-05T14:00:00.000Z');
+  });
+
   it('adds a meeting card to the conversation', async () => {
     const { seller, conversationId, meetingId } = await createProposal();
 
