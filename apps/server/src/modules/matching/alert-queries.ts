@@ -1,7 +1,6 @@
 import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context';
-import type { SwapMatchAlerts } from '../../database/generated-types';
 import { selectUserIdsBlockedEitherWay } from '../blocks/block-queries';
 import type { Condition } from '../feed/feed-conditions';
 import type { ListingRow } from '../listings/listing-queries';
@@ -30,21 +29,26 @@ export function buildRecipientCondition(
   )`;
 }
 
-export async function canReceiveAlert(context: Context, userId: string, alert: Alert): Promise<boolean> {
-  const { isRecipient } = await context.database
-    .selectNoFrom(buildRecipientCondition(context, sql.val(userId), alert).as('isRecipient'))
-    .executeTakeFirstOrThrow();
-  return isRecipient;
-}
-
-/** Returns false when the alert was already recorded. */
-export async function recordSwapMatchAlert({ database }: Context, alert: SwapMatchAlerts): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('swapMatchAlerts')
-    .values(alert)
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows === 1n;
+/** Records an alert for each member of `userIds` who can receive it and has not yet, and returns their ids. */
+export async function recordSwapMatchAlerts(
+  context: Context,
+  userIds: string[],
+  listing: Alert['listing'],
+): Promise<string[]> {
+  const isRecipient = buildRecipientCondition(context, sql.ref('recipientId'), {
+    setting: 'hasSwapMatchAlerts',
+    listing,
+  });
+  // Inserts in ascending id order so that two jobs for one listing cannot deadlock.
+  const { rows } = await sql<{ userId: string }>`
+    INSERT INTO swap_match_alerts (user_id, listing_id)
+    SELECT recipient_id, ${listing.id} FROM unnest(${userIds}::bigint[]) AS recipient_id
+    WHERE ${isRecipient}
+    ORDER BY recipient_id
+    ON CONFLICT DO NOTHING
+    RETURNING user_id
+  `.execute(context.database);
+  return rows.map(row => row.userId);
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { runInTransaction, type Transaction } from '../../database/transaction';
 import { findFeedListing } from '../feed/feed-item-queries';
-import { createNotification } from '../notifications/create-notification';
+import { createNotifications } from '../notifications/create-notification';
 import { recordPriceDropAlerts } from './alert-queries';
 
 const BATCH_SIZE = 100;
@@ -13,9 +13,10 @@ async function sendAlertBatch(transaction: Transaction, listingId: string): Prom
     return 0;
   }
   const userIds = await recordPriceDropAlerts(transaction, listing, BATCH_SIZE);
-  for (const userId of userIds) {
-    await createNotification(transaction, { userId, type: 'price_drop', listingId });
-  }
+  await createNotifications(
+    transaction,
+    userIds.map(userId => ({ userId, type: 'price_drop', listingId })),
+  );
   return userIds.length;
 }
 

@@ -2,7 +2,7 @@ import { listQueryIndexKeys } from '@tebdila/domain/search/text-query';
 import { sql, type Insertable, type Selectable } from 'kysely';
 
 import type { Context } from '../../context';
-import type { SavedSearchAlerts, SavedSearches } from '../../database/generated-types';
+import type { SavedSearches } from '../../database/generated-types';
 import type { Transaction } from '../../database/transaction';
 import { buildDistanceExpression, type Condition } from '../feed/feed-conditions';
 import type { ListingRow } from '../listings/listing-queries';
@@ -41,13 +41,25 @@ export async function deleteSavedSearch(
     .execute();
 }
 
-export function lockSavedSearch({ database }: Transaction, id: string): Promise<SavedSearchRow | undefined> {
+/** Locks in ascending id order so that the jobs of two listings cannot deadlock. */
+export function lockSavedSearches(
+  { database }: Transaction,
+  ids: string[],
+): Promise<Pick<SavedSearchRow, 'id' | 'lastAlertAt'>[]> {
   return database
     .selectFrom('savedSearches')
-    .selectAll()
-    .where('id', '=', id)
+    .select(['id', 'lastAlertAt'])
+    .where('id', '=', sql<string>`ANY(${ids})`)
+    .orderBy('id')
     .forNoKeyUpdate()
-    .executeTakeFirst();
+    .execute();
+}
+
+function buildOwnerCondition(context: Context, listing: ListingRow): Condition {
+  return buildRecipientCondition(context, sql.ref('savedSearches.userId'), {
+    setting: 'hasSavedSearchAlerts',
+    listing,
+  });
 }
 
 /** A null bound of a range is unlimited. */
@@ -64,7 +76,6 @@ export function listSearchesForListing(
   listing: ListingRow,
   previousPriceDzd: number | undefined,
 ): Promise<Pick<SavedSearchRow, 'id' | 'query'>[]> {
-  const alert = { setting: 'hasSavedSearchAlerts', listing } as const;
   const query = context.database
     .selectFrom('savedSearches')
     .select(['id', 'query'])
@@ -80,30 +91,33 @@ export function listSearchesForListing(
         )
       `,
     )
-    .where(buildRecipientCondition(context, sql.ref('savedSearches.userId'), alert));
+    .where(buildOwnerCondition(context, listing));
   if (previousPriceDzd === undefined) {
     return query.execute();
   }
   return query.where(builder => builder.not(buildPriceCondition(previousPriceDzd))).execute();
 }
 
-/** Starts the search's alert interval. Returns false, and changes nothing, when the alert was already recorded. */
-export async function recordSavedSearchAlert(
-  { database, now }: Transaction,
-  alert: SavedSearchAlerts,
-): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('savedSearchAlerts')
-    .values(alert)
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows === 0n) {
-    return false;
-  }
-  await database
-    .updateTable('savedSearches')
-    .set({ lastAlertAt: now })
-    .where('id', '=', alert.savedSearchId)
-    .execute();
-  return true;
+/**
+ * Records an alert about `listing`, and starts the alert interval, for each search of `ids` whose owner can receive
+ * it and has not yet. Returns those searches.
+ */
+export async function recordSavedSearchAlerts(
+  transaction: Transaction,
+  ids: string[],
+  listing: ListingRow,
+): Promise<Pick<SavedSearchRow, 'id' | 'userId'>[]> {
+  const { rows } = await sql<Pick<SavedSearchRow, 'id' | 'userId'>>`
+    WITH alerts AS (
+      INSERT INTO saved_search_alerts (saved_search_id, listing_id)
+      SELECT id, ${listing.id} FROM saved_searches
+      WHERE id = ANY(${ids}) AND ${buildOwnerCondition(transaction, listing)}
+      ON CONFLICT DO NOTHING
+      RETURNING saved_search_id
+    )
+    UPDATE saved_searches SET last_alert_at = ${transaction.now}
+    FROM alerts WHERE id = saved_search_id
+    RETURNING id, user_id
+  `.execute(transaction.database);
+  return rows;
 }
