@@ -3,16 +3,10 @@ import { createUser } from '@tebdila/server/test/user-factory';
 
 import { dragTopCard } from '../support/deck';
 import { getButton, test } from '../support/fixtures';
+import { TRUSTED_SELLER } from '../support/members';
 import { createSampleListing } from '../support/photos';
 import { captureScreen, failRequests, stallRequests } from '../support/screens';
 
-const TRUSTED_SELLER = {
-  verified: 'approved',
-  ratingSum: 132,
-  ratingCount: 27,
-  completedDeals: 31,
-  avgReplyMinutes: 18,
-};
 const LONGEST_TITLE = 'Appareil photo hybride avec deux objectifs, trois batteries, sacoche et sa boîte';
 const MATCHES_ROUTE = { name: 'Tabs', params: { screen: 'Home', params: { tab: 'matches' } } };
 
@@ -77,7 +71,7 @@ test('deck', async ({ openPhone, server, t }) => {
 });
 
 test('deck states', async ({ openPhone, t }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ blockedPermissions: ['location'] });
   await phone.getByText(t('feed.emptyTitle')).waitFor();
   await captureScreen(phone, 'empty');
 
@@ -93,6 +87,19 @@ test('deck states', async ({ openPhone, t }) => {
 
   await phone.getByRole('tab', { name: t('feed.tabs.matches') }).click();
   await captureScreen(phone, 'matches-signed-out');
+
+  await phone.unrouteAll();
+  await phone.context().setOffline(true);
+  await phone.getByRole('tab', { name: t('feed.tabs.nearby') }).click();
+  await phone.getByRole('button', { name: '50' }).first().click();
+  await getButton(phone, t('location.useDevice')).click();
+  await phone.getByText(t('location.denied')).waitFor();
+  await captureScreen(phone, 'location-denied');
+
+  await phone.getByRole('radio', { name: '02' }).click();
+  await phone.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.getByText(t('states.offlineTitle')).waitFor();
+  await captureScreen(phone, 'offline-without-cards');
 });
 
 test('swap matches', async ({ openPhone, server, t }) => {

@@ -62,7 +62,21 @@ test('editing', async ({ server, openPhone, t }) => {
     wishCategories: ['vehicles', 'home', 'tools', 'sport', 'other'],
   });
   const route = { name: 'ListingForm', params: { listingId: listing.id } };
-  const phone = await openPhone({ user, route, blockedPermissions: ['camera'] });
+  const phone = await openPhone({
+    user,
+    route,
+    blockedPermissions: ['camera'],
+    beforeLoad: page => failRequests(page, `/listings/${listing.id}`),
+  });
+  await phone.getByText(t('states.errorTitle')).waitFor();
+  await captureScreen(phone, 'edit-error');
+
+  await stallRequests(phone, `/listings/${listing.id}`);
+  await getButton(phone, t('common.retry')).click();
+  await phone.getByRole('progressbar').waitFor();
+  await captureScreen(phone, 'edit-loading');
+
+  await phone.unrouteAll();
   await choosePhotos(getButton(phone, t('listingForm.camera')), 'scooter');
   await phone.getByText(t('listingForm.cameraDenied')).waitFor();
   await captureScreen(phone, 'camera-denied');

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { sellListing } from '@tebdila/server/test/deal-factory';
+import { reserveListing, sellListing } from '@tebdila/server/test/deal-factory';
 import { createListing } from '@tebdila/server/test/listing-factory';
 import { createUser } from '@tebdila/server/test/user-factory';
 
@@ -28,7 +28,7 @@ async function createEstablishedSeller(server) {
     await buyer.post('/reviews', { listingId: listing.id, ...review });
   }
   await createSampleListing(seller, 'car', { priceDzd: 500_000_000 });
-  await createSampleListing(seller, 'shoes');
+  await reserveListing(seller, await createUser(server), await createSampleListing(seller, 'shoes'));
   await createSampleListing(seller, 'phone');
   return seller;
 }
@@ -86,6 +86,10 @@ test('own profile states', async ({ openPhone, server, t }) => {
   });
   await suspendedPhone.getByText(t('errors.offline')).waitFor();
   await captureScreen(suspendedPhone, 'suspended-offline');
+
+  await suspendedPhone.getByRole('tab', { name: t('tabs.sell') }).click();
+  await suspendedPhone.getByText(t('listingForm.suspendedTitle')).waitFor();
+  await captureScreen(suspendedPhone, 'suspended-form');
 });
 
 test('member profile', async ({ openPhone, server, t }) => {
@@ -112,9 +116,17 @@ test('member profile', async ({ openPhone, server, t }) => {
   await phone.getByText(t('profile.noListings')).waitFor();
   await captureScreen(phone, 'member-empty');
 
+  await phone.getByRole('tab', { name: t('profile.reviews') }).click();
+  await phone.getByText(t('profile.noReviewsMessage')).waitFor();
+  await captureScreen(phone, 'member-no-reviews');
+
   await getButton(phone, t('common.back')).click();
   const { body: reviews } = await seller.get(`/users/${seller.id}/reviews`);
   await stallRequests(phone, `/users/${reviews.items[1].authorId}`);
   await phone.getByRole('button', { name: LONGEST_NAME }).click();
   await captureScreen(phone, 'member-loading');
+
+  const visitorPhone = await openPhone({ route: { name: 'MemberProfile', params: { userId: '999' } } });
+  await visitorPhone.getByText(t('errors.user_not_found')).waitFor();
+  await captureScreen(visitorPhone, 'member-deleted');
 });

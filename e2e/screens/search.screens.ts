@@ -38,7 +38,7 @@ test('search', async ({ openPhone, server, t }) => {
   await failRequests(phone, '/listings');
   await phone.getByRole('radio', { name: t('categories.sport') }).click();
   await getButton(phone, t('common.retry')).waitFor();
-  await captureScreen(phone, 'error');
+  await captureScreen(phone, 'search-error');
 
   await stallRequests(phone, '/listings');
   await getButton(phone, t('common.retry')).click();
@@ -55,7 +55,7 @@ test('favourites', async ({ openPhone, server, t }) => {
   ]);
   const phone = await openPhone({ user, route: FAVOURITES_ROUTE });
   await phone.getByText(t('favourites.emptyTitle')).waitFor();
-  await captureScreen(phone, 'empty');
+  await captureScreen(phone, 'favourites-empty');
 
   await phone.getByRole('tab', { name: t('favourites.tabs.searches') }).click();
   await phone.getByText(t('savedSearches.emptyTitle')).waitFor();
@@ -90,5 +90,5 @@ test('favourites', async ({ openPhone, server, t }) => {
 
   const visitorPhone = await openPhone({ route: FAVOURITES_ROUTE });
   await visitorPhone.getByText(t('favourites.signedOutTitle')).waitFor();
-  await captureScreen(visitorPhone, 'signed-out');
+  await captureScreen(visitorPhone, 'favourites-signed-out');
 });

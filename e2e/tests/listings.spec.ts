@@ -4,6 +4,7 @@ import { createUser } from '@tebdila/server/test/user-factory';
 import { getButton, test } from '../support/fixtures';
 import { fillListingForm, NEW_LISTING_ROUTE } from '../support/listing-form';
 import { createSampleListing } from '../support/photos';
+import { buildDetailRoute } from '../support/routes';
 
 test('acceptance 2: a listing with 3 photos at 4.5 million appears in My listings as Active', async ({
   server,
@@ -54,7 +55,7 @@ test.describe('in Arabic', () => {
 
   test('a drag to the right shows the next photo of a listing', async ({ server, openPhone, t }) => {
     const listing = await createSampleListing(await createUser(server), 'bicycle', { photoCount: 2 });
-    const phone = await openPhone({ route: { name: 'ListingDetail', params: { listingId: listing.id } } });
+    const phone = await openPhone({ route: buildDetailRoute(listing) });
     const pager = phone.getByRole('slider');
 
     await pager.dragTo(pager, {

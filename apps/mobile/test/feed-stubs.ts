@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -45,16 +45,4 @@ export function dragCard(id: number, offsets: number[], velocityX = 0) {
     ...offsets.map(translationX => ({ state: State.ACTIVE, translationX })),
     { state: State.END, translationX: offsets.at(-1), velocityX },
   ]);
-}
-
-export function waitForRequest(server, route: string) {
-  return waitFor(() => {
-    const request = server.getRequests(route).at(-1);
-    expect(request).toBeDefined();
-    return request;
-  });
-}
-
-export function expectLatestQuery(server, route: string, expectedParameters: object) {
-  return waitFor(() => expect(server.getRequests(route).at(-1).query).toMatchObject(expectedParameters));
 }

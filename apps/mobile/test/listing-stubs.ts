@@ -59,7 +59,3 @@ export function stubPublishingRoutes(server) {
   server.stubRoute('POST /listings', buildListingDetail());
   server.stubRoute('PATCH /listings/10', buildListingDetail());
 }
-
-export function getRequestBodies(server, route: string) {
-  return server.getRequests(route).map(request => request.body);
-}

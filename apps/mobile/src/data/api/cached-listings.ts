@@ -1,10 +1,14 @@
-import { listingSchema, type Listing } from '@tebdila/domain/schemas/listing';
+import { listingSchema } from '@tebdila/domain/schemas/listing';
 import { z } from 'zod';
 
 import type { AppThunk } from '../store/store-types';
 import { baseApi } from './base-api';
 
 const LISTING_LIST_TAGS = ['Feed', 'Favourites', 'OwnListings'] as const;
+
+/** The lists of the viewer's own listings have no `isFavourite`. */
+const cachedListingSchema = listingSchema.extend({ isFavourite: z.boolean().default(false) });
+export type CachedListing = z.infer<typeof cachedListingSchema>;
 
 const pageSchema = z.object({ items: z.array(z.looseObject({ id: z.string() })) });
 
@@ -15,7 +19,7 @@ const cachedItemsSchema = z.union([
 ]);
 
 /** Returns the copy of a listing that a deck or a loaded list holds. */
-export function findCachedListing(listingId: string): AppThunk<Listing | undefined> {
+export function findCachedListing(listingId: string): AppThunk<CachedListing | undefined> {
   return (_dispatch, getState) => {
     const state = getState();
     const deckItems = Object.values(state.browsing.decks).flatMap(deck => deck.items);
@@ -24,6 +28,7 @@ export function findCachedListing(listingId: string): AppThunk<Listing | undefin
       .flatMap(
         ({ queryCacheKey }) => cachedItemsSchema.safeParse(state.api.queries[queryCacheKey]?.data).data ?? [],
       );
-    return listingSchema.safeParse([...listItems, ...deckItems].find(item => item.id === listingId)).data;
+    return cachedListingSchema.safeParse([...listItems, ...deckItems].find(item => item.id === listingId))
+      .data;
   };
 }

@@ -8,7 +8,7 @@ import { OFFER_LIST_TAG } from './deal-tags';
 /** Everything that a change to one of the member's own listings can affect. */
 export const OWN_LISTING_TAGS = ['Listing', 'OwnListings', 'SwapMatches', 'Offer', 'Conversation'] as const;
 
-const listingsApi = baseApi.injectEndpoints({
+export const listingsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getListing: build.query<ListingDetail, string>({
       query: listingId => ({ url: `/listings/${listingId}` }),

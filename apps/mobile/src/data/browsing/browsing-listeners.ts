@@ -1,13 +1,16 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { HIDE_TTL_DAYS } from '@tebdila/domain/limits';
 
+import { getErrorCode } from '../api/api-error';
 import { baseApi } from '../api/base-api';
 import { favouritesApi } from '../api/favourites-api';
+import { listingsApi } from '../api/listings-api';
+import { refreshDeviceLocation } from '../preferences/location-thunks';
 import { endSession, startSession } from '../session/session-slice';
 import { enterForeground, startApp } from '../store/lifecycle-slice';
 import type { StartListening } from '../store/store-types';
 import { selectOwnSwipes } from './browsing-selectors';
-import { clearSwipeHistory, removeNearbyItem } from './decks-slice';
+import { clearSwipeHistory, removeNearbyItem, removeUnavailableItem, updateDeckItem } from './decks-slice';
 import { selectNextSwipeToSend, sendSwipe } from './swipe-delivery';
 import { removeSwipes } from './swipes-slice';
 
@@ -46,9 +49,10 @@ function registerListingReloads(startListening: StartListening): void {
   startListening({
     predicate: action =>
       enterForeground.match(action) && Date.now() - reloadedAtMs >= FOREGROUND_RELOAD_INTERVAL_MS,
-    effect: (_action, { dispatch }) => {
+    effect: async (_action, { dispatch }) => {
       reloadedAtMs = Date.now();
       dispatch(baseApi.util.invalidateTags(['Feed', 'SwapMatches']));
+      await dispatch(refreshDeviceLocation());
     },
   });
 
@@ -61,9 +65,39 @@ function registerListingReloads(startListening: StartListening): void {
   });
 }
 
+/** Applies to the stored decks what other screens learn about a listing. */
+function registerDeckUpdates(startListening: StartListening): void {
+  startListening({
+    matcher: favouritesApi.endpoints.setFavourite.matchFulfilled,
+    effect: ({ meta }, { dispatch }) => {
+      const { listingId, isFavourite } = meta.arg.originalArgs;
+      if (isFavourite) {
+        dispatch(removeNearbyItem(listingId));
+      }
+    },
+  });
+
+  startListening({
+    matcher: listingsApi.endpoints.getListing.matchFulfilled,
+    effect: ({ payload: listing }, { dispatch }) => {
+      dispatch(listing.status === 'sold' ? removeUnavailableItem(listing.id) : updateDeckItem(listing));
+    },
+  });
+
+  startListening({
+    matcher: listingsApi.endpoints.getListing.matchRejected,
+    effect: ({ payload: error, meta }, { dispatch }) => {
+      if (getErrorCode(error) === 'listing_not_found') {
+        dispatch(removeUnavailableItem(meta.arg.originalArgs));
+      }
+    },
+  });
+}
+
 export function registerBrowsingListeners(startListening: StartListening): void {
   registerSwipeSender(startListening);
   registerListingReloads(startListening);
+  registerDeckUpdates(startListening);
 
   startListening({
     matcher: isAnyOf(startApp, enterForeground),
@@ -86,16 +120,6 @@ export function registerBrowsingListeners(startListening: StartListening): void 
     actionCreator: endSession,
     effect: (_action, { dispatch, getOriginalState }) => {
       dispatch(removeSwipes(selectOwnSwipes(getOriginalState())));
-    },
-  });
-
-  startListening({
-    matcher: favouritesApi.endpoints.setFavourite.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => {
-      const { listingId, isFavourite } = meta.arg.originalArgs;
-      if (isFavourite) {
-        dispatch(removeNearbyItem(listingId));
-      }
     },
   });
 }

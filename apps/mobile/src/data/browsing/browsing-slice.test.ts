@@ -22,7 +22,12 @@ describe('a deck of cards 1 and 2', () => {
       action: buildPageAction(['2', '3'], { cursor: '20' }),
       expectedIds: ['1', '2', '3'],
     },
-    { name: 'a reloaded first page', action: buildPageAction(['9']), expectedIds: ['1', '9'] },
+    {
+      name: 'a reload of the first of several pages',
+      action: buildPageAction(['9'], { nextCursor: '10' }),
+      expectedIds: ['1', '9'],
+    },
+    { name: 'a reload of the only page', action: buildPageAction(['9']), expectedIds: ['9'] },
     {
       name: 'a first page of swiped listings',
       action: buildPageAction([], { nextCursor: '10' }),
@@ -43,6 +48,18 @@ describe('a deck of cards 1 and 2', () => {
 
     expect(getItemIds(decks.nearby)).toEqual(expectedIds);
   });
+});
+
+it('keeps the stored deck bounded over 500 swipes', () => {
+  const ids = Array.from({ length: 500 }, (_, index) => String(index));
+  const actions = ids.flatMap((id, index) => [
+    buildPageAction([id], { cursor: index === 0 ? null : id, nextCursor: String(index + 1) }),
+    applySwipe({ deckName: 'nearby', swipe: { item: { id }, type: 'hide' } }),
+  ]);
+
+  const { decks } = reduceActions(actions);
+
+  expect(decks.nearby).toMatchObject({ nextCursor: '500', items: [], removedIds: ids.slice(400) });
 });
 
 describe('the deck of matches', () => {

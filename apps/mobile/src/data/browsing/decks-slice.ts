@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Page } from '@tebdila/domain/schemas/common';
 import type { FeedItem } from '@tebdila/domain/schemas/feed';
+import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { SwapMatch } from '@tebdila/domain/schemas/swap-match';
 
 import type { Cursor } from '../api/base-api';
@@ -63,10 +64,12 @@ function reloadDeck(deck: Deck, firstPage: Page<DeckItem>): void {
   if (isWholePageSwiped && deck.nextCursor !== null) {
     return;
   }
-  // The top card can be under the user's finger, so a reload updates its fields and never replaces it.
-  deck.items = deck.items
-    .slice(0, 1)
-    .map(topItem => firstPage.items.find(item => item.id === topItem.id) ?? topItem);
+  // The top card can be under the user's finger, so it stays on top unless the page proves that it is gone.
+  const hasMorePages = firstPage.nextCursor !== null;
+  const [topItem] = deck.items;
+  const reloadedTopItem = firstPage.items.find(item => item.id === topItem?.id);
+  const keptItem = reloadedTopItem ?? (hasMorePages ? topItem : undefined);
+  deck.items = keptItem ? [keptItem] : [];
   appendPage(deck, firstPage);
 }
 
@@ -108,6 +111,23 @@ export const decksSlice = createSlice({
     removeNearbyItem(state, { payload: listingId }: PayloadAction<string>) {
       removeItem(state.nearby, listingId);
     },
+    /** Copies the fields that a card draws from a newer response. */
+    updateDeckItem(
+      state,
+      { payload: { id, title, priceDzd, mode, status, photos } }: PayloadAction<Listing>,
+    ) {
+      for (const deck of Object.values(state)) {
+        deck.items = deck.items.map(item =>
+          item.id === id ? { ...item, title, priceDzd, mode, status, photos } : item,
+        );
+      }
+    },
+    /** Leaves `removedIds` as it is, so that a republished listing can return. */
+    removeUnavailableItem(state, { payload: listingId }: PayloadAction<string>) {
+      for (const deck of Object.values(state)) {
+        deck.items = deck.items.filter(item => item.id !== listingId);
+      }
+    },
     clearSwipeHistory(state) {
       for (const deck of Object.values(state)) {
         deck.lastSwipe = null;
@@ -118,5 +138,12 @@ export const decksSlice = createSlice({
   extraReducers: builder => builder.addMatcher(isSessionClearingAction, () => initialState),
 });
 
-export const { addDeckPage, applySwipe, revertLastSwipe, removeNearbyItem, clearSwipeHistory } =
-  decksSlice.actions;
+export const {
+  addDeckPage,
+  applySwipe,
+  revertLastSwipe,
+  removeNearbyItem,
+  updateDeckItem,
+  removeUnavailableItem,
+  clearSwipeHistory,
+} = decksSlice.actions;

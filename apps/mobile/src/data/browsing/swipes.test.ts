@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildFeedItem, stubFeed, waitForRequest } from '../../../test/feed-stubs';
+import { buildFeedItem, stubFeed } from '../../../test/feed-stubs';
 import { readStoredSlice } from '../../../test/render-app';
+import { waitForRequest } from '../../../test/request-assertions';
 import { buildAccount, buildPage } from '../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';

@@ -15,7 +15,8 @@ const fieldSchemas = listingInputSchema.shape;
 const draftPhotoSchema = z.union([z.object({ fileName: z.string() }), z.object({ url: z.string() })]);
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 
-const priceTextSchema = z.string().transform((text, context) => {
+/** Text in millions, parsed to dinars. */
+export const priceTextSchema = z.string().transform((text, context) => {
   const price = parseMillionsToDzd(text);
   if (!price.isValid) {
     context.addIssue({ code: 'custom', message: price.errorCode });

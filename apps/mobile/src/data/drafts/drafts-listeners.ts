@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { ApiError } from '../api/api-error';
+import { listingsApi } from '../api/listings-api';
 import { resumeOnlineWork, selectIsOffline } from '../connection/connection-slice';
 import { selectOutboxFileNames } from '../outbox/outbox-slice';
 import { endSession, selectIsSignedIn, startSession } from '../session/session-slice';
@@ -76,6 +77,16 @@ export function registerDraftsListeners(startListening: StartListening): void {
       if (selectIsSignedIn(getState())) {
         await dispatch(deleteUnusedFiles(await extra.services.fileStorage.listFileNames()));
       }
+    },
+  });
+
+  startListening({
+    matcher: listingsApi.endpoints.deleteListing.matchFulfilled,
+    effect: ({ meta }, { dispatch, getState }) => {
+      const editDrafts = selectOwnDrafts(getState()).filter(
+        draft => draft.listingId === meta.arg.originalArgs,
+      );
+      dispatch(deleteDrafts(editDrafts.map(draft => draft.id)));
     },
   });
 

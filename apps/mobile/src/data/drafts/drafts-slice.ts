@@ -37,15 +37,28 @@ interface Publication {
   listingId: string;
 }
 
+export type DraftOutcome =
+  { type: 'published' | 'edited'; listingId: string } | { type: 'failed'; title: string };
+
 interface DraftsState {
   /** Newest first. */
   items: Draft[];
   uploadProgress: UploadProgress | null;
   /** What the latest drafts became, for a form that is still open. */
   publications: Publication[];
+  /** The draft whose form is in front. That form shows the outcome of its submission. */
+  openDraftId: string | null;
+  /** The outcome of any other draft, until a toast has shown it. */
+  backgroundOutcome: DraftOutcome | null;
 }
 
-const initialState: DraftsState = { items: [], uploadProgress: null, publications: [] };
+const initialState: DraftsState = {
+  items: [],
+  uploadProgress: null,
+  publications: [],
+  openDraftId: null,
+  backgroundOutcome: null,
+};
 
 function findDraft(state: DraftsState, draftId: string): Draft | undefined {
   return state.items.find(draft => draft.id === draftId);
@@ -54,6 +67,12 @@ function findDraft(state: DraftsState, draftId: string): Draft | undefined {
 /** Ignores a draft that was deleted while its request was in flight. */
 function updateDraft(state: DraftsState, draftId: string, changes: Partial<Draft>): void {
   Object.assign(findDraft(state, draftId) ?? {}, changes);
+}
+
+function recordOutcome(state: DraftsState, draftId: string, outcome: DraftOutcome): void {
+  if (draftId !== state.openDraftId) {
+    state.backgroundOutcome = outcome;
+  }
 }
 
 export const draftsSlice = createSlice({
@@ -80,8 +99,15 @@ export const draftsSlice = createSlice({
     reopenDraft(state, { payload: draftId }: PayloadAction<string>) {
       updateDraft(state, draftId, { status: 'editing', error: null, wasReopened: true });
     },
-    markDraftFailed(state, { payload }: PayloadAction<{ draftId: string; error: ApiError }>) {
-      updateDraft(state, payload.draftId, { status: 'failed', error: payload.error });
+    markDraftFailed(
+      state,
+      { payload: { draftId, error } }: PayloadAction<{ draftId: string; error: ApiError }>,
+    ) {
+      const draft = findDraft(state, draftId);
+      if (draft) {
+        updateDraft(state, draftId, { status: 'failed', error });
+        recordOutcome(state, draftId, { type: 'failed', title: draft.values.title });
+      }
     },
     setUploadedUrls(state, { payload }: PayloadAction<Pick<Draft, 'id' | 'uploadedUrls'>>) {
       updateDraft(state, payload.id, { uploadedUrls: payload.uploadedUrls });
@@ -89,20 +115,32 @@ export const draftsSlice = createSlice({
     setUploadProgress(state, { payload }: PayloadAction<UploadProgress | null>) {
       state.uploadProgress = payload;
     },
-    completeDraft(state, { payload }: PayloadAction<Publication>) {
-      state.items = state.items.filter(draft => draft.id !== payload.draftId);
-      state.publications = [payload, ...state.publications].slice(0, MAX_DRAFTS_PER_USER);
+    completeDraft(state, { payload: { draftId, listingId } }: PayloadAction<Publication>) {
+      const isEdit = findDraft(state, draftId)?.listingId === listingId;
+      recordOutcome(state, draftId, { type: isEdit ? 'edited' : 'published', listingId });
+      state.items = state.items.filter(draft => draft.id !== draftId);
+      state.publications = [{ draftId, listingId }, ...state.publications].slice(0, MAX_DRAFTS_PER_USER);
+    },
+    setOpenDraftId(state, { payload: draftId }: PayloadAction<string | null>) {
+      state.openDraftId = draftId;
+    },
+    clearBackgroundOutcome(state) {
+      state.backgroundOutcome = null;
     },
     deleteDrafts(state, { payload: draftIds }: PayloadAction<string[]>) {
       state.items = state.items.filter(draft => !draftIds.includes(draft.id));
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(startApp, resumeOnlineWork), state => {
-      for (const draft of state.items.filter(({ error }) => error?.isRecoverable)) {
-        updateDraft(state, draft.id, { status: 'queued', error: null });
-      }
-    }),
+    builder
+      .addCase(startApp, state => {
+        state.openDraftId = null;
+      })
+      .addMatcher(isAnyOf(startApp, resumeOnlineWork), state => {
+        for (const draft of state.items.filter(({ error }) => error?.isRecoverable)) {
+          updateDraft(state, draft.id, { status: 'queued', error: null });
+        }
+      }),
   selectors: {
     selectDraft: findDraft,
     selectDraftCount: (state, userId: string | null) =>
@@ -121,6 +159,8 @@ export const {
   setUploadedUrls,
   setUploadProgress,
   completeDraft,
+  setOpenDraftId,
+  clearBackgroundOutcome,
   deleteDrafts,
 } = draftsSlice.actions;
 export const { selectDraft, selectDraftCount, selectUploadProgress, selectPublishedListingId } =

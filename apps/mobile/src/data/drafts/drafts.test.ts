@@ -4,10 +4,10 @@ import {
   buildDraft,
   buildListingDetail,
   createServicesWithDrafts,
-  getRequestBodies,
   stubPublishingRoutes,
 } from '../../../test/listing-stubs';
 import { readStoredSlice } from '../../../test/render-app';
+import { getRequestBodies } from '../../../test/request-assertions';
 import { buildAccount } from '../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { markOffline, retryConnection } from '../connection/connection-slice';

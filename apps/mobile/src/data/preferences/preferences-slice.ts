@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Coordinates } from '@tebdila/domain/geo';
 import type { Language } from '@tebdila/domain/languages';
 
+import { enqueueSwipe } from '../browsing/swipes-slice';
+
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 /** A position that is already snapped to its geohash cell. */
@@ -25,6 +27,8 @@ interface PreferencesState {
   directionRestart: { routes: SavedRoute[] } | null;
   /** The listing of a link that opened the app. It waits here until onboarding, which can restart the app, ends. */
   linkedListingId?: string | null;
+  /** True from installation until the first swipe. */
+  hasSwipeHint: boolean;
 }
 
 const initialState: PreferencesState = {
@@ -32,6 +36,7 @@ const initialState: PreferencesState = {
   theme: 'system',
   location: null,
   directionRestart: null,
+  hasSwipeHint: true,
 };
 
 export const preferencesSlice = createSlice({
@@ -43,6 +48,10 @@ export const preferencesSlice = createSlice({
       ...payload,
     }),
   },
+  extraReducers: builder =>
+    builder.addCase(enqueueSwipe, state => {
+      state.hasSwipeHint = false;
+    }),
   selectors: {
     selectThemePreference: state => state.theme,
     selectLocation: state => state.location,

@@ -11,6 +11,8 @@ export interface ToastControls {
   /** Shows the translation of a failed request's error. */
   showError: (error: unknown) => void;
   hideToast: () => void;
+  /** Keeps toasts above the footer of the focused screen. Zero means that it has none. */
+  setFooterHeight: (height: number) => void;
 }
 
 export const ToastContext = createContext<ToastControls | null>(null);

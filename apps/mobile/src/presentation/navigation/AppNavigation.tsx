@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { SheetHost } from '../components/sheets/SheetHost';
 import { useServices } from '../hooks/use-services';
 import { useAppSelector } from '../hooks/use-store';
+import { DraftOutcomeHandler } from '../screens/listing-form/DraftOutcomeHandler';
 import { NotificationBanner } from '../screens/notifications/NotificationBanner';
 import { DealCompletionPrompt } from '../screens/reviews/DealCompletionPrompt';
 import { DeepLinkHandler } from '../screens/sharing/DeepLinkHandler';
@@ -34,6 +35,7 @@ export function AppNavigation(): ReactElement {
           <>
             <SessionExpiryHandler />
             <DeepLinkHandler />
+            <DraftOutcomeHandler />
             <DealCompletionPrompt />
             <NotificationBanner />
           </>

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { Icon, type IconName } from '../components/base/Icon';
 import { Text } from '../components/base/Text';
 import { Touchable } from '../components/base/Touchable';
 import { useSafeBottom } from '../hooks/use-bottom-inset';
-import { useRequireSignIn } from '../hooks/use-require-sign-in';
+import { usePublishAction } from '../hooks/use-publish-action';
 import { useUnreadMessageCount } from '../screens/inbox/use-unread-message-count';
 import { SHADOWS } from '../theme/colors';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
@@ -47,23 +46,18 @@ function TabButton({ icon, label, isSelected, onPress, badgeCount = 0 }: TabButt
   );
 }
 
-export function CapsuleTabBar({ state, navigation: tabNavigation }: BottomTabBarProps): ReactElement {
+export function CapsuleTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
+  const { onPress: openListingForm } = usePublishAction();
   const safeBottom = useSafeBottom();
   const unreadCount = useUnreadMessageCount();
 
   function getTabProps(name: keyof TabParamList): Pick<TabButtonProps, 'isSelected' | 'onPress'> {
     return {
       isSelected: state.routeNames[state.index] === name,
-      onPress: () => tabNavigation.navigate(name),
+      onPress: () => navigation.navigate(name),
     };
-  }
-
-  function openListingForm(): void {
-    requireSignIn('publish', () => navigation.navigate('ListingForm', {}));
   }
 
   return (

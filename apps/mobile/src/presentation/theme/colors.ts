@@ -9,8 +9,6 @@ const FIXED_COLORS = {
   heart: '#FF2D55',
   star: '#FBBF24',
   verified: '#2B4BFF',
-  /** Behind a sheet. */
-  backdrop: '#000000',
   /** Behind white text or icons on a photo. Keeps 4.5:1 over a white photo. */
   scrim: 'rgba(5, 7, 15, 0.58)',
   /** A chip or track on a darkened photo. */
@@ -73,7 +71,7 @@ export const MEDIA_COLORS: Colors = {
   canvas: FIXED_COLORS.feedBackground,
   card: '#14161E',
   field: '#25272E',
-  skeleton: '#1C1E26',
+  skeleton: '#2A2D37',
   text: '#FFFFFF',
   muted: '#B4BDCC',
   primary: '#FFFFFF',

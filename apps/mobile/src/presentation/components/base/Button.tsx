@@ -13,7 +13,7 @@ const ICON_SIZE = 20;
 const VARIANTS = {
   primary: { foreground: 'onPrimary', fill: 'primary' },
   tinted: TONES.primary,
-  neutral: TONES.neutral,
+  neutral: { foreground: 'text', fill: 'field' },
   accept: { foreground: 'white', fill: 'accept' },
   danger: { foreground: 'white', fill: 'badge' },
   link: { foreground: 'primary', fill: 'transparent' },

@@ -17,10 +17,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const { KeyboardStickyView } = useServices().components;
   const safeBottom = useSafeBottom();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottom = Math.max(footerHeight, safeBottom + SIZES.tabBar) + SPACING.lg;
 
   const controls = useMemo<ToastControls>(
     () => ({
       showToast: setToast,
+      setFooterHeight,
       hideToast: () => setToast(null),
       showError: error => setToast({ message: formatError(error), tone: 'danger' }),
     }),
@@ -45,12 +48,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={controls}>
       {children}
       {toast && (
-        <FadeInView
-          style={[
-            styles.position,
-            { bottom: safeBottom + SIZES.tabBar + SPACING.lg, pointerEvents: toast.action ? 'auto' : 'none' },
-          ]}
-        >
+        <FadeInView style={[styles.position, { bottom, pointerEvents: toast.action ? 'auto' : 'none' }]}>
           <KeyboardStickyView bottomInset={safeBottom}>
             <Notice
               tone={toast.tone ?? 'success'}

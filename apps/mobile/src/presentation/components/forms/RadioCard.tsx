@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../theme/metrics';
@@ -11,11 +11,18 @@ import { Column } from '../layout/Stack';
 interface RadioCardProps {
   label: string;
   description?: string;
+  startAdornment?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function RadioCard({ label, description, isSelected, onPress }: RadioCardProps): ReactElement {
+export function RadioCard({
+  label,
+  description,
+  startAdornment,
+  isSelected,
+  onPress,
+}: RadioCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -25,6 +32,7 @@ export function RadioCard({ label, description, isSelected, onPress }: RadioCard
       onPress={() => onPress()}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
+      {startAdornment}
       <Column isFlexible>
         <Text variant="button">{label}</Text>
         {description !== undefined && (

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import { useServices } from '../../hooks/use-services';
+import { useToast } from '../../hooks/use-toast';
 import { SHADOWS } from '../../theme/colors';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
@@ -12,9 +14,24 @@ export function Footer({ style, ...props }: StackProps): ReactElement {
   const styles = useStyles();
   const { KeyboardStickyView } = useServices().components;
   const safeBottom = useSafeBottom();
+  const { setFooterHeight } = useToast();
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(height);
+      return () => setFooterHeight(0);
+    }, [height, setFooterHeight]),
+  );
+
   return (
     <KeyboardStickyView bottomInset={safeBottom - SPACING.md}>
-      <Column gap="sm" style={[styles.footer, { paddingBottom: safeBottom }, style]} {...props} />
+      <Column
+        gap="sm"
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: safeBottom }, style]}
+        {...props}
+      />
     </KeyboardStickyView>
   );
 }

@@ -19,6 +19,8 @@ interface ConfirmationSheetProps extends Omit<SheetProps, 'children'> {
   consequences: Consequence[];
   confirmLabel: string;
   confirmVariant?: ButtonProps['variant'];
+  /** Replaces "Cancel" where the confirmed action is itself a cancellation. */
+  cancelLabel?: string;
   /** The sheet closes when the promise resolves, and shows the error when it rejects. */
   onConfirm: () => Promise<unknown>;
   children?: ReactNode;
@@ -28,6 +30,7 @@ export function ConfirmationSheet({
   consequences,
   confirmLabel,
   confirmVariant = 'primary',
+  cancelLabel,
   onConfirm,
   children,
   ...sheetProps
@@ -64,7 +67,7 @@ export function ConfirmationSheet({
           isLoading={submission.isPending}
           onPress={submitConfirmation}
         />
-        <Button label={t('common.cancel')} variant="neutral" onPress={sheetProps.onClose} />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={sheetProps.onClose} />
       </Column>
     </Sheet>
   );

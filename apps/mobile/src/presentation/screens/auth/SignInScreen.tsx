@@ -50,7 +50,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         <View style={method !== 'email' && styles.hidden}>
           <EmailSignInForm />
         </View>
-        <Button label={t('auth.keepBrowsing')} variant="link" isCompact onPress={() => navigation.goBack()} />
+        <Button
+          label={t('common.keepBrowsing')}
+          variant="link"
+          isCompact
+          onPress={() => navigation.goBack()}
+        />
       </Column>
       <LegalConsent />
     </BrandScreen>

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
+import { expectRequestBodies } from '../../../../test/request-assertions';
 import { buildAccount } from '../../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
 
@@ -18,12 +19,6 @@ function advancePhoneClock(seconds) {
   jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + seconds * 1000);
 }
 
-function expectRequestBodies(route, expectedBodies) {
-  return waitFor(() =>
-    expect(server.getRequests(route).map(request => request.body)).toEqual(expectedBodies),
-  );
-}
-
 function expectStoredSession(services, expectedSession) {
   return waitFor(() => expect(readStoredSlice(services, 'session')).toMatchObject(expectedSession));
 }
@@ -38,7 +33,7 @@ describe('phone number', () => {
   it("is sent normalised, with the phone's language", async () => {
     await requestSmsCode('٠٥٥١ ٢٣ ٤٥ ٦٧');
 
-    await expectRequestBodies('POST /auth/sms/request', [{ phone: '+213551234567', language: 'en' }]);
+    await expectRequestBodies(server, 'POST /auth/sms/request', [{ phone: '+213551234567', language: 'en' }]);
   });
 
   it('is refused with the cause when it is a landline', async () => {
@@ -73,7 +68,7 @@ describe('SMS code', () => {
 
     await enterText('Six-digit code', finalText);
 
-    await expectRequestBodies('POST /auth/sms/verify', [{ phone: '+213551234567', code: '482913' }]);
+    await expectRequestBodies(server, 'POST /auth/sms/verify', [{ phone: '+213551234567', code: '482913' }]);
   });
 
   it.each([
@@ -128,7 +123,7 @@ describe('e-mail', () => {
 
     await pressControl('Create my account');
 
-    await expectRequestBodies('POST /auth/register', [
+    await expectRequestBodies(server, 'POST /auth/register', [
       {
         displayName: 'Sara',
         wilaya: 16,

@@ -34,7 +34,7 @@ function FavouriteGrid(): ReactElement {
           title={t('favourites.emptyTitle')}
           message={t('favourites.emptyMessage')}
           action={{
-            label: t('favourites.browse'),
+            label: t('common.browseListings'),
             onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
           }}
         />

@@ -48,7 +48,7 @@ export function SavedSearchRow({ search }: { search: SavedSearch }): ReactElemen
     } else {
       showToast({
         message: t('savedSearches.deleted'),
-        action: { label: t('favourites.undo'), onPress: restoreSearch },
+        action: { label: t('common.undo'), onPress: restoreSearch },
       });
     }
   }

@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { OfferComposerSheet } from '../offers/OfferComposerSheet';
 import { usePhotoPrefetch } from './DeckPhoto';
 import { SwipeableCard } from './SwipeableCard';
+import { SwipeHint } from './SwipeHint';
 import type { DeckState } from './use-deck';
 
 /** Below this height, the column of buttons would reach the carousel's edge button. */
@@ -60,6 +61,7 @@ export function CardStack({ deck: { deckName, items, lastSwipe } }: { deck: Deck
           onOpen={() => navigation.navigate('ListingDetail', { listingId: item.id })}
         />
       ))}
+      {deckName === 'nearby' && topItem && <SwipeHint />}
       {offerItem && (
         <OfferComposerSheet
           listingId={offerItem.id}

@@ -15,7 +15,7 @@ import { Avatar } from '../../components/member/Avatar';
 import { MemberName } from '../../components/member/MemberName';
 import { Rating } from '../../components/member/Rating';
 import { ReliabilityTag } from '../../components/member/ReliabilityTag';
-import { useDistanceLabel } from '../../hooks/use-distance';
+import { useDistanceLabel } from '../../hooks/use-distance-label';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useServices } from '../../hooks/use-services';
 import { GRADIENTS } from '../../theme/colors';

@@ -8,6 +8,7 @@ import { RowsSkeleton } from '../../components/feedback/Skeleton';
 import { FieldGroup } from '../../components/forms/FieldGroup';
 import { RadioCard } from '../../components/forms/RadioCard';
 import { Column } from '../../components/layout/Stack';
+import { Thumbnail } from '../../components/listing/Thumbnail';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { RadiusField } from '../filters/RadiusField';
@@ -46,6 +47,7 @@ export function MatchFilterSheet({ filters, onApply, onClose }: MatchFilterSheet
               key={listing.id}
               label={listing.title}
               description={formatPrice(listing.priceDzd)}
+              startAdornment={<Thumbnail url={listing.photos[0]} />}
               isSelected={listing.id === listingId}
               onPress={() => setListingId(listing.id)}
             />

@@ -8,6 +8,7 @@ import { selectIsSignedIn } from '../../../data/session/session-slice';
 import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import type { IllustrationProps } from '../../components/feedback/Illustration';
 import { SignedOutState } from '../../components/feedback/SignedOutState';
+import { usePublishAction } from '../../hooks/use-publish-action';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { FilterButton } from '../filters/FilterButton';
 import { useWidenAction } from '../filters/use-widen-action';
@@ -15,7 +16,6 @@ import { Deck } from './Deck';
 import { FeedToolbar } from './FeedToolbar';
 import { MatchFilterSheet } from './MatchFilterSheet';
 import { useDeck } from './use-deck';
-import { usePublishAction } from './use-publish-action';
 import { useSwapListings } from './use-swap-listings';
 
 const ILLUSTRATION: IllustrationProps = { icon: 'repeat-2', ringIcons: ['laptop', 'smartphone'] };

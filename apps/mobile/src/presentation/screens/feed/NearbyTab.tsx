@@ -11,6 +11,7 @@ import {
 } from '../../../data/browsing/filters-slice';
 import type { EmptyStateProps } from '../../components/feedback/EmptyState';
 import { useFormatters } from '../../hooks/use-formatters';
+import { usePublishAction } from '../../hooks/use-publish-action';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { FilterButton } from '../filters/FilterButton';
 import { FilterSheet } from '../filters/FilterSheet';
@@ -18,7 +19,6 @@ import { useWidenAction } from '../filters/use-widen-action';
 import { Deck } from './Deck';
 import { FeedToolbar } from './FeedToolbar';
 import { useDeck } from './use-deck';
-import { usePublishAction } from './use-publish-action';
 
 export function NearbyTab(): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import Animated, { clamp, useAnimatedStyle, useReducedMotion, withSpring } from 
 
 import type { DeckItem } from '../../../data/browsing/decks-slice';
 import type { SwipeType } from '../../../data/browsing/swipes-slice';
-import { useDistanceLabel } from '../../hooks/use-distance';
+import { useDistanceLabel } from '../../hooks/use-distance-label';
 import { useFormatters } from '../../hooks/use-formatters';
 import { RADII } from '../../theme/metrics';
 import { DeckButtons, type DeckButtonsProps } from './DeckButtons';

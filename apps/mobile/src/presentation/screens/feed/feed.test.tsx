@@ -1,15 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppState, Image } from 'react-native';
 
-import {
-  buildFeedItem,
-  dragCard,
-  expectLatestQuery,
-  findListing,
-  stubFeed,
-} from '../../../../test/feed-stubs';
+import { buildFeedItem, dragCard, findListing, stubFeed } from '../../../../test/feed-stubs';
+import { buildListingDetail } from '../../../../test/listing-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
-import { buildAccount, buildListingSummary, buildPage } from '../../../../test/response-factories';
+import { expectLatestQuery } from '../../../../test/request-assertions';
+import { buildAccount, buildPage } from '../../../../test/response-factories';
 import { setUpStubServer, StubError } from '../../../../test/stub-server';
 
 const server = setUpStubServer();
@@ -205,63 +201,27 @@ describe('states', () => {
   });
 });
 
-describe('swap matches', () => {
-  function buildMatch(overrides = {}) {
-    return buildFeedItem(1, {
-      offeredListingId: '50',
-      offeredListing: buildListingSummary({ id: '50' }),
-      suggestedTopUpDzd: 0,
-      sellerWish: 'named',
-      viewerWish: null,
-      ...overrides,
-    });
-  }
-
-  function openMatches({ matches = [], ownListings = [buildFeedItem(50)], params = {}, ...options } = {}) {
-    server.stubRoute('GET /swap-matches', buildPage(matches));
-    server.stubRoute('GET /me/listings', buildPage(ownListings));
-    const route = { name: 'Tabs', params: { screen: 'Home', params: { tab: 'matches', ...params } } };
-    renderApp(server, { account, route, ...options });
+describe('a card whose detail was opened', () => {
+  async function visitDetail(detailResponse: object, expectedText: string | RegExp) {
+    await openDeck();
+    server.stubRoute('GET /listings/1', detailResponse);
+    await pressControl(/^Listing 1 ·/);
+    await screen.findByText(expectedText);
+    await pressControl('Back');
   }
 
   it.each([
-    { fields: { sellerWish: 'named' }, expectedText: 'Yacine wants your item' },
-    { fields: { sellerWish: 'category' }, expectedText: 'Yacine wants an item like yours' },
-    { fields: { viewerWish: 'named' }, expectedText: 'And it is on your wish list' },
-    { fields: { viewerWish: 'saved' }, expectedText: 'And it is in your favourites' },
-    { fields: { suggestedTopUpDzd: 20_000 }, expectedText: 'You add 2 millions' },
-    { fields: { suggestedTopUpDzd: -20_000 }, expectedText: 'You get 2 millions' },
-  ])('says "$expectedText" for $fields', async ({ fields, expectedText }) => {
-    openMatches({ matches: [buildMatch(fields)] });
+    ['deleted', new StubError(404, 'listing_not_found'), 'This listing is gone'],
+    ['sold', buildListingDetail({ id: '1', status: 'sold' }), /has been sold/],
+  ])('leaves the deck when the listing is %s', async (_status, detailResponse, expectedText) => {
+    await visitDetail(detailResponse, expectedText);
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(await findListing(2)).toBeOnTheScreen();
   });
 
-  it('narrows the matches to the item that is chosen in the filter', async () => {
-    openMatches();
-    await pressControl('Filters');
-    await pressControl('Listing 50', 'radio');
+  it('shows the new price of the listing', async () => {
+    await visitDetail(buildListingDetail({ id: '1', priceDzd: 30_000, description: 'Reduced' }), 'Reduced');
 
-    await pressControl('Show matches');
-
-    await expectLatestQuery(server, 'GET /swap-matches', { listingId: '50' });
-  });
-
-  it('narrows the matches to the item that the route names', async () => {
-    openMatches({ params: { ownListingId: '50' } });
-
-    await expectLatestQuery(server, 'GET /swap-matches', { listingId: '50' });
-  });
-
-  it('leads a visitor to sign in', async () => {
-    openMatches({ account: undefined });
-
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-  });
-
-  it('leads a member without a swap listing to publish', async () => {
-    openMatches({ ownListings: [buildFeedItem(50, { mode: 'cash' })] });
-
-    expect(await screen.findByRole('button', { name: 'Publish a listing' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /· 3 millions ·/ })).toBeOnTheScreen();
   });
 });

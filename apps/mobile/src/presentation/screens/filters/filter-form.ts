@@ -1,23 +1,17 @@
-import { formatMillionsInput, parseMillionsToDzd } from '@tebdila/domain/money';
+import { formatMillionsInput } from '@tebdila/domain/money';
 import { savedSearchSchema } from '@tebdila/domain/schemas/saved-search';
 import { normalizeTypedInput } from '@tebdila/domain/text';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Filters } from '../../../data/browsing/filters-slice';
+import { priceTextSchema } from '../../../data/drafts/draft-values';
 
-/** Text in millions, parsed to dinars. An empty field and a zero both mean no bound. */
-const priceBoundSchema = z.string().transform((text, context) => {
-  if (/^0*$/.test(normalizeTypedInput(text))) {
-    return null;
-  }
-  const price = parseMillionsToDzd(text);
-  if (!price.isValid) {
-    context.addIssue(price.errorCode);
-    return z.NEVER;
-  }
-  return price.amountDzd;
-});
+/** An empty field and a zero both mean no bound. */
+const priceBoundSchema = z
+  .string()
+  .transform(text => (/^0*$/.test(normalizeTypedInput(text)) ? null : text))
+  .pipe(priceTextSchema.nullable());
 
 export const filterFormSchema = savedSearchSchema
   .pick({ radius: true, category: true, mode: true })

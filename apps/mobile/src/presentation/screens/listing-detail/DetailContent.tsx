@@ -25,6 +25,7 @@ import { CategoryTag } from './CategoryTag';
 import { DetailToolbar } from './DetailToolbar';
 import type { ListingDetailProps } from './listing-detail-props';
 import { OwnerFooter } from './OwnerFooter';
+import { PendingOffersLink } from './PendingOffersLink';
 import { SellerCard } from './SellerCard';
 import { SummaryCard } from './SummaryCard';
 import { SwapMatchesLink } from './SwapMatchesLink';
@@ -69,7 +70,7 @@ export function DetailContent({
 
   return (
     <Screen background="canvas" isUnderStatusBar>
-      <DetailToolbar listing={listing} detail={detail} isOwner={isOwner} isOpaque={isPastPhoto} />
+      <DetailToolbar listing={listing} isOwner={isOwner} isOpaque={isPastPhoto} />
       <ScrollView
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={32}
@@ -92,7 +93,11 @@ export function DetailContent({
             <Tag
               tone="scrim"
               icon="maximize-2"
-              label={t('photos.counter', { position: index + 1, total: photos.length })}
+              label={
+                photos.length > 1
+                  ? t('photos.counter', { position: index + 1, total: photos.length })
+                  : t('photos.zoomIn')
+              }
             />
           </Touchable>
         </View>
@@ -107,6 +112,7 @@ export function DetailContent({
             <Notice tone="primary" icon="archive" message={t('listingDetail.archived')} />
           )}
           {detail && <ReservationCard listing={detail} />}
+          {isOwner && <PendingOffersLink listing={listing} />}
           {isOwner && <SwapMatchesLink listing={listing} />}
           <WishesCard listing={listing} />
           {!isOwner && <SellerCard seller={listing.seller} />}

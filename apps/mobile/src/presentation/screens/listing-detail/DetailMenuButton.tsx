@@ -36,7 +36,7 @@ export function DetailMenuButton({ listing, isOwner, variant }: DetailMenuButton
   const safetyItems: ListRowProps[] = [
     {
       icon: 'shield-check',
-      label: t('listingDetail.safetyTips'),
+      label: t('settings.safetyTips'),
       onPress: () => navigation.navigate('SafetyTips'),
     },
     {
@@ -48,7 +48,7 @@ export function DetailMenuButton({ listing, isOwner, variant }: DetailMenuButton
       icon: 'ban',
       label: t('listingDetail.block', { name: formatMemberName(listing.seller) }),
       isDestructive: true,
-      onPress: () => requireSignIn('account', () => setSheetName('block')),
+      onPress: () => requireSignIn('report', () => setSheetName('block')),
     },
   ];
 

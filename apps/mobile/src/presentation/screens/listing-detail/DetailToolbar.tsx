@@ -16,13 +16,13 @@ import { useShareListing } from '../sharing/use-share-listing';
 import { DetailMenuButton } from './DetailMenuButton';
 import type { ListingDetailProps } from './listing-detail-props';
 
-interface DetailToolbarProps extends ListingDetailProps {
+interface DetailToolbarProps extends Pick<ListingDetailProps, 'listing'> {
   isOwner: boolean;
   /** True once the photo has scrolled out from under the toolbar. */
   isOpaque: boolean;
 }
 
-export function DetailToolbar({ listing, detail, isOwner, isOpaque }: DetailToolbarProps): ReactElement {
+export function DetailToolbar({ listing, isOwner, isOpaque }: DetailToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -58,11 +58,7 @@ export function DetailToolbar({ listing, detail, isOwner, isOpaque }: DetailTool
         />
       )}
       {!isOwner && (
-        <FavouriteButton
-          listingId={listing.id}
-          isInitiallyFavourite={detail?.isFavourite ?? false}
-          variant={variant}
-        />
+        <FavouriteButton listingId={listing.id} isFavouriteOnServer={listing.isFavourite} variant={variant} />
       )}
       <DetailMenuButton listing={listing} isOwner={isOwner} variant={variant} />
     </Row>

@@ -32,7 +32,7 @@ export function SellerCard({ seller }: { seller: PublicUser }): ReactElement {
           <Rating member={seller} hasCount />
           {seller.ratingCount === 0 && (
             <Text variant="caption" color="muted">
-              {t('listingDetail.noReviews')}
+              {t('profile.noReviews')}
             </Text>
           )}
         </Column>

@@ -11,7 +11,7 @@ import { Column, Row } from '../../components/layout/Stack';
 import { ListingStatusTag } from '../../components/listing/ListingStatusTag';
 import { ModeTags } from '../../components/listing/ModeTags';
 import { PricePill } from '../../components/listing/PricePill';
-import { useDistanceLabel } from '../../hooks/use-distance';
+import { useDistanceLabel } from '../../hooks/use-distance-label';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import { SPACING } from '../../theme/metrics';
@@ -63,7 +63,7 @@ export function SummaryCard({ listing }: { listing: Listing }): ReactElement {
         {listing.title}
       </Text>
       <Divider />
-      <Row gap="md" style={styles.facts}>
+      <Row gap="lg" style={styles.facts}>
         <Fact label={t('listingFields.condition')} value={t(`conditions.${listing.condition}`)} />
         <Fact
           canShrink

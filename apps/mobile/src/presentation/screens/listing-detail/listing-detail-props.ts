@@ -1,8 +1,9 @@
-import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
 
+import type { CachedListing } from '../../../data/api/cached-listings';
+
 export interface ListingDetailProps {
-  listing: Listing;
-  /** Undefined while `listing` is a copy from a deck or a list, which lacks the viewer's fields. */
+  listing: CachedListing;
+  /** Undefined while `listing` is a copy from a deck or a list, which lacks the state of its deal. */
   detail: ListingDetail | undefined;
 }

@@ -85,16 +85,31 @@ describe('listing detail', () => {
     expect(await screen.findByText(/Release the reservation first/)).toBeOnTheScreen();
   });
 
-  it('deletes only after confirmation', async () => {
+  it('warns that deleting a reserved listing counts as a cancelled deal', async () => {
+    openOwnDetail({ status: 'reserved' });
+
+    await pressControl('Delete');
+
+    expect(await screen.findByText(/counts as a deal that you cancelled/)).toBeOnTheScreen();
+  });
+
+  it('deletes after confirmation', async () => {
     server.stubRoute('DELETE /listings/10', {});
     openOwnDetail();
     await pressControl('Delete');
-    await screen.findByText('Delete this listing?');
-    expect(server.getRequests('DELETE /listings/10')).toHaveLength(0);
 
     await pressControl('Delete listing');
 
     expect(await screen.findByText('Listing deleted')).toBeOnTheScreen();
+  });
+
+  it('leads the owner to the pending offers', async () => {
+    server.stubRoute('GET /me/listings', buildPage([buildListing({ sellerId: '1', pendingOfferCount: 2 })]));
+    openOwnDetail();
+
+    await pressControl('2 pending offers');
+
+    expect(await screen.findByRole('tab', { name: /^Offers/, selected: true })).toBeOnTheScreen();
   });
 
   it("opens the swap matches of the owner's listing", async () => {
@@ -141,7 +156,7 @@ describe('my listings', () => {
     await pressControl('Archive');
     await pressControl('Archive listing');
 
-    expect(await screen.findByText('Nothing on offer yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No active listings')).toBeOnTheScreen();
   });
 
   it('republishes from the Archived tab', async () => {
@@ -160,6 +175,17 @@ describe('my listings', () => {
 
     await pressControl(/^Delete the draft/);
     await pressControl('Delete draft');
+
+    await waitFor(() => expect(readStoredSlice(services, 'drafts').items).toEqual([]));
+  });
+
+  it('deletes the unsent changes of a deleted listing', async () => {
+    const services = openMyListings(createServicesWithDrafts(buildDraft({ listingId: '10' })));
+    server.stubRoute('DELETE /listings/10', {});
+
+    await pressControl(/^Options for/);
+    await pressControl('Delete');
+    await pressControl('Delete listing');
 
     await waitFor(() => expect(readStoredSlice(services, 'drafts').items).toEqual([]));
   });

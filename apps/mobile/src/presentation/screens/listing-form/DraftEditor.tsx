@@ -1,11 +1,16 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Account } from '@tebdila/domain/schemas/user';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectDraft, selectPublishedListingId, type DraftContent } from '../../../data/drafts/drafts-slice';
+import {
+  selectDraft,
+  selectPublishedListingId,
+  setOpenDraftId,
+  type DraftContent,
+} from '../../../data/drafts/drafts-slice';
 import { Screen } from '../../components/layout/Screen';
-import { useAppSelector } from '../../hooks/use-store';
+import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useToast } from '../../hooks/use-toast';
 import { FormHeader } from './FormHeader';
 import { FormSteps } from './FormSteps';
@@ -22,12 +27,20 @@ interface DraftEditorProps {
 export function DraftEditor({ initialContent, seller }: DraftEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const { showToast } = useToast();
   const draft = useAppSelector(state => selectDraft(state, initialContent.id));
   const publishedListingId = useAppSelector(state => selectPublishedListingId(state, initialContent.id));
   const isEdit = initialContent.listingId !== null;
   const isEditSaved = isEdit && publishedListingId !== undefined;
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(setOpenDraftId(initialContent.id));
+      return () => void dispatch(setOpenDraftId(null));
+    }, [dispatch, initialContent.id]),
+  );
 
   useEffect(() => {
     if (isEditSaved && isFocused) {

@@ -9,7 +9,7 @@ import { selectBrowsingLocation } from '../../../data/browsing/browsing-selector
 import { convertListingToValues, createEmptyValues } from '../../../data/drafts/draft-values';
 import { MAX_DRAFTS_PER_USER, selectOwnDrafts } from '../../../data/drafts/drafts-slice';
 import { selectAccount } from '../../../data/session/session-slice';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -17,35 +17,54 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useAppSelector } from '../../hooks/use-store';
 import type { RootStackParamList, ScreenProps } from '../../navigation/route-types';
 import { RADII, SIZES } from '../../theme/metrics';
+import { useContactSupport } from '../settings/use-contact-support';
 import { DraftEditor } from './DraftEditor';
 import { FormHeader } from './FormHeader';
+
+function UnavailableForm(props: EmptyStateProps): ReactElement {
+  return (
+    <Screen>
+      <FormHeader isEdit={false} />
+      <ScrollBody>
+        <EmptyState {...props} />
+      </ScrollBody>
+    </Screen>
+  );
+}
 
 function NewListingEditor({ seller }: { seller: Account }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const contactSupport = useContactSupport();
   const location = useAppSelector(selectBrowsingLocation);
   const [id] = useState(nanoid);
   const otherDraftCount = useAppSelector(
     state => selectOwnDrafts(state).filter(draft => draft.id !== id).length,
   );
 
+  if (seller.isSuspended) {
+    return (
+      <UnavailableForm
+        icon="ban"
+        ringIcons={['mail', 'shield-alert']}
+        title={t('listingForm.suspendedTitle')}
+        message={t('errors.account_suspended')}
+        action={{ label: t('settings.contact'), onPress: contactSupport }}
+      />
+    );
+  }
   if (otherDraftCount >= MAX_DRAFTS_PER_USER) {
     return (
-      <Screen>
-        <FormHeader isEdit={false} />
-        <ScrollBody>
-          <EmptyState
-            icon="files"
-            ringIcons={['pencil', 'trash-2']}
-            title={t('drafts.limitTitle')}
-            message={t('drafts.limitMessage')}
-            action={{
-              label: t('publishing.openMyListings'),
-              onPress: () => navigation.dispatch(StackActions.popTo('MyListings', { status: 'active' })),
-            }}
-          />
-        </ScrollBody>
-      </Screen>
+      <UnavailableForm
+        icon="files"
+        ringIcons={['pencil', 'trash-2']}
+        title={t('drafts.limitTitle')}
+        message={t('drafts.limitMessage')}
+        action={{
+          label: t('publishing.openMyListings'),
+          onPress: () => navigation.dispatch(StackActions.popTo('MyListings', { status: 'active' })),
+        }}
+      />
     );
   }
   return (

@@ -58,7 +58,7 @@ export function SubmissionProgress({ draft }: { draft: Draft }): ReactElement {
               />
             ) : (
               <Button
-                label={t('publishing.keepBrowsing')}
+                label={t('common.keepBrowsing')}
                 variant={status === 'sending' ? 'tinted' : 'primary'}
                 onPress={navigation.goBack}
               />

@@ -6,10 +6,10 @@ import {
   buildDraft,
   buildListingDetail,
   createServicesWithDrafts,
-  getRequestBodies,
   stubPublishingRoutes,
 } from '../../../../test/listing-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
+import { getRequestBodies } from '../../../../test/request-assertions';
 import { buildAccount } from '../../../../test/response-factories';
 import { setUpStubServer, StubError } from '../../../../test/stub-server';
 
@@ -187,6 +187,17 @@ describe('terms step', () => {
 });
 
 describe('drafts', () => {
+  async function discardDraftFromPreview() {
+    const services = openDraft({ price: '' });
+    await pressControl('Continue');
+    await enterText('Price', '2');
+    await pressControl('Preview');
+    await screen.findByText('Looks good?');
+    await pressControl('Close');
+    await pressControl('Delete draft');
+    return services;
+  }
+
   it('offers the autosaved draft after a restart', async () => {
     const services = openForm();
     await enterText('Title', 'Guitar');
@@ -200,16 +211,15 @@ describe('drafts', () => {
   });
 
   it('deletes a draft that is discarded from the preview', async () => {
-    const services = openDraft({ price: '' });
-    await pressControl('Continue');
-    await enterText('Price', '2');
-    await pressControl('Preview');
-    await screen.findByText('Looks good?');
-
-    await pressControl('Close');
-    await pressControl('Delete draft');
+    const services = await discardDraftFromPreview();
 
     await waitFor(() => expect(readStoredSlice(services, 'drafts').items).toEqual([]));
+  });
+
+  it('closes the preview of a discarded draft without a render error', async () => {
+    const services = await discardDraftFromPreview();
+
+    await screen.findByRole('tab', { name: 'Home' });
     expect(services.crashReporter.reportError).not.toHaveBeenCalled();
   });
 
@@ -231,6 +241,27 @@ describe('drafts', () => {
 
     expect(await screen.findByText('Your listing is live')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['Your listing is live', buildListingDetail()],
+  ['“City bicycle” was not sent.', new StubError(503, 'service_unavailable')],
+])('says "%s" for a draft that is sent after its form was closed', async (expectedText, response) => {
+  server.stubRoute('POST /listings', response);
+  const services = createServicesWithDrafts(buildDraft({ status: 'queued' }));
+
+  renderApp(server, { account: buildAccount(), services });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('tells a suspended member that they cannot publish', async () => {
+  renderApp(server, {
+    account: buildAccount({ isSuspended: true }),
+    route: { name: 'ListingForm', params: {} },
+  });
+
+  expect(await screen.findByText('You cannot publish')).toBeOnTheScreen();
 });
 
 it('leaves the price of a 10,050 DZD listing when its title is edited', async () => {

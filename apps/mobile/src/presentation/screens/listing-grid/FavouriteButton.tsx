@@ -17,8 +17,8 @@ const TILE_ICON_SIZE = 18;
 
 interface FavouriteButtonProps {
   listingId: string;
-  /** The server's value. The heart follows it when it changes. */
-  isInitiallyFavourite: boolean;
+  /** The heart follows this value when it changes. */
+  isFavouriteOnServer: boolean;
   /** Draws a regular icon button. Without it, the heart is on a disc in the corner of a tile. */
   variant?: 'field' | 'scrim';
 }
@@ -26,7 +26,7 @@ interface FavouriteButtonProps {
 /** A heart that changes at once, and changes back when the request fails. */
 export function FavouriteButton({
   listingId,
-  isInitiallyFavourite,
+  isFavouriteOnServer,
   variant,
 }: FavouriteButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -35,11 +35,11 @@ export function FavouriteButton({
   const { showToast, showError } = useToast();
   const requireSignIn = useRequireSignIn();
   const [setFavourite] = useSetFavouriteMutation();
-  const [isFavourite, setIsFavourite] = useState(isInitiallyFavourite);
-  const [serverValue, setServerValue] = useState(isInitiallyFavourite);
-  if (serverValue !== isInitiallyFavourite) {
-    setServerValue(isInitiallyFavourite);
-    setIsFavourite(isInitiallyFavourite);
+  const [isFavourite, setIsFavourite] = useState(isFavouriteOnServer);
+  const [wasFavouriteOnServer, setWasFavouriteOnServer] = useState(isFavouriteOnServer);
+  if (wasFavouriteOnServer !== isFavouriteOnServer) {
+    setWasFavouriteOnServer(isFavouriteOnServer);
+    setIsFavourite(isFavouriteOnServer);
   }
 
   async function updateFavourite(shouldSave: boolean): Promise<void> {
@@ -52,7 +52,7 @@ export function FavouriteButton({
     } else if (!shouldSave) {
       showToast({
         message: t('favourites.removed'),
-        action: { label: t('favourites.undo'), onPress: () => updateFavourite(true) },
+        action: { label: t('common.undo'), onPress: () => updateFavourite(true) },
       });
     }
   }

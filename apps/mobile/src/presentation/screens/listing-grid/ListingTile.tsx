@@ -3,7 +3,7 @@ import { isBelowOneMillion } from '@tebdila/domain/money';
 import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/base/Icon';
 import { Tag } from '../../components/base/Tag';
@@ -13,9 +13,10 @@ import { Column, Row } from '../../components/layout/Stack';
 import { MODE_ICONS } from '../../components/listing/listing-icons';
 import { ListingStatusTag } from '../../components/listing/ListingStatusTag';
 import { Photo } from '../../components/listing/Photo';
-import { useDistanceLabel } from '../../hooks/use-distance';
+import { useDistanceLabel } from '../../hooks/use-distance-label';
 import { useFormatters } from '../../hooks/use-formatters';
 import { DISABLED_OPACITY, RADII, SIZES, SPACING } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
 import { FavouriteButton } from './FavouriteButton';
 
 export const TILE_ASPECT_RATIO = 0.92;
@@ -25,6 +26,7 @@ export type GridItem = Listing & { isFavourite?: boolean; hasPriceDropped?: bool
 
 export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { formatMillions, formatDinars, formatWilaya, joinParts } = useFormatters();
   const distance = useDistanceLabel(listing.geo);
@@ -77,17 +79,23 @@ export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
       </Touchable>
       {isFavourite !== undefined && (
         // The key resets the heart when the tile is recycled.
-        <FavouriteButton key={id} listingId={id} isInitiallyFavourite={isFavourite} />
+        <FavouriteButton key={id} listingId={id} isFavouriteOnServer={isFavourite} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   photoFrame: { marginBottom: SPACING.sm },
-  photo: { aspectRatio: TILE_ASPECT_RATIO, borderRadius: RADII.card },
+  // The border separates a white photo from the screen.
+  photo: {
+    aspectRatio: TILE_ASPECT_RATIO,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   soldPhoto: { opacity: DISABLED_OPACITY },
   tags: { position: 'absolute', top: SPACING.sm, start: SPACING.sm, alignItems: 'flex-start' },
   valueTag: { position: 'absolute', bottom: SPACING.sm, start: SPACING.sm },
   price: { flexShrink: 1 },
-});
+}));

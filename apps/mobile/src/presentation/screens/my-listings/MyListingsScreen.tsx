@@ -12,6 +12,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Column } from '../../components/layout/Stack';
+import { usePublishAction } from '../../hooks/use-publish-action';
 import { useAppSelector } from '../../hooks/use-store';
 import type { ScreenProps } from '../../navigation/route-types';
 import { DraftList } from './DraftList';
@@ -37,6 +38,7 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
   const query = useListOwnListingsInfiniteQuery(status);
   const { data: counts, refetch: refetchCounts } = useGetOwnListingCountsQuery();
   const drafts = useAppSelector(selectOwnDrafts);
+  const publishAction = usePublishAction();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const tabs = LISTING_STATUSES.map(value => {
@@ -44,16 +46,12 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
     const total = counts?.[value];
     return { value, label: total ? t('common.labelWithCount', { label, total }) : label };
   });
-  const newListingAction = {
-    label: t('myListings.create'),
-    onPress: () => navigation.navigate('ListingForm', {}),
-  };
 
   return (
     <Screen background="canvas">
       <ScreenHeader
         title={t('myListings.title')}
-        endAction={<IconButton icon="plus" variant="primary" {...newListingAction} />}
+        endAction={<IconButton icon="plus" variant="primary" {...publishAction} />}
       />
       <OfflineBanner />
       <Column gap="sm" isFlexible>
@@ -73,7 +71,7 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
               message={t(`myListings.emptyMessages.${status}`)}
               action={
                 status === 'active'
-                  ? newListingAction
+                  ? publishAction
                   : {
                       label: t('myListings.seeActive'),
                       variant: 'tinted',

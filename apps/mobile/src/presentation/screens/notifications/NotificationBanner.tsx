@@ -59,7 +59,7 @@ export function NotificationBanner(): ReactElement | null {
     return null;
   }
   return (
-    <FadeInView key={notification.id} style={[styles.banner, { top: insets.top + SPACING.xs }]}>
+    <FadeInView key={notification.id} style={[styles.banner, { top: insets.top }]}>
       <Column isFlexible>
         <NotificationCard
           notification={notification}

@@ -82,7 +82,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
             action={{
-              label: t('notifications.emptyAction'),
+              label: t('common.browseListings'),
               onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
             }}
           />

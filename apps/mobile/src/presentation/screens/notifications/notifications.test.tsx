@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
+import { waitForRequest } from '../../../../test/request-assertions';
 import {
   buildAccount,
   buildListingSummary,
@@ -24,17 +25,10 @@ const OFFER_NOTIFICATION = {
 
 const server = setUpStubServer();
 
-function expectRequest(route) {
-  return waitFor(() => {
-    expect(server.getRequests(route)).not.toHaveLength(0);
-    return server.getRequests(route)[0];
-  });
-}
-
 /** The push token is registered once the socket has connected. */
 async function renderConnectedApp(route = { name: 'Settings' }) {
   const services = renderApp(server, { account: buildAccount(), route });
-  await expectRequest('PUT /me/push-token');
+  await waitForRequest(server, 'PUT /me/push-token');
   return services;
 }
 
@@ -55,7 +49,7 @@ describe('push', () => {
 
     emitPush(services, { wasTapped: true });
 
-    await expectRequest('GET /conversations/5/messages');
+    await waitForRequest(server, 'GET /conversations/5/messages');
   });
 
   it.each([
@@ -92,12 +86,20 @@ describe('banner', () => {
     expect(screen.queryAllByLabelText(OFFER_TEXT)).toHaveLength(expectedCount);
   });
 
+  it("is shown for a review in the author's chat", async () => {
+    const services = await renderConnectedApp({ name: 'Chat', params: { conversationId: '5' } });
+
+    emitPush(services, { notification: JSON.stringify({ ...OFFER_NOTIFICATION, type: 'review_received' }) });
+
+    expect(screen.getByLabelText('Yacine left you a review.')).toBeOnTheScreen();
+  });
+
   it('marks the notification as read when it is pressed', async () => {
     emitPush(await renderConnectedApp());
 
     await pressControl(OFFER_TEXT);
 
-    expect((await expectRequest('POST /notifications/read')).body).toEqual({ ids: ['7'] });
+    expect((await waitForRequest(server, 'POST /notifications/read')).body).toEqual({ ids: ['7'] });
   });
 });
 
@@ -134,7 +136,7 @@ describe('list', () => {
 
     await pressControl(/^Unread/);
 
-    await expectRequest(expectedRoute);
+    await waitForRequest(server, expectedRoute);
   });
 
   it('marks everything as read', async () => {
@@ -143,6 +145,6 @@ describe('list', () => {
 
     await pressControl('Mark all as read');
 
-    expect((await expectRequest('POST /notifications/read')).body).toEqual({});
+    expect((await waitForRequest(server, 'POST /notifications/read')).body).toEqual({});
   });
 });

@@ -53,7 +53,10 @@ export function useIsSubjectOpen(): (notification: Notification) => boolean {
       if (name === 'VerifyIdentity') {
         return type === 'verification_approved' || type === 'verification_rejected';
       }
-      return name === 'Chat' && 'conversationId' in params && params.conversationId === conversationId;
+      const isChatOpen =
+        name === 'Chat' && 'conversationId' in params && params.conversationId === conversationId;
+      // A review belongs to a conversation, but only the profile shows it.
+      return isChatOpen && type !== 'review_received';
     },
     [container],
   );

@@ -10,19 +10,25 @@ import { LanguageOptions } from '../../components/forms/LanguageOptions';
 import { Column } from '../../components/layout/Stack';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useAppDispatch } from '../../hooks/use-store';
+import { useToast } from '../../hooks/use-toast';
 import type { ScreenProps } from '../../navigation/route-types';
+
+const LOCATION_STEP_ROUTES = [{ name: 'OnboardingLanguage' }, { name: 'OnboardingLocation' }];
 
 export function OnboardingLanguageScreen({ navigation }: ScreenProps<'OnboardingLanguage'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
+  const { showToast } = useToast();
   const dispatch = useAppDispatch();
 
   async function confirmLanguage(): Promise<void> {
-    const isRestarting = await dispatch(
-      changeLanguage(language, [{ name: 'OnboardingLanguage' }, { name: 'OnboardingLocation' }]),
-    );
-    if (!isRestarting) {
-      navigation.navigate('OnboardingLocation');
+    try {
+      const isRestarting = await dispatch(changeLanguage(language, LOCATION_STEP_ROUTES));
+      if (!isRestarting) {
+        navigation.navigate('OnboardingLocation');
+      }
+    } catch {
+      showToast({ message: t('states.storageFailed'), tone: 'danger' });
     }
   }
 

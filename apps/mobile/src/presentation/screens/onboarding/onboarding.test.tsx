@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findListing, stubFeed } from '../../../../test/feed-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { setUpStubServer } from '../../../../test/stub-server';
 import { createTestServices } from '../../../../test/test-services';
@@ -20,6 +21,16 @@ async function chooseArabicAndStop() {
   screen.unmount();
   return services;
 }
+
+it('says when the language cannot be stored', async () => {
+  const services = renderApp(server, { hasOwnPreferences: true });
+  services.layoutDirection.restartWithDirection.mockRejectedValue(new Error('Write failed'));
+  await pressControl('العربية (الدارجة)', 'radio');
+
+  await pressControl('كمّل');
+
+  expect(await screen.findByText(/ما قدرش يحفظ/)).toBeOnTheScreen();
+});
 
 describe('location', () => {
   it('stores the centre of the geohash cell in place of the device position', async () => {
@@ -58,6 +69,27 @@ describe('location', () => {
     await pressControl('Show listings in Oran');
 
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('swipe hint', () => {
+  const HINT = 'Swipe right to save, left to hide';
+
+  beforeEach(async () => {
+    stubFeed(server, 2);
+    await openLocationStep();
+    await pressControl('Allow location');
+  });
+
+  it('is shown on the first card', async () => {
+    expect(await screen.findByText(HINT)).toBeOnTheScreen();
+  });
+
+  it('is removed by the first swipe', async () => {
+    await pressControl('Hide');
+
+    await findListing(2);
+    expect(screen.queryByText(HINT)).toBeNull();
   });
 });
 

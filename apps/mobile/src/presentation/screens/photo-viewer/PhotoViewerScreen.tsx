@@ -67,11 +67,10 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         </GestureDetector>
 
         <Row style={[styles.toolbar, { top: insets.top + SPACING.sm }]}>
-          <IconButton icon="x" variant="scrim" label={t('common.close')} onPress={navigation.goBack} />
+          <IconButton icon="x" label={t('common.close')} onPress={navigation.goBack} />
           {total > 1 && <Tag tone="scrim" label={t('photos.counter', { position: index + 1, total })} />}
           <IconButton
             icon={isZoomed ? 'zoom-out' : 'zoom-in'}
-            variant="scrim"
             label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
             onPress={isZoomed ? zoomOut : zoomIn}
           />

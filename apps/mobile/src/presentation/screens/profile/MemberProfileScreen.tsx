@@ -90,7 +90,7 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
           ringIcons={['search', 'package-open']}
           title={t('member.deleted')}
           message={t('errors.user_not_found')}
-          action={{ label: t('auth.keepBrowsing'), onPress: () => navigation.goBack() }}
+          action={{ label: t('common.keepBrowsing'), onPress: () => navigation.goBack() }}
         />
       ) : (
         <QueryContent query={query} skeleton={<ProfileSkeleton />}>

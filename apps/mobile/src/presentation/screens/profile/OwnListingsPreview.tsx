@@ -1,59 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { isBelowOneMillion } from '@tebdila/domain/money';
-import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useListOwnListingsInfiniteQuery } from '../../../data/api/listings-api';
+import { selectOwnDrafts } from '../../../data/drafts/drafts-slice';
 import { Button } from '../../components/base/Button';
 import { IconCircle } from '../../components/base/IconCircle';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { Notice } from '../../components/feedback/Notice';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Column, Row } from '../../components/layout/Stack';
-import { Photo } from '../../components/listing/Photo';
-import { useFormatters } from '../../hooks/use-formatters';
-import { useServices } from '../../hooks/use-services';
-import { GRADIENTS } from '../../theme/colors';
+import { useAppSelector } from '../../hooks/use-store';
 import { RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { OwnListingTile } from './OwnListingTile';
 
 const TILE_COUNT = 3;
-const OVERLAY_STOPS = [0, 0.4, 1];
-
-function PreviewTile({ listing }: { listing: Listing }): ReactElement {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { formatPrice, formatMillions, formatDinars, joinParts } = useFormatters();
-  const { Gradient } = useServices().components;
-  const { title, priceDzd } = listing;
-  return (
-    <Touchable
-      aria-label={joinParts(title, formatPrice(priceDzd))}
-      onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-      style={styles.tile}
-    >
-      <Photo url={listing.photos[0] ?? null} rendition="thumbnail" style={StyleSheet.absoluteFill} />
-      <Gradient
-        colors={GRADIENTS.photoBottom}
-        direction="vertical"
-        locations={OVERLAY_STOPS}
-        style={styles.priceOverlay}
-      >
-        <Text variant="caption" weight="bold" color="white">
-          {formatMillions(priceDzd)}
-        </Text>
-        {isBelowOneMillion(priceDzd) && (
-          <Text variant="caption" color="white">
-            {formatDinars(priceDzd)}
-          </Text>
-        )}
-      </Gradient>
-    </Touchable>
-  );
-}
 
 /** Fills the columns that no listing takes. */
 function SellTile({ columnCount }: { columnCount: number }): ReactElement {
@@ -77,13 +42,16 @@ function SellTile({ columnCount }: { columnCount: number }): ReactElement {
 function PreviewTiles(): ReactElement {
   const styles = useStyles();
   const { currentData, error, isFetching, refetch } = useListOwnListingsInfiniteQuery('active');
-  const listings = currentData?.pages[0]?.items.slice(0, TILE_COUNT);
+  const reservedPages = useListOwnListingsInfiniteQuery('reserved').currentData?.pages ?? [];
 
-  if (listings) {
+  if (currentData) {
+    const listings = [...reservedPages, ...currentData.pages]
+      .flatMap(page => page.items)
+      .slice(0, TILE_COUNT);
     return (
       <View style={styles.tiles}>
         {listings.map(listing => (
-          <PreviewTile key={listing.id} listing={listing} />
+          <OwnListingTile key={listing.id} listing={listing} />
         ))}
         {listings.length < TILE_COUNT && <SellTile columnCount={TILE_COUNT - listings.length} />}
       </View>
@@ -101,16 +69,17 @@ function PreviewTiles(): ReactElement {
   );
 }
 
-/** The member's latest active listings, with the way to all of them. */
+/** The member's reserved and latest active listings, with a link to all of them. */
 export function OwnListingsPreview(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const failedDraft = useAppSelector(selectOwnDrafts).find(draft => draft.status === 'failed');
   return (
     <Column>
       <Row style={styles.heading}>
         <Text role="heading" variant="heading">
-          {t('profile.myListings')}
+          {t('myListings.title')}
         </Text>
         <Button
           label={t('common.seeAll')}
@@ -119,6 +88,18 @@ export function OwnListingsPreview(): ReactElement {
           onPress={() => navigation.navigate('MyListings', {})}
         />
       </Row>
+      {failedDraft && (
+        <Notice
+          tone="danger"
+          icon="circle-alert"
+          message={t('drafts.notSent', { title: failedDraft.values.title })}
+          action={{
+            label: t('common.view'),
+            onPress: () => navigation.navigate('ListingForm', { draftId: failedDraft.id }),
+          }}
+          style={styles.notice}
+        />
+      )}
       <PreviewTiles />
     </Column>
   );
@@ -126,9 +107,8 @@ export function OwnListingsPreview(): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   heading: { justifyContent: 'space-between', marginTop: -SPACING.sm },
+  notice: { marginBottom: SPACING.sm },
   tiles: { minHeight: 136, flexDirection: 'row', gap: SPACING.sm },
-  tile: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', borderRadius: RADII.field },
-  priceOverlay: { padding: SPACING.sm, paddingTop: SPACING.xxl },
   sellTile: {
     alignItems: 'center',
     justifyContent: 'center',

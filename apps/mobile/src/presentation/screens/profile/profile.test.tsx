@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
+import { buildDraft, createServicesWithDrafts } from '../../../../test/listing-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
@@ -126,6 +127,36 @@ describe('settings', () => {
     expect(screen.getByRole('switch', { name: 'Price drops' })).toBeChecked();
   });
 
+  it('stores the chosen theme', async () => {
+    const services = renderApp(server, { route: { name: 'Settings' } });
+    await pressControl('Theme');
+
+    await pressControl('Dark', 'radio');
+
+    await waitFor(() => expect(readStoredSlice(services, 'preferences').theme).toBe('dark'));
+  });
+
+  it("closes only the open sheet on Android's Back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderApp(server, { route: { name: 'Settings' } });
+    await pressControl('Theme');
+    await screen.findByRole('radio', { name: 'Dark' });
+
+    const isHandled = addListener.mock.lastCall[1]();
+
+    await screen.findByRole('button', { name: 'Theme' });
+    expect(isHandled).toBe(true);
+  });
+
+  it("clears a member's hides on the server", async () => {
+    renderForMember({ name: 'Settings' });
+    await pressControl('Hidden listings');
+
+    await pressControl('Show them again');
+
+    await waitFor(() => expect(server.getRequests('DELETE /hides')).toHaveLength(1));
+  });
+
   it("opens a mail to the server's support address", async () => {
     server.stubRoute('GET /support', { email: 'support@tebdila.example' });
     const services = renderApp(server, { route: { name: 'Settings' } });
@@ -164,6 +195,14 @@ describe('signing out', () => {
 
     await waitFor(() => expect(readStoredSlice(services, 'session').unrevokedToken).toBeNull());
     expect(revokeSession).toHaveBeenCalledWith('Bearer token-1');
+  });
+
+  it('warns about a draft', async () => {
+    renderForMember(PROFILE_TAB, {}, createServicesWithDrafts(buildDraft()));
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText('1 unpublished draft will be erased.')).toBeOnTheScreen();
   });
 
   it('warns about an unsent message', async () => {

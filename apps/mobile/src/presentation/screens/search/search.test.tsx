@@ -1,13 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildFeedItem,
-  expectLatestQuery,
-  findListing,
-  stubFeed,
-  waitForRequest,
-} from '../../../../test/feed-stubs';
+import { buildFeedItem, findListing, stubFeed } from '../../../../test/feed-stubs';
 import { enterText, pressControl, renderApp } from '../../../../test/render-app';
+import { expectLatestQuery, waitForRequest } from '../../../../test/request-assertions';
 import { buildAccount, buildPage } from '../../../../test/response-factories';
 import { setUpStubServer, StubError } from '../../../../test/stub-server';
 

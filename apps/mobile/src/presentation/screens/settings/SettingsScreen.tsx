@@ -71,12 +71,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               onPress={() => navigation.navigate('BlockedMembers')}
             />
           )}
-          <ListRow
-            icon="mail"
-            label={t('settings.contact')}
-
-            onPress={contactSupport}
-          />
+          <ListRow icon="mail" label={t('settings.contact')} onPress={contactSupport} />
           <ListRow
             icon="file-text"
             label={t('settings.terms')}

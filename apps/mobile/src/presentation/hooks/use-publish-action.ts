@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonProps } from '../../components/base/Button';
-import { useRequireSignIn } from '../../hooks/use-require-sign-in';
+import type { ButtonProps } from '../components/base/Button';
+import { useRequireSignIn } from './use-require-sign-in';
 
-/** The button of an empty state that opens the listing form. */
-export function usePublishAction(): ButtonProps {
+/** The props of a button that opens an empty listing form, after sign-in for a visitor. */
+export function usePublishAction(): Pick<ButtonProps, 'label' | 'onPress'> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   return {
-    label: t('feed.publish'),
+    label: t('myListings.create'),
     onPress: () => requireSignIn('publish', () => navigation.navigate('ListingForm', {})),
   };
 }
