@@ -22,8 +22,12 @@ export function postFile(user: Pick<TestUser, 'post'>, contents: Buffer, path = 
   return user.post(path, body);
 }
 
+export async function postPhoto(user: Pick<TestUser, 'post'>, path = '/media') {
+  return postFile(user, await createImage().toBuffer(), path);
+}
+
 export async function uploadPhoto(user: TestUser, path = '/media'): Promise<string> {
-  return (await getSuccessBody(postFile(user, await createImage().toBuffer(), path))).url;
+  return (await getSuccessBody(postPhoto(user, path))).url;
 }
 
 export function uploadIdentityImage(user: TestUser) {

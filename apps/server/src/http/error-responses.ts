@@ -8,7 +8,7 @@ const FRAMEWORK_ERROR_CODES: Record<number, ErrorCode> = {
   415: 'unsupported_media_type',
 };
 
-/** Keeps the first issue of each field, under a dotted path such as `geo.lat`. */
+/** Keeps the first issue of each field, under a dotted path such as `geo.lat`. The whole body has the path "". */
 function collectFieldErrors(issues: FastifySchemaValidationError[]): Record<string, string> {
   const entries = issues.map(
     issue => [issue.instancePath.slice(1).replaceAll('/', '.'), issue.message ?? issue.keyword] as const,

@@ -2,10 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { sendTextMessage } from '../chat-factory';
 import { createListing } from '../listing-factory';
+import { postPhoto } from '../media-factory';
 import { connectSocket, waitForEvent } from '../socket-client';
 import { createUser } from '../user-factory';
 import { startCluster } from './cluster-fixture';
-import { countStoredMessages, createChat, MESSAGE_COUNT, sendMessageLoad, uploadPhoto } from './load';
+import { countStoredMessages, createChat, MESSAGE_COUNT, sendMessageLoad } from './load';
 
 const FAULT_MODES = ['down', 'hanging'];
 const EVERY_MESSAGE_IN_ORDER = { totalCount: MESSAGE_COUNT, inOrderCount: MESSAGE_COUNT };
@@ -115,7 +116,7 @@ describe.each(FAULT_MODES)('storage that is %s', mode => {
     const { servers, proxies } = await startCluster();
     proxies.storage.setMode(mode);
 
-    const response = await uploadPhoto(await createUser(servers[0]));
+    const response = await postPhoto(await createUser(servers[0]));
 
     expect(response.status).toBe(503);
   });
@@ -124,10 +125,10 @@ describe.each(FAULT_MODES)('storage that is %s', mode => {
     const { servers, proxies } = await startCluster();
     const user = await createUser(servers[0]);
     proxies.storage.setMode(mode);
-    await uploadPhoto(user);
+    await postPhoto(user);
     proxies.storage.setMode('up');
 
-    const response = await uploadPhoto(user);
+    const response = await postPhoto(user);
 
     expect(response.status).toBe(201);
   });

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
@@ -72,13 +71,4 @@ export async function countStoredMessages(pool) {
     SELECT count(*)::int AS "totalCount", count(*) FILTER (WHERE body::int = sequence_number)::int AS "inOrderCount"
     FROM messages`);
   return rows[0];
-}
-
-export async function uploadPhoto(user) {
-  const jpeg = await sharp({ create: { width: 600, height: 800, channels: 3, background: 'blue' } })
-    .jpeg()
-    .toBuffer();
-  const body = new FormData();
-  body.append('file', new Blob([jpeg]), 'photo.jpg');
-  return user.post('/media', body);
 }

@@ -4,10 +4,11 @@ import { describe, expect, it } from 'vitest';
 
 import { createCashOffer } from '../deal-factory';
 import { createListing } from '../listing-factory';
+import { postPhoto } from '../media-factory';
 import { connectSocket, waitForEvent } from '../socket-client';
 import { createUser } from '../user-factory';
 import { startCluster } from './cluster-fixture';
-import { createChat, uploadPhoto } from './load';
+import { createChat } from './load';
 import { SERVER_ENTRY_PATH } from './server-process';
 
 describe('one process', () => {
@@ -53,7 +54,7 @@ describe('two processes', () => {
 
   it.each([
     ['a short message', 'مازال كاين؟'],
-    ['a message that exceeds the NOTIFY size limit', `a${'\u0001'.repeat(1999)}`],
+    ['a message that exceeds the NOTIFY size limit', '😀'.repeat(2000)],
   ])('deliver %s to a socket on the other process', async (_description, body) => {
     const { servers } = await startCluster();
     const { seller, buyer, conversationId } = await createChat(servers[0]);
@@ -93,7 +94,7 @@ describe('two processes', () => {
 
   it('serve a photo that the other process stored in S3', async () => {
     const { servers } = await startCluster();
-    const upload = await uploadPhoto(await createUser(servers[0]));
+    const upload = await postPhoto(await createUser(servers[0]));
 
     const response = await servers[1].visitor.get(new URL(upload.body.url).pathname);
 

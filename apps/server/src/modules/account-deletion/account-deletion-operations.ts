@@ -47,7 +47,7 @@ async function eraseMemberContent(transaction: Transaction, userId: string): Pro
     swapWishes: null,
     cell: ERASED_LISTING_CELL,
   });
-  await eraseListingContent(transaction, userId, feedColumns);
+  await eraseListingContent(transaction, userId, { ...feedColumns, wilaya: ALGIERS_WILAYA_CODE });
   await eraseChatContent(transaction, userId);
   await eraseReports(transaction, userId);
   await eraseReceivedReviewComments(transaction, userId);

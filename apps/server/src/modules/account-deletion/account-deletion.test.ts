@@ -151,6 +151,18 @@ describe('DELETE /me', () => {
     expect(await listStoredFileNames(server)).toEqual([]);
   });
 
+  it("erases the position of the member's listings", async () => {
+    const member = await createUser(server);
+    await createListing(member, { geo: { lat: 35.69, lng: -0.63 }, wilaya: 31 });
+
+    await member.delete('/me');
+
+    const { rows } = await server.pool.query(
+      'SELECT round(lat) AS lat, round(lng) AS lng, wilaya FROM listings',
+    );
+    expect(rows).toEqual([{ lat: 37, lng: 3, wilaya: 16 }]);
+  });
+
   it('erases what a request in flight wrote afterwards', async () => {
     const { seller } = await createConversationWithMembers(server);
     await seller.delete('/me');

@@ -19,15 +19,15 @@ export async function deletePrivateRows({ database }: Context, userId: string): 
     .execute();
 }
 
-/** Also erases the copies that offers hold. `feedColumns` replace the position and the search index columns. */
+/** Also erases the copies that offers hold. `replacements` hold the new location and search index columns. */
 export async function eraseListingContent(
   { database }: Context,
   sellerId: string,
-  feedColumns: Updateable<Listings>,
+  replacements: Updateable<Listings>,
 ): Promise<void> {
   await database
     .updateTable('listings')
-    .set({ ...feedColumns, title: '', description: '', swapWishes: null, wishCategories: [], photoKeys: [] })
+    .set({ ...replacements, title: '', description: '', swapWishes: null, wishCategories: [], photoKeys: [] })
     .where('sellerId', '=', sellerId)
     .execute();
   await database

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { formatResult } from '../../../test/deal-scene';
-import { createImage, postFile, readAudioFixture, uploadPhoto } from '../../../test/media-factory';
+import { createImage, postFile, postPhoto, readAudioFixture, uploadPhoto } from '../../../test/media-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser } from '../../../test/user-factory';
 
@@ -214,7 +214,7 @@ describe('POST /media', () => {
   });
 
   it('refuses a visitor', async () => {
-    const response = await postFile(server.visitor, await createImage().toBuffer());
+    const response = await postPhoto(server.visitor);
 
     expect(formatResult(response)).toBe('401 unauthorized');
   });
@@ -224,7 +224,7 @@ describe('POST /media', () => {
     await uploadPhoto(owner);
     await server.pool.query('UPDATE rate_limits SET points = 400');
 
-    expect(formatResult(await postFile(owner, await createImage().toBuffer()))).toBe('429 rate_limited');
+    expect(formatResult(await postPhoto(owner))).toBe('429 rate_limited');
   });
 
   it('returns 503 when storage fails', async () => {

@@ -174,6 +174,18 @@ describe('the proposer', () => {
   });
 });
 
+describe('a proposal whose listing has been deleted', () => {
+  it.each([
+    ['accept', 403],
+    ['decline', 200],
+  ])('answers %s with %i', async (action, expectedStatus) => {
+    const { seller, listing, path } = await createProposal();
+    await seller.delete(`/listings/${listing.id}`);
+
+    expect((await seller.post(`${path}/${action}`)).status).toBe(expectedStatus);
+  });
+});
+
 describe('the meeting reminder', () => {
   it.each([
     [61, 0],

@@ -136,6 +136,15 @@ describe('POST /offers/:id/counter', () => {
     expect((await buyer.get(`/offers/${counter.id}`)).body.topUpDzd).toBe(20_000);
   });
 
+  it('counts against the limit of 60 offers an hour', async () => {
+    const { seller, offer } = await createOfferScene();
+    await server.consumeQuota('offers', seller.id, 60);
+
+    const response = await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
+
+    expect(formatResult(response)).toBe('429 rate_limited');
+  });
+
   it('leaves the parent pending when the mode refuses the new type', async () => {
     const { seller, buyer, offer } = await createOfferScene({ mode: 'cash' });
     const item = await createListing(buyer);

@@ -17,6 +17,7 @@ import { compileTemplate, renderOutcome } from './page-templates';
 export const DELETION_PAGE_PATH = '/delete-account';
 export const DELETION_CONFIRMATION_PATH = '/delete-account/confirm';
 
+const LEFT_TO_RIGHT_MARK = '\u200E';
 const CHECK_ICON_PATH = 'M20 6 9 17l-5-5';
 
 const renderDeletionForm = compileTemplate(`
@@ -32,7 +33,7 @@ const renderDeletionForm = compileTemplate(`
 </form>
 <% } else { %>
 <form class="card" method="post" action="${DELETION_CONFIRMATION_PATH}?lang=<%= it.language %>">
-  <p class="muted"><%= it.t('web.codeIntro', { contact: it.contact, minuteCount: ${CODE_TTL_MINUTES} }) %></p>
+  <p class="muted"><%= it.t('web.codeIntro', { contact: it.contactInSentence, minuteCount: ${CODE_TTL_MINUTES} }) %></p>
   <input type="hidden" name="contact" value="<%= it.contact %>">
   <label><%= it.t('web.codeLabel') %>
     <input name="code" dir="ltr" inputmode="numeric" autocomplete="one-time-code" required>
@@ -62,12 +63,14 @@ export function buildDeletionFormPage(form: DeletionForm): WebPage {
     title: t(`accountDeletion.effects.${name}.title`),
     text: t(`accountDeletion.effects.${name}.text`),
   }));
+  // A phone number has no letter to give it a direction, so Arabic text would move its "+" to the end.
+  const contactInSentence = LEFT_TO_RIGHT_MARK + form.contact;
   return {
     language: form.language,
     status: form.status,
     path: DELETION_PAGE_PATH,
     title: t('accountDeletion.title'),
-    content: renderDeletionForm({ ...form, effects, t }),
+    content: renderDeletionForm({ ...form, contactInSentence, effects, t }),
   };
 }
 

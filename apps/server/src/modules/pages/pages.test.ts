@@ -8,8 +8,8 @@ const server = await setUpServer();
 
 const PHONE = '+213551234567';
 
-async function submitForm(path: string, fields: Record<string, string>) {
-  const response = await fetch(`${server.url}${path}?lang=en`, {
+async function submitForm(path: string, fields: Record<string, string>, language = 'en') {
+  const response = await fetch(`${server.url}${path}?lang=${language}`, {
     method: 'POST',
     body: new URLSearchParams(fields),
   });
@@ -88,6 +88,12 @@ describe('the account deletion page', () => {
     await server.advanceClock({ minutes: 2 });
 
     expect(await submitBothForms()).toEqual(unknownNumberResponses);
+  });
+
+  it('keeps the number left to right in an Arabic sentence', async () => {
+    const { html } = await submitForm('/delete-account', { contact: PHONE }, 'ar');
+
+    expect(html).toContain('\u2068\u200E+213551234567\u2069');
   });
 
   it('explains that a landline cannot get a code', async () => {

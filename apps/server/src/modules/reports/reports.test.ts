@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { getItemIds } from '../../../test/api-client';
 import { createConversationWithMembers, sendMessage, sendTextMessage } from '../../../test/chat-factory';
+import { createListing } from '../../../test/listing-factory';
 import { uploadPhoto } from '../../../test/media-factory';
 import { createReport, createReviewer, resolveReport } from '../../../test/moderation-factory';
 import { setUpServer } from '../../../test/server-fixture';
@@ -144,6 +145,16 @@ describe('POST /reports/:id/resolve', () => {
     expect((await seller.get('/notifications')).body.items).toMatchObject([
       { type: 'listing_removed', actor: null },
     ]);
+  });
+
+  it('deletes the cover photo of a removed listing', async () => {
+    const { seller, buyer, reviewer } = await createMembers();
+    const photoUrl = await uploadPhoto(seller);
+    const report = await createReport(buyer, 'listing', await createListing(seller, { photos: [photoUrl] }));
+
+    await resolveReport(reviewer, report, 'remove');
+
+    expect((await server.visitor.get(photoUrl)).status).toBe(404);
   });
 
   it('resolves a report whose listing the seller has deleted', async () => {
