@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   createConversation,
   createMeeting,
@@ -10,10 +9,13 @@ import { uploadVoice } from '@tebdila/server/test/media-factory';
 import type { TestServer } from '@tebdila/server/test/test-server';
 import { createUser } from '@tebdila/server/test/user-factory';
 
-import { buildChatRoute, holdRecordButton } from '../support/chat';
+import { holdRecordButton } from '../support/chat';
 import { getButton, test } from '../support/fixtures';
 import { choosePhotos, createSampleListing, uploadSamplePhoto } from '../support/photos';
-import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { captureErrorAndLoading } from '../support/query-states';
+import { buildChatRoute } from '../support/routes';
+import { captureScreen, failRequests } from '../support/screens';
+import { captureSheet, closeSheet } from '../support/sheets';
 
 const VOICE_LEVELS = Array.from(
   { length: 28 },
@@ -25,14 +27,7 @@ async function createChat(server: TestServer) {
   const buyer = await createUser(server);
   const listing = await createSampleListing(seller, 'phone');
   const { id: conversationId } = await createConversation(buyer, listing);
-  return { seller, buyer, listing, conversationId, route: buildChatRoute(conversationId) };
-}
-
-async function captureSheet(phone: Page, title: string, name: string) {
-  const sheet = phone.getByRole('dialog', { name: title, exact: true });
-  await sheet.waitFor();
-  await captureScreen(phone, name);
-  return sheet;
+  return { seller, buyer, listing, conversationId, route: buildChatRoute({ conversationId }) };
 }
 
 test('thread and meeting', async ({ server, openPhone, t }) => {
@@ -50,6 +45,7 @@ test('thread and meeting', async ({ server, openPhone, t }) => {
     'Il est vendu avec sa boîte, le câble et la facture. Aucune rayure.',
   );
   const offer = await createCashOffer(buyer, listing);
+  await getButton(phone, t('offers.actions.withdraw')).waitFor();
   await captureScreen(phone, 'chat-offer');
 
   await seller.post(`/offers/${offer.id}/accept`);
@@ -73,11 +69,12 @@ test('thread and meeting', async ({ server, openPhone, t }) => {
   await phone.mouse.up();
 
   await getButton(phone, t('meeting.cancel')).click();
-  await captureSheet(phone, t('meeting.cancelTitle'), 'meeting-cancellation');
+  await captureSheet(phone, 'meeting-cancellation');
   await getButton(phone, t('meeting.confirmCancel')).click();
 
   await getButton(phone, t('meeting.propose')).click();
-  const sheet = await captureSheet(phone, t('meeting.propose'), 'meeting-form');
+  await captureSheet(phone, 'meeting-form');
+  const sheet = phone.getByRole('dialog');
   await sheet.getByRole('button', { name: t('meeting.date') }).click();
   await sheet.getByLabel(t('meeting.date'), { exact: true }).fill('2020-01-01');
   await getButton(sheet, t('meeting.send')).click();
@@ -96,14 +93,14 @@ test('outbox and menus', async ({ server, openPhone, t }) => {
   const phone = await openPhone({ user: buyer, route });
 
   await phone.getByText('Send me a deposit first').click({ delay: 800 });
-  await getButton(
-    await captureSheet(phone, t('chat.message'), 'chat-message-options'),
-    t('common.close'),
-  ).click();
+  await captureSheet(phone, 'chat-message-options');
+  await closeSheet(phone);
   await getButton(phone, t('common.moreOptions')).click();
-  await getButton(await captureSheet(phone, 'Sara', 'chat-menu'), t('common.close')).click();
+  await captureSheet(phone, 'chat-menu');
+  await closeSheet(phone);
   await getButton(phone, t('chat.add')).click();
-  await getButton(await captureSheet(phone, t('chat.add'), 'chat-add-menu'), t('common.close')).click();
+  await captureSheet(phone, 'chat-add-menu');
+  await closeSheet(phone);
 
   await getButton(phone, t('voice.record')).click();
   await phone.getByText(/^0:0[2-9]$/).waitFor();
@@ -138,14 +135,7 @@ test('chat states', async ({ server, openPhone, t }) => {
     blockedPermissions: ['microphone'],
     beforeLoad: page => failRequests(page, messagesPath),
   });
-  await phone.getByText(t('states.errorTitle')).waitFor();
-  await captureScreen(phone, 'chat-error');
-
-  await stallRequests(phone, messagesPath);
-  await getButton(phone, t('common.retry')).click();
-  await captureScreen(phone, 'chat-loading');
-
-  await phone.unrouteAll();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), messagesPath, 'chat');
   await phone.getByText(t('voice.denied')).waitFor();
   await captureScreen(phone, 'chat-microphone-denied');
 

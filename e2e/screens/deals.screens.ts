@@ -1,4 +1,3 @@
-import { expect, type Page } from '@playwright/test';
 import { getSuccessBody } from '@tebdila/server/test/api-client';
 import {
   acceptOffer,
@@ -13,14 +12,16 @@ import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
 import { createSampleListing } from '../support/photos';
+import { captureErrorAndLoading } from '../support/query-states';
 import { buildChatRoute, buildDetailRoute } from '../support/routes';
 import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { captureSheet, closeSheet } from '../support/sheets';
 
 const LONGEST_TITLE = 'Peugeot 208 GT Line 1.2 PureTech 130, toutes options, première main, 00 peinture';
 const EXTREME_FIELDS = { title: LONGEST_TITLE, priceDzd: 500_000_000 };
 const OFFERS_ROUTE = { name: 'Tabs', params: { screen: 'Inbox', params: { tab: 'offers' } } };
 
-async function createScene(server: TestServer) {
+async function createSampleDeal(server: TestServer) {
   const reputation = { verified: 'approved', ratingSum: 132, ratingCount: 27, completedDeals: 29 };
   const seller = await createUser(server, { displayName: 'Yacine', ...reputation });
   const buyer = await createUser(server, { displayName: 'Sara', ...reputation, ratingSum: 124 });
@@ -29,20 +30,8 @@ async function createScene(server: TestServer) {
   return { seller, buyer, otherBuyer, listing, route: buildDetailRoute(listing) };
 }
 
-async function captureSheet(phone: Page, name: string) {
-  await phone.waitForFunction(() => document.querySelectorAll('[role=dialog]').length === 1);
-  await expect(phone.getByRole('dialog')).toBeInViewport({ ratio: 0.7 });
-  await captureScreen(phone, name);
-}
-
-async function closeSheet(phone: Page) {
-  // The close button is the first control of a sheet.
-  await phone.getByRole('dialog').getByRole('button').first().click();
-  await phone.getByRole('dialog').waitFor({ state: 'detached' });
-}
-
 test('offer composer', async ({ server, openPhone, t }) => {
-  const { buyer, route } = await createScene(server);
+  const { buyer, route } = await createSampleDeal(server);
   const phone = await openPhone({ user: buyer, route });
   const sheet = phone.getByRole('dialog');
   await getButton(phone, t('listingDetail.makeOffer')).click();
@@ -86,7 +75,7 @@ test('offer composer', async ({ server, openPhone, t }) => {
 });
 
 test('offer composer on a reserved cash listing', async ({ server, openPhone, t }) => {
-  const { seller, buyer, otherBuyer } = await createScene(server);
+  const { seller, buyer, otherBuyer } = await createSampleDeal(server);
   const car = await createSampleListing(seller, 'car', { ...EXTREME_FIELDS, mode: 'cash' });
   await reserveListing(seller, otherBuyer, car);
   const phone = await openPhone({ user: buyer, route: buildDetailRoute(car) });
@@ -101,7 +90,7 @@ test('offer composer on a reserved cash listing', async ({ server, openPhone, t 
 });
 
 test('negotiation, sale and review', async ({ server, openPhone, t }) => {
-  const { seller, buyer, listing } = await createScene(server);
+  const { seller, buyer, listing } = await createSampleDeal(server);
   const laptop = await createSampleListing(buyer, 'laptop');
   const offer = await createCashOffer(buyer, listing, 120_000);
   const counter = await getSuccessBody(
@@ -141,7 +130,7 @@ test('negotiation, sale and review', async ({ server, openPhone, t }) => {
 });
 
 test('offers list', async ({ server, openPhone, t }) => {
-  const { seller, buyer, otherBuyer, listing } = await createScene(server);
+  const { seller, buyer, otherBuyer, listing } = await createSampleDeal(server);
   await sellListing(seller, otherBuyer, await createSampleListing(seller, 'sofa'));
   const car = await createSampleListing(seller, 'car', EXTREME_FIELDS);
   await acceptOffer(seller, await createCashOffer(buyer, car, 500_000_000));
@@ -153,9 +142,7 @@ test('offers list', async ({ server, openPhone, t }) => {
     route: OFFERS_ROUTE,
     beforeLoad: page => failRequests(page, '/offers'),
   });
-  await getButton(phone, t('common.retry')).waitFor();
-  await captureScreen(phone, 'offers-error');
-  await phone.unrouteAll();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/offers', 'offers');
   await phone.getByRole('tab', { name: t('offers.directions.sent') }).click();
   await phone.getByText(t('offers.empty.sent.title')).waitFor();
   await captureScreen(phone, 'offers-empty');
@@ -165,18 +152,10 @@ test('offers list', async ({ server, openPhone, t }) => {
   await phone.getByRole('link', { name: LONGEST_TITLE }).first().click();
   await phone.getByText(t('offers.kinds.cash'), { exact: true }).waitFor();
   await captureScreen(phone, 'highest-cash-offer-on-reserved-listing');
-
-  const loadingPhone = await openPhone({
-    user: seller,
-    route: OFFERS_ROUTE,
-    beforeLoad: page => stallRequests(page, '/offers'),
-  });
-  await loadingPhone.getByRole('progressbar').waitFor();
-  await captureScreen(loadingPhone, 'offers-loading');
 });
 
 test('reservation as the seller', async ({ server, openPhone, t }) => {
-  const { seller, buyer, otherBuyer, listing, route } = await createScene(server);
+  const { seller, buyer, otherBuyer, listing, route } = await createSampleDeal(server);
   const phone = await openPhone({ user: seller, route });
   await getButton(phone, t('deals.actions.complete')).click();
   await phone.getByText(t('deals.picker.empty')).waitFor();
@@ -219,7 +198,7 @@ test('reservation as the seller', async ({ server, openPhone, t }) => {
 });
 
 test('waiting as a buyer', async ({ server, openPhone, t }) => {
-  const { seller, buyer, otherBuyer, listing } = await createScene(server);
+  const { seller, buyer, otherBuyer, listing } = await createSampleDeal(server);
   const car = await createSampleListing(seller, 'car', EXTREME_FIELDS);
   const reservation = await reserveListing(seller, otherBuyer, listing);
   await reserveListing(seller, otherBuyer, car);
@@ -245,6 +224,10 @@ test('waiting as a buyer', async ({ server, openPhone, t }) => {
   await seller.post(`/reservations/${reservation.id}/release`);
   await getButton(phone, t('deals.actions.decline')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'waitlist-turn');
+  await getButton(phone, t('notifications.dismiss')).waitFor({ state: 'detached' });
+  await getButton(phone, t('common.back')).click();
+  await phone.getByText(t('waitlist.yourTurn'), { exact: true }).waitFor();
+  await captureScreen(phone, 'own-waitlists-turn');
   await getButton(phone, t('deals.openChat')).click();
   await phone.getByRole('textbox').waitFor();
   await getButton(phone, t('deals.actions.decline')).waitFor();

@@ -5,7 +5,9 @@ import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
 import { createSampleListing, uploadSamplePhoto } from '../support/photos';
-import { captureScreen } from '../support/screens';
+import { captureErrorAndLoading } from '../support/query-states';
+import { captureScreen, failRequests } from '../support/screens';
+import { captureSheet, closeSheet } from '../support/sheets';
 
 const ROUTE = { name: 'Reviewer' };
 
@@ -18,22 +20,27 @@ test('reviewer-verifications', async ({ server, openPhone, t }) => {
   );
   await member.post('/verifications', { frontUrl, backUrl, selfieUrl });
 
-  const phone = await openPhone({ user: await createReviewer(server), route: ROUTE });
+  const phone = await openPhone({
+    user: await createReviewer(server),
+    route: ROUTE,
+    beforeLoad: page => failRequests(page, '/verifications'),
+  });
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/verifications', 'verification-queue');
   await phone.locator('img[src^="data:image/jpeg"]').nth(2).waitFor({ state: 'attached' });
-  await captureScreen(phone, 'queue');
+  await captureScreen(phone, 'verification-queue');
 
   await getButton(phone, t('reviewer.reject')).click();
   await phone.getByRole('radio', { name: t('report.reasons.other') }).click();
-  await captureScreen(phone, 'reject');
+  await captureScreen(phone, 'verification-rejection');
 
-  await getButton(phone, t('common.close')).click();
+  await closeSheet(phone);
   await getButton(phone, t('reviewer.approve')).click();
-  await getButton(phone, t('reviewer.giveBadge')).click({ trial: true });
-  await captureScreen(phone, 'approve');
+  await getButton(phone, t('reviewer.giveBadge')).waitFor();
+  await captureSheet(phone, 'verification-approval');
 
   await getButton(phone, t('reviewer.giveBadge')).click();
   await phone.getByText(t('reviewer.noVerificationsTitle')).waitFor();
-  await captureScreen(phone, 'empty');
+  await captureScreen(phone, 'verification-queue-empty');
 });
 
 test('reviewer-reports', async ({ server, openPhone, t }) => {
@@ -67,22 +74,32 @@ test('reviewer-reports', async ({ server, openPhone, t }) => {
   });
 
   const phone = await openPhone({ user: await createReviewer(server), route: ROUTE });
+  await failRequests(phone, '/reports');
   await phone.getByRole('tab', { name: t('reviewer.reports') }).click();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/reports', 'report-queue');
   await getButton(phone, t('reviewer.actions.remove')).first().waitFor();
-  await captureScreen(phone, 'message');
+  await captureScreen(phone, 'reported-message');
 
   await getButton(phone, t('reviewer.actions.remove')).first().click();
   await getButton(phone, t('reviewer.removeConfirm')).click();
   await phone.getByText(t('reviewer.reportedMessage')).waitFor({ state: 'hidden' });
-  await captureScreen(phone, 'listing');
+  await captureScreen(phone, 'reported-listing');
 
   await getButton(phone, t('reviewer.actions.suspend')).first().click();
-  await getButton(phone, t('reviewer.suspendConfirm')).click({ trial: true });
-  await captureScreen(phone, 'suspend');
+  await getButton(phone, t('reviewer.suspendConfirm')).waitFor();
+  await captureSheet(phone, 'suspension');
 
   await getButton(phone, t('reviewer.suspendConfirm')).click();
   await phone.getByText(t('reviewer.noReports.open')).waitFor();
+  await captureScreen(phone, 'report-queue-empty');
+
   await phone.getByRole('tab', { name: t('reviewer.statuses.resolved') }).click();
   await getButton(phone, t('reviewer.liftSuspension')).first().waitFor();
-  await captureScreen(phone, 'resolved');
+  await captureScreen(phone, 'reports-resolved');
+
+  await phone.context().setOffline(true);
+  await getButton(phone, t('reviewer.liftSuspension')).first().click();
+  await getButton(phone, t('reviewer.liftConfirm')).click();
+  await phone.getByRole('dialog').getByText(t('errors.offline')).waitFor();
+  await captureScreen(phone, 'lift-suspension-offline');
 });

@@ -7,35 +7,45 @@ import { createCashOffer } from '@tebdila/server/test/deal-factory';
 import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
-import { captureScreen } from '../support/screens';
+import { captureErrorAndLoading } from '../support/query-states';
+import { captureScreen, failRequests } from '../support/screens';
+import { captureSheet, closeSheet } from '../support/sheets';
 
 test('safety-settings', async ({ server, openPhone, t }) => {
   const user = await createUser(server);
   const blockedMember = await createUser(server, { displayName: 'Mohamed El Amine Benabderrahmane' });
   await user.put(`/blocks/${blockedMember.id}`);
-  const phone = await openPhone({ user, route: { name: 'BlockedMembers' } });
+  const phone = await openPhone({
+    user,
+    route: { name: 'BlockedMembers' },
+    beforeLoad: page => failRequests(page, '/blocks'),
+  });
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/blocks', 'blocked-members');
+  await getButton(phone, t('block.unblock')).waitFor();
+  await captureScreen(phone, 'blocked-members');
+
   await getButton(phone, t('block.unblock')).click();
-  await getButton(phone, t('block.confirmUnblock')).click({ trial: true });
-  await captureScreen(phone, 'unblock');
+  await getButton(phone, t('block.confirmUnblock')).waitFor();
+  await captureSheet(phone, 'unblock');
 
   await getButton(phone, t('block.confirmUnblock')).click();
   await phone.getByText(t('block.emptyTitle')).waitFor();
   await captureScreen(phone, 'blocked-members-empty');
 
   await getButton(phone, t('safetyTips.title')).click();
-  await captureScreen(phone, 'tips');
+  await captureScreen(phone, 'safety-tips');
 });
 
 test('account-deletion', async ({ server, openPhone, t }) => {
   const phone = await openPhone({ user: await createUser(server), route: { name: 'DeleteAccount' } });
   await getButton(phone, t('accountDeletion.delete')).waitFor();
-  await captureScreen(phone, 'effects');
+  await captureScreen(phone, 'account-deletion');
 
   await getButton(phone, t('accountDeletion.delete')).click();
   await phone.context().setOffline(true);
   await getButton(phone, t('accountDeletion.confirm')).click();
   await phone.getByRole('dialog').getByText(t('errors.offline')).waitFor();
-  await captureScreen(phone, 'offline');
+  await captureScreen(phone, 'account-deletion-offline');
 });
 
 test('legal', async ({ openPhone, t }) => {
@@ -53,11 +63,11 @@ test('report-and-block', async ({ server, openPhone, t }) => {
   await phone.getByText(t('fieldErrors.reason_required')).waitFor();
   await captureScreen(phone, 'report-without-reason');
 
-  await getButton(phone, t('common.close')).click();
+  await closeSheet(phone);
   await getButton(phone, t('common.moreOptions')).click();
   await phone.getByRole('button', { name: t('block.confirm') }).click();
-  await getButton(phone, t('common.cancel')).click({ trial: true });
-  await captureScreen(phone, 'block');
+  await getButton(phone, t('common.cancel')).waitFor();
+  await captureSheet(phone, 'block');
 });
 
 test('chat-with-deleted-member', async ({ server, openPhone, t }) => {

@@ -2,8 +2,9 @@ import { createReviewer, createVerification } from '@tebdila/server/test/moderat
 import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
-import { choosePhotos } from '../support/photos';
+import { captureErrorAndLoading } from '../support/query-states';
 import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { takeIdentityPhoto } from '../support/verification';
 
 const ROUTE = { name: 'VerifyIdentity' };
 
@@ -11,33 +12,32 @@ test('verification', async ({ server, openPhone, t }) => {
   const [user, reviewer] = await Promise.all([createUser(server), createReviewer(server)]);
   const phone = await openPhone({ user, route: ROUTE });
   await getButton(phone, t('verification.agree')).waitFor();
-  await captureScreen(phone, 'consent');
+  await captureScreen(phone, 'verification-consent');
 
   await getButton(phone, t('verification.agree')).click();
-  await choosePhotos(getButton(phone, t('verification.images.front')), 'laptop');
-  await phone.getByText(t('verification.added')).waitFor();
-  await captureScreen(phone, 'photos');
+  await takeIdentityPhoto(phone, t('verification.images.front'));
+  await captureScreen(phone, 'verification-photos');
 
-  await choosePhotos(getButton(phone, t('verification.images.back')), 'camera');
-  await choosePhotos(getButton(phone, t('verification.images.selfie')), 'guitar');
+  await takeIdentityPhoto(phone, t('verification.images.back'));
+  await takeIdentityPhoto(phone, t('verification.images.selfie'));
   await failRequests(phone, '/verifications');
   await getButton(phone, t('verification.submit')).click();
   await phone.getByText(t('errors.internal_error')).waitFor();
-  await captureScreen(phone, 'submit-failed');
+  await captureScreen(phone, 'verification-submit-failed');
 
   await phone.unrouteAll();
   await getButton(phone, t('verification.submit')).click();
   await phone.getByText(t('verification.pendingTitle')).waitFor();
-  await captureScreen(phone, 'pending');
+  await captureScreen(phone, 'verification-pending');
 
   const { verification } = (await user.get('/me/verification')).body;
   await reviewer.post(`/verifications/${verification.id}/reject`, { reason: 'name_mismatch' });
   await getButton(phone, t('verification.submitAgain')).waitFor();
-  await captureScreen(phone, 'rejected');
+  await captureScreen(phone, 'verification-rejected');
 
   await reviewer.post(`/verifications/${(await createVerification(user)).id}/approve`);
   await phone.getByText(t('verification.approvedMessage')).waitFor();
-  await captureScreen(phone, 'approved');
+  await captureScreen(phone, 'verification-approved');
 });
 
 test('verification-camera-denied', async ({ server, openPhone, t }) => {
@@ -47,16 +47,12 @@ test('verification-camera-denied', async ({ server, openPhone, t }) => {
     blockedPermissions: ['camera'],
     beforeLoad: page => failRequests(page, '/me/verification'),
   });
-  await getButton(phone, t('common.retry')).waitFor();
-  await captureScreen(phone, 'error');
-
-  await phone.unrouteAll();
-  await getButton(phone, t('common.retry')).click();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/me/verification', 'verification');
   await getButton(phone, t('verification.agree')).click();
   for (const type of ['front', 'back', 'selfie']) {
-    await choosePhotos(getButton(phone, t(`verification.images.${type}`)), 'camera');
+    await takeIdentityPhoto(phone, t(`verification.images.${type}`));
   }
   await stallRequests(phone, '/media');
   await getButton(phone, t('verification.submit')).click();
-  await captureScreen(phone, 'submitting');
+  await captureScreen(phone, 'verification-submitting');
 });

@@ -32,24 +32,24 @@ test('web-pages', async ({ page, server, language, t }) => {
   };
   for (const [name, path] of Object.entries(pathsByName)) {
     await page.goto(`${server.url}${path}?lang=${language}`);
-    await captureScreen(page, name);
+    await captureScreen(page, `web-${name}`);
   }
   await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'listing-end');
+  await captureScreen(page, 'web-listing-end');
 
   await page.getByRole('link', { name: t('accountDeletion.title') }).click();
   await page.getByLabel(t('web.contactLabel')).fill('021 23 45 67');
   await getButton(page, t('web.sendCode')).click();
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'deletion-invalid');
+  await captureScreen(page, 'web-deletion-invalid');
 
   await page.getByLabel(t('web.contactLabel')).fill('0551 23 45 67');
   await getButton(page, t('web.sendCode')).click();
   await expect.poll(() => server.smsGateway.sentMessages).toHaveLength(1);
   await page.getByLabel(t('web.codeLabel')).fill(getLastCode(server.smsGateway));
-  await captureScreen(page, 'deletion-code');
+  await captureScreen(page, 'web-deletion-code');
 
   await getButton(page, t('accountDeletion.confirm')).click();
   await page.getByText(t('web.deletedMessage')).waitFor();
-  await captureScreen(page, 'deletion-done');
+  await captureScreen(page, 'web-deletion-done');
 });

@@ -1,9 +1,5 @@
 import type { Locator } from '@playwright/test';
 
-export function buildChatRoute(conversationId: string) {
-  return { name: 'Chat', params: { conversationId } };
-}
-
 /** Presses the record button, and keeps it pressed once the timer matches `elapsedTime`. */
 export async function holdRecordButton(button: Locator, elapsedTime: RegExp) {
   const page = button.page();

@@ -7,7 +7,7 @@ import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
 const IMAGE_TIMEOUT_MS = 60_000;
 const UNUSED_IMAGE_TTL_SEC = 30;
 
-const verificationsApi = baseApi.injectEndpoints({
+export const verificationsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getOwnVerification: build.query<OwnVerification, void>({
       query: () => ({ url: '/me/verification' }),
@@ -17,16 +17,6 @@ const verificationsApi = baseApi.injectEndpoints({
     submitVerification: build.mutation<Verification, NewVerification>({
       query: data => ({ method: 'POST', url: '/verifications', data }),
       invalidatesTags: ['Account'],
-      async onQueryStarted(_data, { dispatch, queryFulfilled }): Promise<void> {
-        const [result] = await Promise.allSettled([queryFulfilled]);
-        if (result.status === 'fulfilled') {
-          dispatch(
-            verificationsApi.util.updateQueryData('getOwnVerification', undefined, () => ({
-              verification: result.value.data,
-            })),
-          );
-        }
-      },
     }),
     listPendingVerifications: build.infiniteQuery<Page<Verification>, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

@@ -8,10 +8,11 @@ import { recordCompletedDeal } from './deals-slice';
 const { invalidateTags } = baseApi.util;
 
 export function registerDealListeners(startListening: StartListening): void {
+  // Catches up on missed events. A loaded thread requests only the messages after its highest contiguous one.
   startListening({
     actionCreator: markSocketConnected,
     effect: (_action, { dispatch }) => {
-      dispatch(invalidateTags([...DEAL_TAGS]));
+      dispatch(invalidateTags([...DEAL_TAGS, 'Meeting']));
     },
   });
 

@@ -3,6 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import type { ApiError } from '../api/api-error';
 import { listingsApi } from '../api/listings-api';
 import { resumeOnlineWork, selectIsOffline } from '../connection/connection-slice';
+import { selectIdentityPhotoFileNames } from '../identity/identity-photos-slice';
 import { selectOutboxFileNames } from '../outbox/outbox-slice';
 import { endSession, selectIsSignedIn, startSession } from '../session/session-slice';
 import { startApp } from '../store/lifecycle-slice';
@@ -27,12 +28,13 @@ function selectDraftFileNames(state: RootState): string[] {
   return state.drafts.items.flatMap(draft => listPhotoFileNames(draft.values));
 }
 
-/** Deletes those of `fileNames` that neither a draft nor an unsent message uses. */
+/** Deletes those of `fileNames` that no draft, unsent message or identity check uses. */
 function deleteUnusedFiles(fileNames: string[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const usedFileNames = new Set([
       ...selectDraftFileNames(getState()),
       ...selectOutboxFileNames(getState()),
+      ...selectIdentityPhotoFileNames(getState()),
     ]);
     const unusedFileNames = fileNames.filter(fileName => !usedFileNames.has(fileName));
     if (unusedFileNames.length > 0) {

@@ -46,7 +46,7 @@ interface OutboxState {
 
 const initialState: OutboxState = { messages: [], composerTexts: [] };
 
-export function isInScope(item: OutboxScope, scope: OutboxScope): boolean {
+function isInScope(item: OutboxScope, scope: OutboxScope): boolean {
   return item.userId === scope.userId && item.conversationId === scope.conversationId;
 }
 
@@ -77,6 +77,9 @@ export const outboxSlice = createSlice({
   },
   selectors: {
     selectOutboxMessages: state => state.messages,
+    /** Returns a new array on each call, so a component compares it with `shallowEqual`. */
+    selectScopedMessages: (state, scope: OutboxScope) =>
+      state.messages.filter(message => isInScope(message, scope)),
     selectUnsentMessageCount: (state, userId: string | null) =>
       state.messages.filter(message => message.userId === userId).length,
     selectOutboxFileNames: state =>
@@ -93,5 +96,10 @@ export const {
   setComposerText,
   clearComposerTexts,
 } = outboxSlice.actions;
-export const { selectOutboxMessages, selectUnsentMessageCount, selectOutboxFileNames, selectComposerText } =
-  outboxSlice.selectors;
+export const {
+  selectOutboxMessages,
+  selectScopedMessages,
+  selectUnsentMessageCount,
+  selectOutboxFileNames,
+  selectComposerText,
+} = outboxSlice.selectors;

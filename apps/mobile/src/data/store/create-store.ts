@@ -8,6 +8,7 @@ import { registerChatListeners } from '../chat/chat-listeners';
 import { registerConnectionListeners } from '../connection/connection-listeners';
 import { registerDealListeners } from '../deals/deal-listeners';
 import { registerDraftsListeners } from '../drafts/drafts-listeners';
+import { registerIdentityPhotoListeners } from '../identity/identity-photo-listeners';
 import { registerNotificationListeners } from '../notifications/notification-listeners';
 import { registerOutboxListeners } from '../outbox/outbox-listeners';
 import { registerSessionListeners } from '../session/session-listeners';
@@ -31,6 +32,7 @@ const LISTENER_REGISTRATIONS = [
   registerChatListeners,
   registerOutboxListeners,
   registerNotificationListeners,
+  registerIdentityPhotoListeners,
 ];
 
 export function createAppStore(services: DeviceServices): AppStore {
@@ -49,7 +51,12 @@ export function createAppStore(services: DeviceServices): AppStore {
   return configureStore({
     reducer: rememberReducer(rootReducer),
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } })
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both state checks walk the whole cache on each action, and Immer already freezes the state.
+        immutableCheck: false,
+        serializableCheck: { ignoreState: true },
+      })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
     enhancers: getDefaultEnhancers => getDefaultEnhancers().prepend(createPersistenceEnhancer(services)),

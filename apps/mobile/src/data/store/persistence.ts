@@ -13,6 +13,7 @@ const PERSISTED_KEYS = [
   'browsing',
   'drafts',
   'outbox',
+  'identityPhotos',
 ] satisfies (keyof RootState)[];
 
 export function createPersistenceEnhancer({ keyValueStorage, crashReporter }: DeviceServices): StoreEnhancer {

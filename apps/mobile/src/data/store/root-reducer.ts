@@ -5,6 +5,7 @@ import { browsingSlice } from '../browsing/browsing-slice';
 import { connectionSlice } from '../connection/connection-slice';
 import { dealsSlice } from '../deals/deals-slice';
 import { draftsSlice } from '../drafts/drafts-slice';
+import { identityPhotosSlice } from '../identity/identity-photos-slice';
 import { notificationsSlice } from '../notifications/notifications-slice';
 import { outboxSlice } from '../outbox/outbox-slice';
 import { preferencesSlice } from '../preferences/preferences-slice';
@@ -24,6 +25,7 @@ export const rootReducer = combineSlices(
   browsingSlice,
   dealsSlice,
   draftsSlice,
+  identityPhotosSlice,
   notificationsSlice,
   outboxSlice,
 );

@@ -17,6 +17,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { DealNextStep } from '../deals/DealNextStep';
+import { useListingTitleFormatter } from '../deals/use-listing-title-formatter';
 import { ChatMenu } from './ChatMenu';
 
 function MemberLink({ member }: { member: PublicUser }): ReactElement {
@@ -53,6 +54,7 @@ function ListingStrip({ conversation }: { conversation: Conversation }): ReactEl
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
+  const formatListingTitle = useListingTitleFormatter();
   const { listing } = conversation;
 
   return (
@@ -65,7 +67,7 @@ function ListingStrip({ conversation }: { conversation: Conversation }): ReactEl
         <Thumbnail url={listing.photo} size={40} />
         <Column isFlexible>
           <Text variant="caption" numberOfLines={1}>
-            {listing.title}
+            {formatListingTitle(listing)}
           </Text>
           <Text variant="label" numberOfLines={1}>
             {formatPrice(listing.priceDzd)}

@@ -27,7 +27,7 @@ export function ChatMenu({ member }: { member: PublicUser }): ReactElement {
       label: t('chat.viewProfile'),
       onPress: () => navigation.navigate('MemberProfile', { userId: member.id }),
     },
-    { icon: 'shield-check', label: t('chat.safetyTips'), onPress: () => navigation.navigate('SafetyTips') },
+    { icon: 'shield-check', label: t('safetyTips.title'), onPress: () => navigation.navigate('SafetyTips') },
     { icon: 'flag', label: t('report.titles.user'), onPress: () => setOpenSheet('report') },
     {
       icon: 'ban',

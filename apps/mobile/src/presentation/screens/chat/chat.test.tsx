@@ -207,6 +207,19 @@ describe('meetings', () => {
     expect(await screen.findByText('Meeting confirmed')).toBeOnTheScreen();
   });
 
+  it('updates the card on meeting:update', async () => {
+    stubMeeting();
+    openChat();
+    await screen.findByText('Meeting proposed');
+    await waitUntilConnected();
+    server.stubRoute('GET /meetings/3', new StubError(500, 'internal_error'));
+
+    await waitFor(() => {
+      server.sockets.emit('meeting:update', { ...MEETING, status: 'cancelled' });
+      expect(screen.getByText('Meeting cancelled')).toBeOnTheScreen();
+    });
+  });
+
   it('posts the proposal that the form holds', async () => {
     stubMeeting();
     openChat();
@@ -254,6 +267,17 @@ describe('the inbox', () => {
     await pressControl('Is it still available?');
 
     expect(await within(screen.getByLabelText('Conversation')).findByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('previews an unsent message', async () => {
+    stubChat(server).refuseNextSend('conversation_read_only');
+    await openInbox();
+    fireEvent.press(screen.getByText('Yacine'));
+    await pressControl('Is it still available?');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('You: Is it still available?')).toBeOnTheScreen();
   });
 
   it('requests the chosen filter', async () => {

@@ -8,15 +8,14 @@ import { Button } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
 import { Touchable } from '../../components/base/Touchable';
 import { Notice } from '../../components/feedback/Notice';
-import { Row } from '../../components/layout/Stack';
 import { Thumbnail } from '../../components/listing/Thumbnail';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useFormatters } from '../../hooks/use-formatters';
+import { MemberSummary } from '../safety/MemberSummary';
 import { BuyerConfirmationSheet, type BuyerSheetProps } from './BuyerConfirmationSheet';
 import { CompactQueryContent } from './CompactQueryContent';
 import { LoadMoreButton } from './LoadMoreButton';
-import { MemberSummary } from './MemberSummary';
 
 function SoldElsewhereSheet({ listing, onClose }: BuyerSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -58,10 +57,9 @@ export function BuyerPickerSheet(props: BuyerSheetProps): ReactElement {
     }
     return buyers.map(buyer => (
       <Touchable key={buyer.id} aria-label={formatMemberName(buyer)} onPress={() => setChoice(buyer)}>
-        <Row gap="md">
-          <MemberSummary member={buyer} />
+        <MemberSummary member={buyer}>
           <Icon name="chevron-right" color="muted" />
-        </Row>
+        </MemberSummary>
       </Touchable>
     ));
   }

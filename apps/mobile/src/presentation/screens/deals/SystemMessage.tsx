@@ -1,7 +1,7 @@
-import type { Message } from '@tebdila/domain/schemas/message';
 import type { SystemEvent } from '@tebdila/domain/schemas/system-event';
 import type { ReactElement } from 'react';
 
+import type { MessageContent } from '../../../data/outbox/message-delivery';
 import type { IconName } from '../../components/base/Icon';
 import { Notice } from '../../components/feedback/Notice';
 import type { Tone } from '../../theme/colors';
@@ -24,7 +24,7 @@ const APPEARANCES: Record<SystemEvent['code'], { tone: Tone; icon: IconName }> =
 };
 
 interface SystemMessageProps {
-  message: Message;
+  message: MessageContent;
   conversation: DealConversation;
 }
 

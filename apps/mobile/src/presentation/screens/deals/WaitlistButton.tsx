@@ -40,7 +40,7 @@ export function WaitlistButton({ listing }: { listing: ListingDetail }): ReactEl
           onPress={() => requireSignIn('waitlist', submitEntry)}
         />
       ) : (
-        <Button label={t('waitlist.leave')} variant="neutral" onPress={() => setIsLeaving(true)} />
+        <Button label={t('waitlist.leave')} variant="neutral" isCompact onPress={() => setIsLeaving(true)} />
       )}
       {isLeaving && <LeaveWaitlistSheet listing={listing} onClose={() => setIsLeaving(false)} />}
     </>

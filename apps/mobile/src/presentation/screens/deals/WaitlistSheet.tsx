@@ -17,8 +17,8 @@ import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { SPACING } from '../../theme/metrics';
+import { MemberSummary } from '../safety/MemberSummary';
 import { CompactQueryContent } from './CompactQueryContent';
-import { MemberSummary } from './MemberSummary';
 
 interface WaitlistSheetProps {
   listingId: string;
@@ -80,9 +80,7 @@ export function WaitlistSheet({ listingId, onClose }: WaitlistSheetProps): React
           onPress={() => navigation.navigate('MemberProfile', { userId: member.id })}
           style={styles.member}
         >
-          <Row gap="md">
-            <MemberSummary member={member} />
-          </Row>
+          <MemberSummary member={member} />
         </Touchable>
         <IconButton
           icon="user-minus"

@@ -86,6 +86,23 @@ describe('a reserved listing', () => {
     expect(await screen.findByRole('button', { name: 'Waiting list full' })).toBeDisabled();
   });
 
+  it('lets the seller remove a waiting member', async () => {
+    const member = buildPublicUser({ id: '3', displayName: 'Lina' });
+    server.stubRoute('GET /listings/10/waitlist', buildPage([{ id: '60', position: 1, member }]));
+    renderListing({
+      sellerId: '1',
+      status: 'reserved',
+      reservation: buildReservation('seller'),
+      waitlistCount: 1,
+    });
+    await pressControl('1 person is waiting');
+
+    await pressControl('Remove Lina');
+    await pressControl('Remove from the list');
+
+    await waitFor(() => expect(server.getRequests('DELETE /listings/10/waitlist/3')).toHaveLength(1));
+  });
+
   it('lets a waiting member leave', async () => {
     renderListing({ status: 'reserved', waitlistCount: 1, waitlistPosition: 1 });
 
@@ -93,6 +110,18 @@ describe('a reserved listing', () => {
     await pressControl('Give up my place');
 
     await waitFor(() => expect(server.getRequests('DELETE /listings/10/waitlist/1')).toHaveLength(1));
+  });
+});
+
+describe('the Waiting lists tab', () => {
+  it('keeps a listing in view once the member is promoted', async () => {
+    server.stubRoute('GET /me/waitlists', buildPage());
+    server.stubRoute('GET /reservations', buildPage([buildReservation('buyer', { source: 'waitlist' })]));
+    const route = { name: 'Tabs', params: { screen: 'Favourites', params: { tab: 'waitlists' } } };
+
+    renderApp(server, { account: buildAccount(), route });
+
+    expect(await screen.findByText('It is your turn')).toBeOnTheScreen();
   });
 });
 

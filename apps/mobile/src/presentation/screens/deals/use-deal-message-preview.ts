@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { Message } from '@tebdila/domain/schemas/message';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOfferQuery } from '../../../data/api/offers-api';
+import type { MessageContent } from '../../../data/outbox/message-delivery';
 import { useOfferLabels } from '../offers/use-offer-labels';
 import type { DealConversation } from './deal-conversation';
 import { useSystemMessageText } from './use-system-message-text';
 
 /** One line for an offer or system message in the chat list. Empty for any other message. */
-export function useDealMessagePreview(message: Message, conversation: DealConversation): string {
+export function useDealMessagePreview(message: MessageContent, conversation: DealConversation): string {
   const { t } = useTranslation();
   const { formatKind, formatTerms } = useOfferLabels();
   const systemText = useSystemMessageText(message, conversation);

@@ -1,13 +1,16 @@
-import type { Message } from '@tebdila/domain/schemas/message';
 import { formatDeadline } from '@tebdila/locales/date-formats';
 import { useTranslation } from 'react-i18next';
 
+import type { MessageContent } from '../../../data/outbox/message-delivery';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import type { DealConversation } from './deal-conversation';
 
 /** The sentence for a system message, from the viewer's side. Undefined for a code that this version does not know. */
-export function useSystemMessageText(message: Message, conversation: DealConversation): string | undefined {
+export function useSystemMessageText(
+  message: MessageContent,
+  conversation: DealConversation,
+): string | undefined {
   const { t } = useTranslation();
   const { language, formatMemberName } = useFormatters();
   const nowMs = useNow();

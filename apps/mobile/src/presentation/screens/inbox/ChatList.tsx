@@ -28,13 +28,13 @@ export function ChatList({ userId }: { userId: string }): ReactElement {
   );
 
   const browseAction = {
-    label: t('inbox.browse'),
+    label: t('common.browseListings'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
   };
   const emptyStateActions = {
     all: browseAction,
     buying: browseAction,
-    selling: { label: t('inbox.publish'), onPress: () => navigation.navigate('ListingForm', {}) },
+    selling: { label: t('deals.publish'), onPress: () => navigation.navigate('ListingForm', {}) },
     unread: { label: t('inbox.showAll'), onPress: () => setFilter('all') },
   };
 

@@ -13,6 +13,7 @@ import { Thumbnail } from '../../components/listing/Thumbnail';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
 import { SPACING } from '../../theme/metrics';
+import { useListingTitleFormatter } from '../deals/use-listing-title-formatter';
 import { ConversationRow } from './ConversationRow';
 import type { ListingGroup } from './listing-groups';
 
@@ -25,6 +26,7 @@ export function ListingGroupCard({ group, userId }: ListingGroupCardProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice, joinParts } = useFormatters();
+  const formatListingTitle = useListingTitleFormatter();
   const nowMs = useNow();
   const role = t(group.sellerId === userId ? 'inbox.filters.selling' : 'inbox.filters.buying');
 
@@ -38,7 +40,7 @@ export function ListingGroupCard({ group, userId }: ListingGroupCardProps): Reac
           <Thumbnail url={group.photo} />
           <Column isFlexible>
             <Text variant="label" numberOfLines={1}>
-              {group.title}
+              {formatListingTitle(group)}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1}>
               {joinParts(role, formatPrice(group.priceDzd))}

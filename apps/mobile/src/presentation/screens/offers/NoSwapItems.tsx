@@ -14,7 +14,7 @@ export function NoSwapItems({ negotiation }: { negotiation: Negotiation }): Reac
   const { formatMemberName } = useFormatters();
   const { role, otherMember } = negotiation;
   const publishAction = {
-    label: t('offers.publishItem'),
+    label: t('deals.publish'),
     onPress: () => navigation.navigate('ListingForm', {}),
   };
   return (

@@ -9,7 +9,7 @@ import { Button } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
 import { Text } from '../../components/base/Text';
 import { Card } from '../../components/layout/Card';
-import { Row } from '../../components/layout/Stack';
+import { Column, Row } from '../../components/layout/Stack';
 import { MODE_ICONS } from '../../components/listing/listing-icons';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
@@ -24,13 +24,21 @@ import { OfferTermsView } from './OfferTermsView';
 import { isViewerAuthor, useOfferLabels } from './use-offer-labels';
 
 function ClosedOfferContent({ offer }: { offer: Offer }): ReactElement {
-  const { formatHeadline } = useOfferLabels();
+  const { formatHeadline, formatTopUp } = useOfferLabels();
+  const topUpLabel = formatTopUp(offer);
   return (
     <Row gap="sm">
       <Icon name={MODE_ICONS[offer.type]} size={SIZES.smallIcon} color="muted" />
-      <Text color="muted" numberOfLines={1} style={styles.closedTerms}>
-        {formatHeadline(offer)}
-      </Text>
+      <Column isFlexible>
+        <Text color="muted" numberOfLines={1} style={styles.closedTerms}>
+          {formatHeadline(offer)}
+        </Text>
+        {topUpLabel !== undefined && (
+          <Text variant="caption" color="muted">
+            {topUpLabel}
+          </Text>
+        )}
+      </Column>
       <OfferStatusTag offer={offer} />
     </Row>
   );
@@ -96,7 +104,7 @@ function LoadedOfferCard({ offer }: { offer: Offer }): ReactElement {
   );
 }
 
-/** An offer in a chat. It collapses to one line once it has ended without a deal. */
+/** An offer in a chat. It collapses to one row once it has ended without a deal. */
 export function OfferCard({ offerId }: { offerId: string }): ReactElement {
   const query = useGetOfferQuery(offerId);
   return (
@@ -109,8 +117,8 @@ export function OfferCard({ offerId }: { offerId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 304, maxWidth: '100%', padding: SPACING.md },
+  card: { padding: SPACING.md },
   kind: { flex: 1 },
-  closedTerms: { flex: 1, textDecorationLine: 'line-through' },
+  closedTerms: { textDecorationLine: 'line-through' },
   historyButton: { marginBottom: -SPACING.sm, marginTop: -SPACING.xs },
 });

@@ -27,6 +27,7 @@ import { useAppSelector } from '../../hooks/use-store';
 import { CashFields } from './CashFields';
 import { NoSwapItems } from './NoSwapItems';
 import type { Negotiation } from './offer-form-types';
+import { SwapBalance } from './SwapBalance';
 import { SwapFields } from './SwapFields';
 import { useSwapItems } from './use-swap-items';
 
@@ -73,6 +74,18 @@ export function OfferForm({
     icon: MODE_ICONS[value],
     isDisabled: !isOfferTypeAllowed(mode, value),
   }));
+
+  // One notice at a time, because a second would push the button off a small screen.
+  function renderNotice(): ReactElement | null {
+    if (isOffline) {
+      return <Notice tone="warning" icon="wifi-off" message={t('offerForm.offline')} />;
+    }
+    if (submission.error) {
+      return <ErrorNotice error={submission.error} />;
+    }
+    return type === 'swap' ? <SwapBalance form={form} negotiation={negotiation} /> : null;
+  }
+
   return (
     <>
       <FieldGroup hint={mode === 'both' ? undefined : t(`offerForm.modeReasons.${mode}`)}>
@@ -84,12 +97,8 @@ export function OfferForm({
         <>
           {type === 'cash' && <CashFields form={form} negotiation={negotiation} />}
           {type === 'swap' && <SwapFields form={form} negotiation={negotiation} swapItems={swapItems} />}
-          {isOffline ? (
-            <Notice tone="warning" icon="wifi-off" message={t('offerForm.offline')} />
-          ) : (
-            <ErrorNotice error={submission.error} />
-          )}
           <Column gap="sm">
+            {renderNotice()}
             <Button
               label={submitLabel}
               isLoading={submission.isLoading}

@@ -12,6 +12,7 @@ import { Column, Row } from '../../components/layout/Stack';
 import { Thumbnail } from '../../components/listing/Thumbnail';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useNow } from '../../hooks/use-now';
+import { useListingTitleFormatter } from '../deals/use-listing-title-formatter';
 import { useReservedUntilLabel } from '../deals/use-reserved-until-label';
 import { OfferStatusTag } from './OfferStatusTag';
 import { useOfferLabels } from './use-offer-labels';
@@ -36,14 +37,16 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMemberName, joinParts } = useFormatters();
-  const { formatHeadline, formatTopUp, formatTerms, formatItemTitle } = useOfferLabels();
+  const { formatHeadline, formatTopUp, formatTerms } = useOfferLabels();
+  const formatListingTitle = useListingTitleFormatter();
   const detail = joinParts(formatMemberName(offer.otherMember), useProgressLabel(offer));
-  const title = formatItemTitle(offer.targetItem);
+  const title = formatListingTitle(offer.targetItem);
   const topUpLabel = formatTopUp(offer);
+  const status = getOfferStatus(offer, useNow());
   return (
     <Touchable
       role="link"
-      aria-label={joinParts(title, formatTerms(offer), t(`offers.statuses.${offer.status}`), detail)}
+      aria-label={joinParts(title, formatTerms(offer), t(`offers.statuses.${status}`), detail)}
       onPress={() => navigation.navigate('Chat', { conversationId: offer.conversationId })}
     >
       <Row gap="md">

@@ -13,12 +13,14 @@ import { Photo } from '../../components/listing/Photo';
 import { useFormatters } from '../../hooks/use-formatters';
 import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { isViewerBuyer, isViewerTopUpPayer, useOfferLabels } from './use-offer-labels';
+import { useListingTitleFormatter } from '../deals/use-listing-title-formatter';
+import { isViewerBuyer, isViewerTopUpPayer } from './use-offer-labels';
 
 function SwapItemLink({ item, isCompact }: { item: OfferItem; isCompact: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const title = useOfferLabels().formatItemTitle(item);
+  const formatListingTitle = useListingTitleFormatter();
+  const title = formatListingTitle(item);
   const { formatPrice } = useFormatters();
   return (
     <Touchable

@@ -23,8 +23,11 @@ function OffersEmptyState({ direction }: { direction: OfferDirection }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = {
-    received: { label: t('offers.publishItem'), onPress: () => navigation.navigate('ListingForm', {}) },
-    sent: { label: t('deals.browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) },
+    received: { label: t('deals.publish'), onPress: () => navigation.navigate('ListingForm', {}) },
+    sent: {
+      label: t('common.browseListings'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+    },
   };
   return (
     <EmptyState

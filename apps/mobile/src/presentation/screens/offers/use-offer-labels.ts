@@ -1,7 +1,8 @@
-import type { Offer, OfferItem } from '@tebdila/domain/schemas/offer';
+import type { Offer } from '@tebdila/domain/schemas/offer';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/use-formatters';
+import { useListingTitleFormatter } from '../deals/use-listing-title-formatter';
 
 interface OfferLabels {
   /** `Cash offer`, `Swap offer` or `Counter-offer`. */
@@ -12,7 +13,6 @@ interface OfferLabels {
   formatTopUp: (offer: Offer) => string | undefined;
   /** The headline and the top-up on one line. */
   formatTerms: (offer: Offer) => string;
-  formatItemTitle: (item: OfferItem) => string;
 }
 
 export function isViewerBuyer(offer: Offer): boolean {
@@ -30,14 +30,10 @@ export function isViewerTopUpPayer(offer: Offer): boolean {
 export function useOfferLabels(): OfferLabels {
   const { t } = useTranslation();
   const { formatExactPrice, formatMemberName, joinParts } = useFormatters();
+  const formatListingTitle = useListingTitleFormatter();
 
   function formatKind(offer: Offer): string {
     return t(`offers.kinds.${offer.parentOfferId === null ? offer.type : 'counter'}`);
-  }
-
-  // An account deletion erases the titles of its items.
-  function formatItemTitle(item: OfferItem): string {
-    return item.title === '' ? t('listingStatuses.deleted') : item.title;
   }
 
   function formatHeadline({ amountDzd, offeredItems }: Offer): string {
@@ -46,7 +42,7 @@ export function useOfferLabels(): OfferLabels {
     }
     const [firstItem] = offeredItems;
     return firstItem && offeredItems.length === 1
-      ? formatItemTitle(firstItem)
+      ? formatListingTitle(firstItem)
       : t('offers.itemCount', { count: offeredItems.length });
   }
 
@@ -64,5 +60,5 @@ export function useOfferLabels(): OfferLabels {
     return joinParts(formatHeadline(offer), formatTopUp(offer));
   }
 
-  return { formatKind, formatHeadline, formatTopUp, formatTerms, formatItemTitle };
+  return { formatKind, formatHeadline, formatTopUp, formatTerms };
 }

@@ -97,10 +97,7 @@ export function ReportCard({
         aria-label={formatMemberName(reportedUser)}
         onPress={() => navigation.navigate('MemberProfile', { userId: reportedUser.id })}
       >
-        <MemberSummary
-          member={reportedUser}
-          detail={t('member.reviewCount', { count: reportedUser.ratingCount })}
-        >
+        <MemberSummary member={reportedUser}>
           {report.isReportedUserSuspended && <Tag tone="danger" label={t('reviewer.suspended')} />}
           <Icon name="chevron-right" size={18} color="muted" />
         </MemberSummary>

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ChipTabs } from '../../components/forms/ChipTabs';
 import { PagedList } from '../../components/layout/PagedList';
 import { useVoicePlayer } from '../chat/use-voice-player';
+import { QueueSkeleton } from './QueueSkeleton';
 import { ReportCard } from './ReportCard';
 import { ReportDecisionSheet, type ReportDecision } from './ReportDecisionSheet';
 
@@ -19,21 +20,30 @@ export function ReportQueue(): ReactElement {
   const query = useListReportsInfiniteQuery(status);
   const player = useVoicePlayer();
 
+  // A change of tab and a decision each remove the card that holds the pause button.
+  function selectStatus(nextStatus: ReportStatus): void {
+    player.stopPlayback();
+    setStatus(nextStatus);
+  }
+
+  function openDecision(report: ReportDetail, decision: ReportDecision): void {
+    player.stopPlayback();
+    setSelection({ report, decision });
+  }
+
   return (
     <>
       <ChipTabs
         options={STATUSES.map(value => ({ value, label: t(`reviewer.statuses.${value}`) }))}
         value={status}
-        onChange={setStatus}
+        onChange={selectStatus}
       />
       <PagedList
+        key={status}
         query={query}
+        skeleton={<QueueSkeleton />}
         renderItem={report => (
-          <ReportCard
-            report={report}
-            player={player}
-            onDecide={decision => setSelection({ report, decision })}
-          />
+          <ReportCard report={report} player={player} onDecide={decision => openDecision(report, decision)} />
         )}
         emptyState={
           <EmptyState

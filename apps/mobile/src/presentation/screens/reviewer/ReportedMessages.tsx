@@ -51,6 +51,7 @@ export function ReportedMessages({
         return (
           <Column
             key={message.id}
+            gap="xs"
             style={[
               styles.bubble,
               sender === report.reporter && styles.reporterBubble,

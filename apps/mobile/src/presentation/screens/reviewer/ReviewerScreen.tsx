@@ -17,6 +17,7 @@ export function ReviewerScreen(): ReactElement {
   return (
     <Screen background="canvas">
       <ScreenHeader title={t('reviewer.title')} />
+      <OfflineBanner />
       <View style={styles.tabs}>
         <SegmentedControl
           options={[
@@ -27,7 +28,6 @@ export function ReviewerScreen(): ReactElement {
           onChange={setQueue}
         />
       </View>
-      <OfflineBanner />
       {queue === 'verifications' ? <VerificationQueue /> : <ReportQueue />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useListPendingVerificationsInfiniteQuery } from '../../../data/api/verifications-api';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
+import { QueueSkeleton } from './QueueSkeleton';
 import { VerificationCard } from './VerificationCard';
 import { ApprovalSheet, RejectionSheet } from './VerificationSheets';
 
@@ -18,6 +19,7 @@ export function VerificationQueue(): ReactElement {
     <>
       <PagedList
         query={query}
+        skeleton={<QueueSkeleton />}
         renderItem={verification => (
           <VerificationCard
             verification={verification}

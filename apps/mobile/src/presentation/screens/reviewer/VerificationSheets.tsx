@@ -30,7 +30,8 @@ export function ApprovalSheet({ verification: { id, user }, onClose }: Verificat
 
   return (
     <ConfirmationSheet
-      title={t('reviewer.approveTitle', { name: user.displayName })}
+      title={t('reviewer.approveTitle')}
+      subtitle={user.displayName}
       headerStart={<Avatar member={user} size={44} />}
       consequences={[
         { icon: 'id-card', text: t('reviewer.checkDocument') },

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildListingDetail } from '../../../../test/deal-responses';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
@@ -87,6 +88,20 @@ describe('account deletion', () => {
 
     await screen.findByText('Check your connection and try again.');
     expect(readStoredSlice(services, 'session').token).toBe('token-1');
+  });
+});
+
+describe('sharing', () => {
+  it('passes a summary with the address of the listing page', async () => {
+    server.stubRoute('GET /listings/10', buildListingDetail());
+    const { links } = renderApp(server, { route: { name: 'ListingDetail', params: { listingId: '10' } } });
+
+    await pressControl('Share');
+
+    expect(links.shareUrl).toHaveBeenCalledWith({
+      message: 'iPhone 13 128 Go, 4.5 millions on Tebdila',
+      url: `${server.url}/l/10`,
+    });
   });
 });
 

@@ -40,7 +40,7 @@ export function IdentityPhotosForm(): ReactElement {
           <Notice
             tone="warning"
             icon="camera-off"
-            message={t('verification.cameraDenied')}
+            message={t('photos.cameraDenied')}
             action={{ label: t('common.openSettings'), onPress: () => permissions.openSettings() }}
           />
         )}

@@ -19,6 +19,7 @@ export function VerificationOutcome({
   const navigation = useNavigation();
   const presetReason = REJECTION_REASONS.find(code => code === reason);
   const doneAction = { label: t('common.done'), onPress: navigation.goBack };
+  const editProfileAction = { label: t('profile.edit'), onPress: () => navigation.navigate('EditProfile') };
 
   const outcomes: Record<Verification['status'], EmptyStateProps> = {
     pending: {
@@ -41,6 +42,7 @@ export function VerificationOutcome({
       title: t('verification.rejectedTitle'),
       message: presetReason ? t(`verification.rejections.${presetReason}`) : (reason ?? ''),
       action: { label: t('verification.submitAgain'), onPress: onResubmit },
+      secondaryAction: presetReason === 'name_mismatch' ? editProfileAction : undefined,
     },
   };
 

@@ -3,19 +3,23 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOwnVerificationQuery } from '../../../data/api/verifications-api';
+import { selectHasIdentityPhotos } from '../../../data/identity/identity-photos-slice';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { RowsSkeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useAppSelector } from '../../hooks/use-store';
 import { IdentityPhotosForm } from './IdentityPhotosForm';
 import { VerificationConsent } from './VerificationConsent';
 import { VerificationOutcome } from './VerificationOutcome';
 
 function VerificationSteps({ verification }: OwnVerification): ReactElement {
   const [isTakingPhotos, setIsTakingPhotos] = useState(false);
-  if (isTakingPhotos) {
+  // Stored photos imply consent. A rejection is still shown first, because its reason says what to retake.
+  const hasPhotos = useAppSelector(selectHasIdentityPhotos);
+  if (isTakingPhotos || (hasPhotos && !verification)) {
     return <IdentityPhotosForm />;
   }
   if (verification) {

@@ -1,51 +1,30 @@
-import { IDENTITY_IMAGE_LONG_EDGE_PX, type IdentityImageType } from '@tebdila/domain/schemas/verification';
-import { useEffect, useRef, useState } from 'react';
+import type { IdentityImageType } from '@tebdila/domain/schemas/verification';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { acquirePhotos } from '../../../data/photos/photo-thunks';
-import { useServices } from '../../hooks/use-services';
-import { useAppDispatch } from '../../hooks/use-store';
+import { takeIdentityPhoto } from '../../../data/identity/identity-photo-thunks';
+import type { IdentityPhotos } from '../../../data/identity/identity-photos-slice';
+import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { useToast } from '../../hooks/use-toast';
 
-interface IdentityPhotos {
-  fileNames: Partial<Record<IdentityImageType, string>>;
+interface IdentityPhotoControls {
+  fileNames: IdentityPhotos;
   isCameraDenied: boolean;
-  takePhoto: (type: IdentityImageType) => Promise<void>;
+  takePhoto: (type: IdentityImageType) => void;
 }
 
-/** Holds the photos of one submission. Their files leave the phone when the caller unmounts. */
-export function useIdentityPhotos(): IdentityPhotos {
+export function useIdentityPhotos(): IdentityPhotoControls {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { fileStorage, crashReporter } = useServices();
   const dispatch = useAppDispatch();
-  const [fileNames, setFileNames] = useState<IdentityPhotos['fileNames']>({});
+  const fileNames = useAppSelector(state => state.identityPhotos);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const storedFileNamesRef = useRef<string[]>([]);
 
-  useEffect(() => {
-    const storedFileNames = storedFileNamesRef.current;
-    return () => {
-      for (const fileName of storedFileNames) {
-        fileStorage.deleteFile(fileName).catch(crashReporter.reportError);
-      }
-    };
-  }, [crashReporter, fileStorage]);
-
-  async function takePhoto(type: IdentityImageType): Promise<void> {
-    const camera = type === 'selfie' ? 'front' : 'back';
-    try {
-      const { photos, cameraStatus } = await dispatch(
-        acquirePhotos({ source: 'camera', camera, maxCount: 1, longEdgePx: IDENTITY_IMAGE_LONG_EDGE_PX }),
-      );
-      setIsCameraDenied(cameraStatus !== 'granted');
-      for (const { fileName } of photos) {
-        storedFileNamesRef.current.push(fileName);
-        setFileNames(previousFileNames => ({ ...previousFileNames, [type]: fileName }));
-      }
-    } catch {
-      showToast({ message: t('verification.photoFailed'), tone: 'danger' });
-    }
+  function takePhoto(type: IdentityImageType): void {
+    dispatch(takeIdentityPhoto(type)).then(
+      result => setIsCameraDenied(result.isCameraDenied),
+      () => showToast({ message: t('photos.unreadable'), tone: 'danger' }),
+    );
   }
 
   return { fileNames, isCameraDenied, takePhoto };

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressControl, renderApp } from '../../../../test/render-app';
+import { buildMessage } from '../../../../test/chat-stub';
+import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildListing, buildPage, buildPublicUser } from '../../../../test/response-factories';
 import { setUpStubServer, StubError } from '../../../../test/stub-server';
 
@@ -16,6 +17,19 @@ const VERIFICATION = {
   createdAt: '2027-01-04T09:00:00.000Z',
 };
 
+const REPORT = {
+  id: '7',
+  targetType: 'listing',
+  reason: 'scam',
+  details: null,
+  action: null,
+  createdAt: VERIFICATION.createdAt,
+  reporter: buildPublicUser(),
+  reportedUser: buildPublicUser(),
+  listing: buildListing(),
+  messages: [],
+};
+
 function openVerification(verification: object | null = null) {
   server.stubRoute('GET /me/verification', { verification });
   server.stubRoute('POST /media', ({ body }) => ({ url: `/identity-images/${body}` }));
@@ -29,7 +43,7 @@ function openVerification(verification: object | null = null) {
 async function submitThreePhotos() {
   for (const name of ['Front of your ID', 'Back of your ID', 'Selfie']) {
     await pressControl(name);
-    await screen.findByRole('button', { name: `Retake: ${name}` });
+    await screen.findByLabelText(`Retake: ${name}`);
   }
   await pressControl('Submit for review');
 }
@@ -70,6 +84,19 @@ describe('verify identity', () => {
 
     await screen.findByText('We are checking your photos');
     expect(await fileStorage.listFileNames()).toEqual([]);
+  });
+
+  it('keeps a photo when the process ends before the submission', async () => {
+    const services = openVerification();
+    await pressControl('Agree and continue');
+    await pressControl('Front of your ID');
+    await waitFor(() => expect(readStoredSlice(services, 'identityPhotos')).toEqual({ front: 'file-1.jpg' }));
+    screen.unmount();
+
+    renderApp(server, { services, route: { name: 'VerifyIdentity' } });
+
+    expect(await screen.findByLabelText('Retake: Front of your ID')).toBeOnTheScreen();
+    expect(await services.fileStorage.listFileNames()).toEqual(['file-1.jpg']);
   });
 
   it('uploads only the failed photo on a retry', async () => {
@@ -113,7 +140,7 @@ describe('verify identity', () => {
 describe('reviewer', () => {
   function openReviewer() {
     server.stubRoute('GET /verifications', buildPage([VERIFICATION]));
-    renderApp(server, { account: buildAccount({ role: 'reviewer' }), route: { name: 'Reviewer' } });
+    return renderApp(server, { account: buildAccount({ role: 'reviewer' }), route: { name: 'Reviewer' } });
   }
 
   it('rejects a verification in their own words', async () => {
@@ -129,28 +156,31 @@ describe('reviewer', () => {
     expect(server.getRequests('POST /verifications/5/reject')[0].body).toEqual({ reason: 'Too dark' });
   });
 
-  it('suspends the member of a report', async () => {
-    const report = {
-      id: '7',
-      targetType: 'listing',
-      reason: 'scam',
-      details: null,
-      action: null,
-      createdAt: VERIFICATION.createdAt,
-      reporter: buildPublicUser(),
-      reportedUser: buildPublicUser(),
-      listing: buildListing(),
-      messages: [],
-    };
-    server.stubRoute('GET /reports', buildPage([report]));
-    server.stubRoute('POST /reports/7/resolve', report);
-    openReviewer();
-
+  async function openReport(overrides = {}) {
+    server.stubRoute('GET /reports', buildPage([{ ...REPORT, ...overrides }]));
+    server.stubRoute('POST /reports/7/resolve', REPORT);
+    const services = openReviewer();
     await pressControl('Reports', 'tab');
+    return services;
+  }
+
+  it('suspends the member of a report', async () => {
+    await openReport();
+
     await pressControl('Suspend');
     await pressControl('Suspend member');
 
     await screen.findByText('Decision saved.');
     expect(server.getRequests('POST /reports/7/resolve')[0].body).toEqual({ action: 'suspend' });
+  });
+
+  it('stops a reported voice message when a decision opens', async () => {
+    const message = buildMessage(1, { type: 'voice', body: null, mediaUrl: 'voice.m4a', durationSec: 10 });
+    const { audioPlayer } = await openReport({ targetType: 'message', messages: [message] });
+    await pressControl('Play the voice message');
+
+    await pressControl('Remove');
+
+    expect(audioPlayer.stopPlayback).toHaveBeenCalledTimes(1);
   });
 });

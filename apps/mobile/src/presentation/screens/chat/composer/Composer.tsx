@@ -59,12 +59,7 @@ export function Composer({ scope, listing, onRecordingStart }: ComposerProps): R
   return (
     <>
       {text === '' && !recording && (
-        <QuickReplies
-          scope={scope}
-          role={listing.sellerId === scope.userId ? 'seller' : 'buyer'}
-          onSend={sendContent}
-          onProposeMeeting={() => setOpenSheet('meeting')}
-        />
+        <QuickReplies scope={scope} listing={listing} onSend={sendContent} onOpenSheet={setOpenSheet} />
       )}
       <ChatFooter>
         {excessLength > 0 && (

@@ -11,7 +11,10 @@ import { SIZES, SPACING } from '../../../theme/metrics';
 import { createStylesHook, useTheme } from '../../../theme/theme';
 import { MAX_FONT_SCALE } from '../../../theme/typography';
 
-const MAX_INPUT_HEIGHT = 128;
+/** Keeps scrolled text away from the rounded edge of the frame. */
+const INPUT_MARGIN = 6;
+const MIN_INPUT_HEIGHT = SIZES.touchTarget - 2 * INPUT_MARGIN;
+const MAX_INPUT_HEIGHT = 120;
 
 interface ComposerInputProps {
   text: string;
@@ -26,12 +29,13 @@ export function ComposerInput({ text, onChangeText, onChoosePhotos }: ComposerIn
   const { colors, colorScheme } = useTheme();
   const textStyle = useTextStyle(text, 'input', 'regular');
   const textAlign = useIsRtl() ? 'right' : 'left';
-  const paddingVertical = (SIZES.touchTarget - (textStyle.lineHeight ?? 0)) / 2;
+  const paddingVertical = (MIN_INPUT_HEIGHT - (textStyle.lineHeight ?? 0)) / 2;
 
   return (
     <Row style={styles.frame}>
       <TextInput
         multiline
+        hitSlop={INPUT_MARGIN}
         aria-label={t('chat.message')}
         placeholder={t('chat.message')}
         value={text}
@@ -63,7 +67,8 @@ const useStyles = createStylesHook(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: SIZES.touchTarget,
+    minHeight: MIN_INPUT_HEIGHT,
+    marginVertical: INPUT_MARGIN,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: 0,
     color: colors.text,

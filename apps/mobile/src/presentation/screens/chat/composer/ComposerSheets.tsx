@@ -46,7 +46,7 @@ export function ComposerSheets({
     { icon: 'calendar-plus', label: t('meeting.propose'), onPress: () => onChange('meeting') },
   ];
   if (listing.sellerId !== scope.userId && (listing.status === 'active' || listing.status === 'reserved')) {
-    items.push({ icon: 'tag', label: t('chat.makeOffer'), onPress: () => onChange('offer') });
+    items.push({ icon: 'tag', label: t('offerForm.title'), onPress: () => onChange('offer') });
   }
   return <MenuSheet title={t('chat.add')} items={items} onClose={closeSheet} />;
 }

@@ -40,10 +40,10 @@ export function useMessageSending(scope: OutboxScope): MessageSending {
       photos.forEach(photo => sendContent({ type: 'photo', ...photo }));
       if (cameraStatus !== 'granted') {
         const action = { label: t('common.openSettings'), onPress: () => permissions.openSettings() };
-        showToast({ message: t('chat.cameraDenied'), action });
+        showToast({ message: t('photos.cameraDenied'), tone: 'danger', action });
       }
     } catch {
-      showToast({ message: t('chat.photoFailed'), tone: 'danger' });
+      showToast({ message: t('photos.unreadable'), tone: 'danger' });
     }
   }
 

@@ -33,7 +33,9 @@ export function useVoiceRecording(onRecorded: (content: OutboxContent) => void):
         onStateChange: setRecording,
         onRecorded,
         onFailure: cause =>
-          cause === 'denied' ? setIsMicrophoneDenied(true) : showToast({ message: t(`voice.${cause}`) }),
+          cause === 'denied'
+            ? setIsMicrophoneDenied(true)
+            : showToast({ message: t(`voice.${cause}`), tone: 'danger' }),
       }),
     [services, onRecorded, showToast, t],
   );

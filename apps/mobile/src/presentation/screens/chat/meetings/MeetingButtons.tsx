@@ -63,6 +63,7 @@ export function MeetingButtons({ meetingId, actions }: MeetingButtonsProps): Rea
           ]}
           confirmLabel={t('meeting.confirmCancel')}
           confirmVariant="danger"
+          cancelLabel={t('meeting.keep')}
           onConfirm={() => applyMeetingAction({ meetingId, action: 'cancel' }).unwrap()}
           onClose={() => setIsCancellationOpen(false)}
         />

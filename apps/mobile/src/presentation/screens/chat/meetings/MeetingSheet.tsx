@@ -2,18 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_MEETING_PLACE_LENGTH } from '@tebdila/domain/limits';
 import { meetingPlaceSchema } from '@tebdila/domain/schemas/meeting';
 import { formatTimePattern } from '@tebdila/locales/date-formats';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useProposeMeetingMutation } from '../../../../data/api/meetings-api';
+import { selectThread } from '../../../../data/api/messages-api';
 import { Button } from '../../../components/base/Button';
 import { Icon } from '../../../components/base/Icon';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useNow } from '../../../hooks/use-now';
+import { useAppSelector } from '../../../hooks/use-store';
 import { MeetingTimeField } from './MeetingTimeField';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -76,8 +78,15 @@ function MeetingForm({ conversationId, onClose }: MeetingSheetProps): ReactEleme
 
 export function MeetingSheet(props: MeetingSheetProps): ReactElement {
   const { t } = useTranslation();
+  // Read once, because the new proposal reaches the thread before the sheet closes.
+  const thread = useAppSelector(state => selectThread(state, props.conversationId));
+  const [hasEarlierProposal] = useState(() => thread?.some(message => message.type === 'meeting'));
   return (
-    <Sheet title={t('meeting.propose')} subtitle={t('meeting.replacesOpenOne')} onClose={props.onClose}>
+    <Sheet
+      title={t('meeting.propose')}
+      subtitle={hasEarlierProposal ? t('meeting.replacesOpenOne') : undefined}
+      onClose={props.onClose}
+    >
       <MeetingForm {...props} />
     </Sheet>
   );

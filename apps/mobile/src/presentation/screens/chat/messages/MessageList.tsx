@@ -8,7 +8,7 @@ import { shallowEqual } from 'react-redux';
 import { useLoadOlderMessagesMutation } from '../../../../data/api/messages-api';
 import { hasOlderMessages } from '../../../../data/chat/thread';
 import type { VoicePlayer } from '../../../../data/chat/voice-player';
-import { isInScope, selectOutboxMessages, type OutboxScope } from '../../../../data/outbox/outbox-slice';
+import { selectScopedMessages, type OutboxScope } from '../../../../data/outbox/outbox-slice';
 import { IconButton } from '../../../components/base/IconButton';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Column } from '../../../components/layout/Stack';
@@ -45,10 +45,7 @@ export function MessageList({ conversation, thread, scope, player }: MessageList
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [loadOlderMessages, olderPage] = useLoadOlderMessagesMutation();
-  const outboxMessages = useAppSelector(
-    state => selectOutboxMessages(state).filter(message => isInScope(message, scope)),
-    shallowEqual,
-  );
+  const outboxMessages = useAppSelector(state => selectScopedMessages(state, scope), shallowEqual);
 
   const { listingId, buyerId, sellerId, otherMember, otherReadSequenceNumber } = conversation;
   // `conversation` changes with every message, which would render every row again.

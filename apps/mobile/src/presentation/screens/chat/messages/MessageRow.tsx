@@ -38,7 +38,7 @@ function MessageView({ conversation, player, onSelect, ...item }: MessageViewPro
   const { type, payload, mediaUrl } = message;
   const bubbleProps = { item, onLongPress: () => onSelect(itemKey) };
 
-  if (type === 'system' && 'id' in message) {
+  if (type === 'system') {
     return (
       <View style={styles.fullWidth}>
         <SystemMessage message={message} conversation={conversation} />

@@ -33,7 +33,7 @@ export function VoiceBubble({ item, uri, player, onLongPress }: VoiceBubbleProps
     <Pressable accessible={false} onLongPress={onLongPress} style={[bubbleStyle, styles.content]}>
       <Touchable
         aria-label={t(playback?.isPlaying ? 'voice.pause' : 'voice.play')}
-        accessibilityHint={t('chat.longPressHint')}
+        accessibilityHint={onLongPress && t('chat.longPressHint')}
         onPress={() => player.togglePlayback(track)}
         onLongPress={onLongPress}
         style={styles.button}
@@ -61,6 +61,7 @@ export function VoiceBubble({ item, uri, player, onLongPress }: VoiceBubbleProps
 const useStyles = createStylesHook(colors => ({
   content: {
     width: 256,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
