@@ -46,7 +46,7 @@ test('own profile', async ({ openPhone, server, t }) => {
   await phone.getByRole('button', { name: 'iPhone' }).waitFor();
   await captureScreen(phone, 'own-profile');
   await captureSheet(phone, t, t('member.reliability.high'), 'reliability');
-  await captureSheet(phone, t, t('settings.language'), 'language');
+  await captureSheet(phone, t, t('settings.language'), 'language-sheet');
   await captureSheet(phone, t, t('settings.signOut'), 'sign-out');
 
   await getButton(phone, t('settings.title')).click();

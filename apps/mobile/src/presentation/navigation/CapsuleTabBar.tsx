@@ -13,6 +13,7 @@ import { useUnreadMessageCount } from '../screens/inbox/use-unread-message-count
 import { SHADOWS } from '../theme/colors';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
 import type { TabParamList } from './route-types';
 
 interface TabButtonProps {
@@ -39,7 +40,13 @@ function TabButton({ icon, label, isSelected, onPress, badgeCount = 0 }: TabButt
         <Icon name={icon} color={color} />
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
-      <Text variant="tab" color={color} isCentered numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Text
+        variant="tab"
+        color={color}
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

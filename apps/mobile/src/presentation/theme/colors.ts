@@ -97,7 +97,7 @@ export const GRADIENTS = {
   brand: ['#0000FF', '#6B1BFF', '#DC1FFF'],
   price: ['#2B4BFF', '#6B2FFF', '#B81FD6'],
   photoBottom: ['rgba(5, 7, 15, 0)', 'rgba(5, 7, 15, 0.78)', 'rgba(5, 7, 15, 0.94)'],
-  photoTop: ['rgba(5, 7, 15, 0.5)', 'rgba(5, 7, 15, 0)'],
+  photoTop: ['rgba(5, 7, 15, 0.68)', 'rgba(5, 7, 15, 0)'],
 } as const;
 
 export const AVATAR_COLORS = ['#6B2FFF', '#0F766E', '#B45309', '#BE185D', '#1D4ED8', '#7E22CE'];

@@ -40,6 +40,9 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** The system's text size applies up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
 
+/** The limit for text in a bar or over a card, where there is no room to wrap. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
+
 export function getTextStyle(variant: TextVariant, script: Script, weight?: FontWeight): TextStyle {
   const { fontSize, weight: defaultWeight } = TEXT_VARIANTS[variant];
   return {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONES } from '../../theme/colors';
-import { DISABLED_OPACITY, RADII, SIZES, SPACING } from '../../theme/metrics';
+import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,6 +18,8 @@ const VARIANTS = {
   danger: { foreground: 'white', fill: 'badge' },
   link: { foreground: 'primary', fill: 'transparent' },
 } as const;
+
+const DISABLED_LINK_TONE = { foreground: 'muted', fill: 'transparent' } as const;
 
 export interface ButtonProps {
   label: string;
@@ -43,7 +45,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { foreground, fill } = VARIANTS[variant];
+  // The label of a disabled button says why it is disabled, so it keeps its contrast.
+  const disabledTone = variant === 'link' ? DISABLED_LINK_TONE : TONES.neutral;
+  const { foreground, fill } = isDisabled ? disabledTone : VARIANTS[variant];
 
   return (
     <Touchable
@@ -55,7 +59,6 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variant === 'link' && styles.link,
-        isDisabled && styles.disabled,
         { backgroundColor: colors[fill] },
         style,
       ]}
@@ -90,6 +93,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
   link: { paddingHorizontal: SPACING.xs },
-  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { GRADIENTS } from '../../theme/colors';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { IconButton } from '../base/IconButton';
+import { Text } from '../base/Text';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Column } from '../layout/Stack';
@@ -41,6 +42,9 @@ export function BrandScreen({ panelHeight, onBack, children }: BrandScreenProps)
           style={[styles.header, { height: headerHeight, paddingTop: insets.top }]}
         >
           <Wordmark />
+          <Text weight="medium" color="white" isCentered>
+            {t('app.tagline')}
+          </Text>
           {onBack && (
             <IconButton
               icon="chevron-left"

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme/theme';
 import { Text } from '../base/Text';
-import { Column, Row } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 
 const MARK_SIZE = 50;
 
@@ -17,27 +17,22 @@ export function Wordmark(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Column style={styles.centered}>
-      <Row accessible role="img" aria-label={t('app.name')} gap="md">
-        <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox="0 0 48 48">
-          <Path
-            d={MARK_PATH}
-            fill="none"
-            stroke={colors.white}
-            strokeWidth={5}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </Svg>
-        <Text variant="wordmark" color="white" allowFontScaling={false}>
-          {t('app.wordmark')}
-        </Text>
-      </Row>
-      <Text weight="medium" color="white" isCentered>
-        {t('app.tagline')}
+    <Row accessible role="img" aria-label={t('app.name')} gap="md" style={styles.centered}>
+      <Svg width={MARK_SIZE} height={MARK_SIZE} viewBox="0 0 48 48">
+        <Path
+          d={MARK_PATH}
+          fill="none"
+          stroke={colors.white}
+          strokeWidth={5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <Text variant="wordmark" color="white" allowFontScaling={false}>
+        {t('app.wordmark')}
       </Text>
-    </Column>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ centered: { alignItems: 'center' } });
+const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });

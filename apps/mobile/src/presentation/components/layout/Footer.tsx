@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import { useServices } from '../../hooks/use-services';
@@ -40,6 +41,8 @@ const useStyles = createStylesHook(colors => ({
   footer: {
     paddingTop: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: SHADOWS.footer,
   },

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Page } from '@tebdila/domain/schemas/common';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { useBottomInset } from '../../hooks/use-bottom-inset';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
@@ -28,6 +28,14 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   columnCount?: number;
   gap?: number;
+}
+
+/** FlashList positions a cell with `left`. `start` orders the columns in the reading direction. */
+function ListCell({
+  style: { left, ...style },
+  ...props
+}: Omit<ViewProps, 'style'> & { style: ViewStyle }): ReactElement {
+  return <View style={{ ...style, start: left }} {...props} />;
 }
 
 /** A virtualised list with its loading, error and empty states, pull to refresh, and paging. */
@@ -89,6 +97,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, items[index - 1])}</View>}
+      CellRendererComponent={ListCell}
       numColumns={columnCount}
       ListHeaderComponent={header && <View style={cellStyle}>{header}</View>}
       ListFooterComponent={footer}

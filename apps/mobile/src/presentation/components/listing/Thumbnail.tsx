@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RADII } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { Photo } from './Photo';
 
 interface ThumbnailProps {
@@ -9,11 +11,18 @@ interface ThumbnailProps {
 }
 
 export function Thumbnail({ url, size = 48 }: ThumbnailProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Photo
       url={url ?? null}
       rendition="thumbnail"
-      style={{ width: size, height: size, borderRadius: Math.min(RADII.field, size / 4) }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: Math.min(RADII.field, size / 4),
+        borderWidth: StyleSheet.hairlineWidth,
+        borderColor: colors.border,
+      }}
     />
   );
 }

@@ -51,10 +51,11 @@ function WilayaRow({ code, isSelected, onSelect }: WilayaRowProps): ReactElement
 interface WilayaListProps {
   value: number | null;
   onChange: (code: number) => void;
+  onSearchFocus?: () => void;
 }
 
 /** A search field above the wilayas. It fills its parent, which must have a bounded height. */
-export function WilayaList({ value, onChange }: WilayaListProps): ReactElement {
+export function WilayaList({ value, onChange, onSearchFocus }: WilayaListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
@@ -68,10 +69,16 @@ export function WilayaList({ value, onChange }: WilayaListProps): ReactElement {
         placeholder={t('wilaya.searchPlaceholder')}
         value={query}
         onChangeText={setQuery}
+        onFocus={onSearchFocus}
         autoCorrect={false}
         startAdornment={<Icon name="search" color="muted" />}
       />
-      <ScrollView role="radiogroup" keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false}>
+      <ScrollView
+        role="radiogroup"
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+      >
         {wilayas.map(({ code }) => (
           <WilayaRow key={code} code={code} isSelected={code === value} onSelect={onChange} />
         ))}

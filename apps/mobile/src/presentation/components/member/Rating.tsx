@@ -1,7 +1,9 @@
 import type { PublicUser } from '@tebdila/domain/schemas/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../theme/metrics';
 import { FilledIcon } from '../base/FilledIcon';
 import { Text } from '../base/Text';
 import { Row } from '../layout/Stack';
@@ -25,10 +27,12 @@ export function Rating({ member, hasCount = false }: RatingProps): ReactElement 
         {rating}
       </Text>
       {hasCount && (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.count}>
           {t('member.reviewCount', { count: member.ratingCount })}
         </Text>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ count: { marginHorizontal: SPACING.xs } });

@@ -3,7 +3,7 @@ import type { Listing } from '@tebdila/domain/schemas/listing';
 import type { Account, PublicUser } from '@tebdila/domain/schemas/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/base/Icon';
 import { Text } from '../../components/base/Text';
@@ -39,9 +39,10 @@ interface DeckCardProps {
 }
 
 function SellerLine({ seller }: Pick<DeckCardProps['listing'], 'seller'>): ReactElement {
+  const hasRoomForAvatar = useWindowDimensions().fontScale <= 1;
   return (
     <Row gap="sm" style={styles.sellerLine}>
-      <Avatar member={seller} size={30} />
+      {hasRoomForAvatar && <Avatar member={seller} size={30} />}
       <Row gap="sm" isFlexible>
         <MemberName member={seller} />
         <Rating member={seller} />

@@ -11,6 +11,7 @@ import { Column, Row } from '../../components/layout/Stack';
 import type { TabParamList } from '../../navigation/route-types';
 import { SCREEN_MARGIN, SIZES, SPACING } from '../../theme/metrics';
 import { ThemeContext, THEMES } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { MatchesTab } from './MatchesTab';
 import { NearbyTab } from './NearbyTab';
@@ -31,7 +32,11 @@ function FeedTabs({ value, onChange }: { value: DeckName; onChange: (tab: DeckNa
           onPress={() => onChange(tab)}
           style={styles.tab}
         >
-          <Text numberOfLines={1} {...(tab === value ? SELECTED_TAB_TEXT : UNSELECTED_TAB_TEXT)}>
+          <Text
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            numberOfLines={1}
+            {...(tab === value ? SELECTED_TAB_TEXT : UNSELECTED_TAB_TEXT)}
+          >
             {t(`feed.tabs.${tab}`)}
           </Text>
         </Touchable>

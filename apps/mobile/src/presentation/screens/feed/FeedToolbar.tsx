@@ -13,6 +13,7 @@ import { LocationSheet } from '../../components/location/LocationSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useFilterLabels } from '../filters/use-filter-labels';
 
 /** The search field with the location, then the offline banner. `children` is the tab's filter button. */
@@ -36,7 +37,9 @@ export function FeedToolbar({ children }: { children?: ReactNode }): ReactElemen
             style={[styles.target, styles.search]}
           >
             <Icon name="search" size={20} />
-            <Text color="muted">{t('search.title')}</Text>
+            <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color="muted">
+              {t('search.title')}
+            </Text>
           </Touchable>
           <Touchable
             aria-label={t('feed.changeLocation', { area })}
@@ -44,7 +47,12 @@ export function FeedToolbar({ children }: { children?: ReactNode }): ReactElemen
             style={[styles.target, styles.location]}
           >
             <Icon name="map-pin" size={14} />
-            <Text variant="caption" numberOfLines={1} style={styles.area}>
+            <Text
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="caption"
+              numberOfLines={1}
+              style={styles.area}
+            >
               {area}
             </Text>
           </Touchable>

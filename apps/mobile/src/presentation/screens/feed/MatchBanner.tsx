@@ -12,6 +12,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { SHADOWS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
 import { ThemeContext, THEMES } from '../../theme/theme';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface MatchBannerProps {
   match: SwapMatch;
@@ -38,13 +39,29 @@ export function MatchBanner({ match, onOffer }: MatchBannerProps): ReactElement 
         <Row gap="sm" style={styles.banner}>
           <Thumbnail url={offeredListing.photo} size={52} />
           <Column isFlexible>
-            <Text variant="small" weight="bold" numberOfLines={2}>
+            <Text
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="small"
+              weight="bold"
+              numberOfLines={2}
+            >
               {t(`matches.sellerWishes.${match.sellerWish}`, { name: formatMemberName(match.seller) })}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+            >
               {offeredListing.title}
             </Text>
-            <Text variant="caption" weight="bold" color="primary" numberOfLines={2}>
+            <Text
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              variant="caption"
+              weight="bold"
+              color="primary"
+              numberOfLines={2}
+            >
               {formatTopUp()}
             </Text>
           </Column>

@@ -16,7 +16,7 @@ export function SwipeHint(): ReactElement | null {
   }
   return (
     <FadeInView style={styles.position}>
-      <Notice tone="scrim" icon="move-horizontal" message={t('deck.swipeHint')} />
+      <Notice tone="primary" icon="move-horizontal" message={t('deck.swipeHint')} />
     </FadeInView>
   );
 }

@@ -39,14 +39,14 @@ export function BuyerFooter({ listing, detail }: ListingDetailProps): ReactEleme
         isCompact={canWait}
         isLoading={isOpening}
         onPress={() => openChat(listing.id)}
-        style={(canWait || !canOffer) && styles.growing}
+        style={styles.growing}
       />
       {canOffer && (
         <Button
           {...offerAction}
           variant={canWait ? 'tinted' : 'primary'}
           isCompact={canWait}
-          style={styles.growing}
+          style={canWait ? styles.growing : styles.mainButton}
         />
       )}
       {canWait && (
@@ -64,4 +64,5 @@ export function BuyerFooter({ listing, detail }: ListingDetailProps): ReactEleme
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap' },
   growing: { flexGrow: 1 },
+  mainButton: { flexGrow: 8 },
 });

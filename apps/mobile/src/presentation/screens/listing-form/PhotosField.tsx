@@ -100,7 +100,7 @@ export function PhotosField({
                 ) : (
                   <Icon name={icon} size={hasPhotos ? SIZES.icon : 30} color="primary" />
                 )}
-                <Text variant="label" color="primary">
+                <Text variant="label" color="primary" isCentered style={styles.sourceLabel}>
                   {t(`listingForm.${source}`)}
                 </Text>
               </Touchable>
@@ -128,11 +128,13 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.field,
     borderWidth: 1.5,
     borderColor: colors.primary,
     backgroundColor: colors.card,
   },
   compactSource: { minHeight: SIZES.control, flexDirection: 'row' },
+  sourceLabel: { flexShrink: 1 },
   invalidSource: { borderColor: colors.danger },
 }));

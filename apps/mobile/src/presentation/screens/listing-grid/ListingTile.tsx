@@ -65,7 +65,7 @@ export function ListingTile({ listing }: { listing: GridItem }): ReactElement {
           {hasPriceDropTag && <Tag label={t('favourites.priceDropped')} tone="success" />}
         </Column>
         <Row gap="xs">
-          <Text variant="button" numberOfLines={1} style={styles.price}>
+          <Text variant="button" style={styles.price}>
             {price}
           </Text>
           {listing.mode !== 'cash' && <Icon name={MODE_ICONS.swap} size={SIZES.smallIcon} color="primary" />}

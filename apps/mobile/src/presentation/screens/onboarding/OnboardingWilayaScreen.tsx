@@ -22,6 +22,8 @@ export function OnboardingWilayaScreen({ route }: ScreenProps<'OnboardingWilaya'
   const { formatWilaya } = useFormatters();
   const dispatch = useAppDispatch();
   const [wilaya, setWilaya] = useState<number | null>(null);
+  // The introduction would push the search field and its results under the keyboard.
+  const [isSearching, setIsSearching] = useState(false);
   const { failure } = route.params;
 
   function confirmWilaya(): void {
@@ -32,16 +34,18 @@ export function OnboardingWilayaScreen({ route }: ScreenProps<'OnboardingWilaya'
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={isSearching ? t('wilaya.pickTitle') : undefined} />
       <Column gap="md" isFlexible style={styles.content}>
-        <Column>
-          <Text role="heading" variant="display">
-            {t('wilaya.pickTitle')}
-          </Text>
-          <Text color="muted">{t('onboarding.wilayaReason')}</Text>
-        </Column>
-        {failure && <LocationFailureNotice failure={failure} />}
-        <WilayaList value={wilaya} onChange={setWilaya} />
+        {!isSearching && (
+          <Column>
+            <Text role="heading" variant="display">
+              {t('wilaya.pickTitle')}
+            </Text>
+            <Text color="muted">{t('onboarding.wilayaReason')}</Text>
+          </Column>
+        )}
+        {!isSearching && failure && <LocationFailureNotice failure={failure} />}
+        <WilayaList value={wilaya} onChange={setWilaya} onSearchFocus={() => setIsSearching(true)} />
       </Column>
       <Footer>
         <Button

@@ -5,6 +5,7 @@ import { Wordmark } from '../../components/brand/Wordmark';
 import { useServices } from '../../hooks/use-services';
 import { GRADIENTS } from '../../theme/colors';
 
+/** It has no tagline, because the stored language has not been read yet. */
 export function SplashScreen(): ReactElement {
   const { Gradient } = useServices().components;
   return (
