@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { createCashOffer, joinWaitlist, reserveListing } from '@tebdila/server/test/deal-factory';
-import { createDealScene, formatResult, getAccount, getListing } from '@tebdila/server/test/deal-scene';
+import { createDealFixture, formatResult, getAccount, getListing } from '@tebdila/server/test/deal-fixture';
 import { createListing } from '@tebdila/server/test/listing-factory';
 
 import { getButton, test } from '../support/fixtures';
@@ -28,7 +28,7 @@ async function openConnectedPhone(openPhone, options) {
 }
 
 test('acceptance 3: the Swap tab is disabled on a cash listing', async ({ server, openPhone }) => {
-  const { buyer, listing } = await createDealScene(server, { mode: 'cash' });
+  const { buyer, listing } = await createDealFixture(server, { mode: 'cash' });
   const phone = await openPhone({ user: buyer, route: buildDetailRoute(listing) });
 
   await getButton(phone, 'Make offer').click();
@@ -41,7 +41,7 @@ test('acceptance 4: a swap offer reaches the seller as a notification and a card
   server,
   openPhone,
 }) => {
-  const { seller, buyer, listing } = await createDealScene(server);
+  const { seller, buyer, listing } = await createDealFixture(server);
   await createListing(buyer, { title: 'City bicycle', priceDzd: 30_000 });
   const [sellerPhone, buyerPhone] = await Promise.all([
     openConnectedPhone(openPhone, { user: seller }),
@@ -64,7 +64,7 @@ test('acceptance 5: a counter replaces the offer on the phone of the buyer', asy
   server,
   openPhone,
 }) => {
-  const { seller, buyer, listing } = await createDealScene(server);
+  const { seller, buyer, listing } = await createDealFixture(server);
   const route = buildChatRoute(await createCashOffer(buyer, listing, 35_000));
   const [sellerPhone, buyerPhone] = await Promise.all(
     [seller, buyer].map(user => openPhone({ user, route })),
@@ -81,7 +81,7 @@ test('acceptance 5: a counter replaces the offer on the phone of the buyer', asy
 });
 
 test('acceptance 6: another member joins the waiting list at position 1', async ({ server, openPhone }) => {
-  const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+  const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
   await reserveListing(seller, buyer, listing);
   const phone = await openPhone({ user: otherBuyer, route: buildDetailRoute(listing) });
   await expect(phone.getByText('Reserved', { exact: true }).filter({ visible: true })).toBeVisible();
@@ -95,7 +95,7 @@ test('acceptance 7: a release passes the listing to the waiting member for 24 ho
   server,
   openPhone,
 }) => {
-  const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+  const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
   await reserveListing(seller, buyer, listing);
   await joinWaitlist(otherBuyer, listing);
   const route = buildDetailRoute(listing);
@@ -114,7 +114,7 @@ test('acceptance 7: a release passes the listing to the waiting member for 24 ho
 });
 
 test('acceptance 8: both parties review a sale once', async ({ server, openPhone }) => {
-  const { seller, buyer, listing } = await createDealScene(server);
+  const { seller, buyer, listing } = await createDealFixture(server);
   const route = buildChatRoute(await reserveListing(seller, buyer, listing));
   const [sellerPhone, buyerPhone] = await Promise.all(
     [seller, buyer].map(user => openConnectedPhone(openPhone, { user, route })),

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createConversationWithMembers, sendTextMessage } from '../../test/chat-factory';
 import { createCashOffer } from '../../test/deal-factory';
-import { createDealScene } from '../../test/deal-scene';
+import { createDealFixture } from '../../test/deal-fixture';
 import { createListing, createListingBody } from '../../test/listing-factory';
 import { setUpServer } from '../../test/server-fixture';
 import { createUser } from '../../test/user-factory';
@@ -19,7 +19,7 @@ describe('a request body', () => {
   it.each(['application/json', 'application/x-www-form-urlencoded'])(
     'may be empty with Content-Type %s',
     async contentType => {
-      const { seller, buyer, listing } = await createDealScene(server);
+      const { seller, buyer, listing } = await createDealFixture(server);
       const offer = await createCashOffer(buyer, listing);
 
       const response = await postRawBody(seller, `/offers/${offer.id}/accept`, contentType);
@@ -46,7 +46,7 @@ describe('a request body', () => {
 
 describe('null in a body', () => {
   it('omits the swap terms of a cash offer', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     const terms = { type: 'cash', amountDzd: 40_000, offeredListingIds: null, topUpDzd: null };
 
     const response = await buyer.post('/offers', { listingId: listing.id, ...terms });

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { formatResult } from '../../../test/deal-scene';
+import { formatResult } from '../../../test/deal-fixture';
 import { createImage, postFile, postPhoto, readAudioFixture, uploadPhoto } from '../../../test/media-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser } from '../../../test/user-factory';

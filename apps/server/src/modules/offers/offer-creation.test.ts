@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { getSuccessBody } from '../../../test/api-client';
 import { createCashOffer, createSwapOffer, reserveListing, sellListing } from '../../../test/deal-factory';
 import {
-  createDealScene,
+  createDealFixture,
   formatResult,
   getLastMessage,
   listNotificationTypes,
   markSuspended,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
@@ -18,7 +18,7 @@ const server = await setUpServer();
 
 describe('a cash offer', () => {
   it('is pending for 72 hours', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
 
     const response = await buyer.post('/offers', { listingId: listing.id, type: 'cash', amountDzd: 40_000 });
 
@@ -39,7 +39,7 @@ describe('a cash offer', () => {
   });
 
   it('adds an offer card to the conversation', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
 
     const offer = await createCashOffer(buyer, listing);
 
@@ -51,7 +51,7 @@ describe('a cash offer', () => {
   });
 
   it('notifies the seller', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
 
     await createCashOffer(buyer, listing);
 
@@ -59,7 +59,7 @@ describe('a cash offer', () => {
   });
 
   it('emits offer:update to the seller', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const pendingEvent = waitForEvent(await connectSocket(seller), 'offer:update');
 
     const offer = await createCashOffer(buyer, listing);
@@ -68,7 +68,7 @@ describe('a cash offer', () => {
   });
 
   it('keeps the title and price that the listing had', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     await getSuccessBody(seller.patch(`/listings/${listing.id}`, { title: 'Broken iPhone', priceDzd: 9000 }));
 
@@ -87,7 +87,7 @@ describe('a cash offer', () => {
     [{ amountDzd: 40_000, topUpDzd: 5000 }, '400 invalid_request'],
     [{}, '400 invalid_request'],
   ])('with the terms %j returns %s', async (terms, expectedResult) => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
 
     const response = await buyer.post('/offers', { listingId: listing.id, type: 'cash', ...terms });
 
@@ -97,7 +97,7 @@ describe('a cash offer', () => {
 
 describe('a swap offer', () => {
   it.each([20_000, -20_000, 0])('keeps the top-up %i', async topUpDzd => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
 
     const offer = await createSwapOffer(buyer, listing, [item], topUpDzd);
@@ -110,7 +110,7 @@ describe('a swap offer', () => {
     [3, '201'],
     [4, '400 invalid_request'],
   ])('with %i items returns %s', async (itemCount, expectedResult) => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     const items = await Promise.all(Array.from({ length: itemCount }, () => createListing(buyer)));
 
     const response = await buyer.post('/offers', {
@@ -123,21 +123,21 @@ describe('a swap offer', () => {
   });
 
   it('cannot hold one item twice', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
 
     await expect(createSwapOffer(buyer, listing, [item, item])).rejects.toThrow('invalid_request');
   });
 
   it("cannot hold another member's item", async () => {
-    const { buyer, otherBuyer, listing } = await createDealScene(server);
+    const { buyer, otherBuyer, listing } = await createDealFixture(server);
     const item = await createListing(otherBuyer);
 
     await expect(createSwapOffer(buyer, listing, [item])).rejects.toThrow('offered_item_not_owned');
   });
 
   it('cannot hold a reserved item', async () => {
-    const { buyer, otherBuyer, listing } = await createDealScene(server);
+    const { buyer, otherBuyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
     await reserveListing(buyer, otherBuyer, item);
 
@@ -147,27 +147,27 @@ describe('a swap offer', () => {
 
 describe('POST /offers', () => {
   it('refuses a swap on a cash listing', async () => {
-    const { buyer, listing } = await createDealScene(server, { mode: 'cash' });
+    const { buyer, listing } = await createDealFixture(server, { mode: 'cash' });
     const item = await createListing(buyer);
 
     await expect(createSwapOffer(buyer, listing, [item])).rejects.toThrow('offer_type_not_allowed');
   });
 
   it('refuses cash on a swap listing', async () => {
-    const { buyer, listing } = await createDealScene(server, { mode: 'swap' });
+    const { buyer, listing } = await createDealFixture(server, { mode: 'swap' });
 
     await expect(createCashOffer(buyer, listing)).rejects.toThrow('offer_type_not_allowed');
   });
 
   it('refuses a second pending offer of one buyer', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     await createCashOffer(buyer, listing);
 
     await expect(createCashOffer(buyer, listing)).rejects.toThrow('offer_already_pending');
   });
 
   it("refuses an offer while the seller's counter is pending", async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     await getSuccessBody(seller.post(`/offers/${offer.id}/counter`, { type: 'cash', amountDzd: 43_000 }));
 
@@ -175,13 +175,13 @@ describe('POST /offers', () => {
   });
 
   it('refuses the seller', async () => {
-    const { seller, listing } = await createDealScene(server);
+    const { seller, listing } = await createDealFixture(server);
 
     await expect(createCashOffer(seller, listing)).rejects.toThrow('deal_on_own_listing');
   });
 
   it('refuses a blocked buyer', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     await insertBlockRow(seller, buyer);
 
     await expect(createCashOffer(buyer, listing)).rejects.toThrow('user_blocked');
@@ -191,21 +191,21 @@ describe('POST /offers', () => {
     ['buyer', 'account_suspended'],
     ['seller', 'deal_partner_unavailable'],
   ] as const)('refuses when the %s is suspended', async (role, expectedCode) => {
-    const scene = await createDealScene(server);
-    await markSuspended(scene[role]);
+    const fixture = await createDealFixture(server);
+    await markSuspended(fixture[role]);
 
-    await expect(createCashOffer(scene.buyer, scene.listing)).rejects.toThrow(expectedCode);
+    await expect(createCashOffer(fixture.buyer, fixture.listing)).rejects.toThrow(expectedCode);
   });
 
   it('allows an offer on a reserved listing', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await reserveListing(seller, buyer, listing);
 
     expect(await createCashOffer(otherBuyer, listing)).toMatchObject({ status: 'pending' });
   });
 
   it('refuses an offer on a sold listing', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await sellListing(seller, buyer, listing);
 
     await expect(createCashOffer(otherBuyer, listing)).rejects.toThrow('listing_closed');
@@ -218,7 +218,7 @@ describe('POST /offers', () => {
   });
 
   it('refuses the 61st offer in an hour', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     await server.consumeQuota('offers', buyer.id, 60);
 
     await expect(createCashOffer(buyer, listing)).rejects.toThrow('rate_limited');

@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { getItemIds, getSuccessBody } from '../../../test/api-client';
 import { createCashOffer, reserveListing } from '../../../test/deal-factory';
 import {
-  createDealScene,
+  createDealFixture,
   formatResult,
   getLastMessage,
   getOfferStatus,
   listNotificationTypes,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 
@@ -16,9 +16,9 @@ const server = await setUpServer();
 
 const COUNTER_TERMS = { type: 'cash', amountDzd: 43_000 };
 
-async function createOfferScene(listingOverrides = {}) {
-  const scene = await createDealScene(server, listingOverrides);
-  return { ...scene, offer: await createCashOffer(scene.buyer, scene.listing) };
+async function createOfferFixture(listingOverrides = {}) {
+  const fixture = await createDealFixture(server, listingOverrides);
+  return { ...fixture, offer: await createCashOffer(fixture.buyer, fixture.listing) };
 }
 
 describe('an action on a pending offer of the buyer', () => {
@@ -29,9 +29,9 @@ describe('an action on a pending offer of the buyer', () => {
     ['withdraw', 'seller', '403 forbidden'],
     ['accept', 'otherBuyer', '404 offer_not_found'],
   ] as const)('%s by the %s returns %s', async (action, role, expectedResult) => {
-    const scene = await createOfferScene();
+    const fixture = await createOfferFixture();
 
-    const response = await scene[role].post(`/offers/${scene.offer.id}/${action}`, COUNTER_TERMS);
+    const response = await fixture[role].post(`/offers/${fixture.offer.id}/${action}`, COUNTER_TERMS);
 
     expect(formatResult(response)).toBe(expectedResult);
   });
@@ -43,8 +43,8 @@ describe.each([
   { action: 'withdraw', actor: 'buyer', recipient: 'seller', status: 'withdrawn', code: 'offer_withdrawn' },
 ] as const)('POST /offers/:id/$action', ({ action, actor, recipient, status, code }) => {
   async function answerOffer() {
-    const scene = await createOfferScene();
-    return { ...scene, response: await scene[actor].post(`/offers/${scene.offer.id}/${action}`) };
+    const fixture = await createOfferFixture();
+    return { ...fixture, response: await fixture[actor].post(`/offers/${fixture.offer.id}/${action}`) };
   }
 
   it(`sets the status to ${status}`, async () => {
@@ -54,25 +54,25 @@ describe.each([
   });
 
   it(`stores a system message from the ${actor}`, async () => {
-    const scene = await answerOffer();
+    const fixture = await answerOffer();
 
-    expect(await getLastMessage(server, scene.offer)).toMatchObject({
+    expect(await getLastMessage(server, fixture.offer)).toMatchObject({
       type: 'system',
-      senderId: scene[actor].id,
+      senderId: fixture[actor].id,
       payload: { code },
     });
   });
 
   it(`notifies the ${recipient}`, async () => {
-    const scene = await answerOffer();
+    const fixture = await answerOffer();
 
-    expect(await listNotificationTypes(scene[recipient])).toContain(code);
+    expect(await listNotificationTypes(fixture[recipient])).toContain(code);
   });
 
   it('returns 409 when it is repeated', async () => {
-    const scene = await answerOffer();
+    const fixture = await answerOffer();
 
-    const response = await scene[actor].post(`/offers/${scene.offer.id}/${action}`);
+    const response = await fixture[actor].post(`/offers/${fixture.offer.id}/${action}`);
 
     expect(formatResult(response)).toBe('409 offer_not_pending');
   });
@@ -80,7 +80,7 @@ describe.each([
 
 describe('POST /offers/:id/counter', () => {
   it('sets the parent to countered', async () => {
-    const { seller, offer } = await createOfferScene();
+    const { seller, offer } = await createOfferFixture();
 
     await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
 
@@ -88,7 +88,7 @@ describe('POST /offers/:id/counter', () => {
   });
 
   it('creates a pending offer from the other party with its own 72 hours', async () => {
-    const { seller, buyer, offer } = await createOfferScene();
+    const { seller, buyer, offer } = await createOfferFixture();
     await server.advanceClock({ hours: 10 });
 
     const response = await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
@@ -104,7 +104,7 @@ describe('POST /offers/:id/counter', () => {
   });
 
   it('notifies the author of the parent', async () => {
-    const { seller, buyer, offer } = await createOfferScene();
+    const { seller, buyer, offer } = await createOfferFixture();
 
     await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
 
@@ -115,10 +115,10 @@ describe('POST /offers/:id/counter', () => {
     ['buyer', '201'],
     ['seller', '400 offered_item_not_owned'],
   ] as const)('by the seller with an item of the %s returns %s', async (ownerRole, expectedResult) => {
-    const scene = await createOfferScene();
-    const item = await createListing(scene[ownerRole]);
+    const fixture = await createOfferFixture();
+    const item = await createListing(fixture[ownerRole]);
 
-    const response = await scene.seller.post(`/offers/${scene.offer.id}/counter`, {
+    const response = await fixture.seller.post(`/offers/${fixture.offer.id}/counter`, {
       type: 'swap',
       offeredListingIds: [item.id],
     });
@@ -127,7 +127,7 @@ describe('POST /offers/:id/counter', () => {
   });
 
   it('by the seller keeps the sign of the top-up', async () => {
-    const { seller, buyer, offer } = await createOfferScene();
+    const { seller, buyer, offer } = await createOfferFixture();
     const item = await createListing(buyer);
     const terms = { type: 'swap', offeredListingIds: [item.id], topUpDzd: 20_000 };
 
@@ -137,7 +137,7 @@ describe('POST /offers/:id/counter', () => {
   });
 
   it('counts against the limit of 60 offers an hour', async () => {
-    const { seller, offer } = await createOfferScene();
+    const { seller, offer } = await createOfferFixture();
     await server.consumeQuota('offers', seller.id, 60);
 
     const response = await seller.post(`/offers/${offer.id}/counter`, COUNTER_TERMS);
@@ -146,7 +146,7 @@ describe('POST /offers/:id/counter', () => {
   });
 
   it('leaves the parent pending when the mode refuses the new type', async () => {
-    const { seller, buyer, offer } = await createOfferScene({ mode: 'cash' });
+    const { seller, buyer, offer } = await createOfferFixture({ mode: 'cash' });
     const item = await createListing(buyer);
 
     await seller.post(`/offers/${offer.id}/counter`, { type: 'swap', offeredListingIds: [item.id] });
@@ -160,7 +160,7 @@ describe('an offer on a listing that is reserved for another buyer', () => {
     ['counter', 'countered'],
     ['decline', 'declined'],
   ])('allows the action %s', async (action, expectedStatus) => {
-    const { seller, otherBuyer, listing, offer } = await createOfferScene();
+    const { seller, otherBuyer, listing, offer } = await createOfferFixture();
     await reserveListing(seller, otherBuyer, listing);
 
     await seller.post(`/offers/${offer.id}/${action}`, COUNTER_TERMS);
@@ -170,35 +170,35 @@ describe('an offer on a listing that is reserved for another buyer', () => {
 });
 
 describe('lists of offers', () => {
-  async function createCounteredScene() {
-    const scene = await createOfferScene();
+  async function createCounteredFixture() {
+    const fixture = await createOfferFixture();
     const counter = await getSuccessBody(
-      scene.seller.post(`/offers/${scene.offer.id}/counter`, COUNTER_TERMS),
+      fixture.seller.post(`/offers/${fixture.offer.id}/counter`, COUNTER_TERMS),
     );
-    return { ...scene, counter };
+    return { ...fixture, counter };
   }
 
   it("puts a counter among the buyer's received offers", async () => {
-    const { buyer, counter } = await createCounteredScene();
+    const { buyer, counter } = await createCounteredFixture();
 
     expect(getItemIds(await buyer.get('/offers?direction=received'))).toEqual([counter.id]);
   });
 
   it("keeps a countered offer among the buyer's sent offers", async () => {
-    const { buyer, offer } = await createCounteredScene();
+    const { buyer, offer } = await createCounteredFixture();
 
     expect(getItemIds(await buyer.get('/offers?direction=sent'))).toEqual([offer.id]);
   });
 
   it('gives the history of one buyer, latest first', async () => {
-    const { seller, otherBuyer, listing, offer, counter } = await createCounteredScene();
+    const { seller, otherBuyer, listing, offer, counter } = await createCounteredFixture();
     await createCashOffer(otherBuyer, listing);
 
     expect(getItemIds(await seller.get(`/offers/${offer.id}/history`))).toEqual([counter.id, offer.id]);
   });
 
   it.each(['', '/history'])('hides GET /offers/:id%s from a third member', async suffix => {
-    const { otherBuyer, offer } = await createOfferScene();
+    const { otherBuyer, offer } = await createOfferFixture();
 
     expect(formatResult(await otherBuyer.get(`/offers/${offer.id}${suffix}`))).toBe('404 offer_not_found');
   });

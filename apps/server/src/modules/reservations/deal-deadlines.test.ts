@@ -2,15 +2,15 @@ import { describe, expect, it } from 'vitest';
 
 import { acceptOffer, createCashOffer, joinWaitlist, reserveManually } from '../../../test/deal-factory';
 import {
-  createDealScene,
-  createReservedScene,
+  createDealFixture,
+  createReservedFixture,
   formatResult,
   getAccount,
   getLastMessage,
   getListing,
   getOfferStatus,
   listNotificationTypes,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { setUpServer } from '../../../test/server-fixture';
 
 const server = await setUpServer();
@@ -20,7 +20,7 @@ describe('an offer', () => {
     [-1, '200'],
     [0, '409 offer_expired'],
   ])('accepted at 72 hours plus %i ms returns %s without any job', async (milliseconds, expectedResult) => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     await server.advanceClock({ hours: 72, milliseconds });
 
@@ -28,7 +28,7 @@ describe('an offer', () => {
   });
 
   it('reads as expired before its job has run', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
 
     await server.advanceClock({ hours: 72 });
@@ -37,7 +37,7 @@ describe('an offer', () => {
   });
 
   it('allows a new offer once overdue, before its job has run', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     await createCashOffer(buyer, listing);
     await server.advanceClock({ hours: 72 });
 
@@ -45,7 +45,7 @@ describe('an offer', () => {
   });
 
   it('expires through a job that survives a restart', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     await server.restartServer();
 
@@ -59,7 +59,7 @@ describe('an offer', () => {
   });
 
   it('expires once when concurrent sweeps precede its job', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
     await createCashOffer(buyer, listing);
     await server.advanceClock({ hours: 72 });
 
@@ -75,7 +75,7 @@ describe('a reservation', () => {
     [-1, 'reserved'],
     [0, 'active'],
   ])('at 72 hours plus %i ms leaves the listing %s', async (milliseconds, expectedStatus) => {
-    const { seller, listing } = await createReservedScene(server);
+    const { seller, listing } = await createReservedFixture(server);
 
     await server.runDueJobsAfter({ hours: 72, milliseconds });
 
@@ -86,14 +86,14 @@ describe('a reservation', () => {
     [-1, '200'],
     [0, '409 reservation_closed'],
   ])('completed at 72 hours plus %i ms returns %s without any job', async (milliseconds, expectedResult) => {
-    const { seller, reservation } = await createReservedScene(server);
+    const { seller, reservation } = await createReservedFixture(server);
     await server.advanceClock({ hours: 72, milliseconds });
 
     expect(formatResult(await seller.post(`/reservations/${reservation.id}/complete`))).toBe(expectedResult);
   });
 
   it('lapses through the sweep when its job does not run', async () => {
-    const { seller, listing } = await createReservedScene(server);
+    const { seller, listing } = await createReservedFixture(server);
     await server.advanceClock({ hours: 72 });
 
     await server.runScheduledJobs();
@@ -102,23 +102,23 @@ describe('a reservation', () => {
   });
 
   it.each(['seller', 'buyer'] as const)('lapses without a cancelled deal for the %s', async role => {
-    const scene = await createReservedScene(server);
+    const fixture = await createReservedFixture(server);
 
     await server.runDueJobsAfter({ hours: 72 });
 
-    expect(await getAccount(scene[role])).toMatchObject({ cancelledDeals: 0 });
+    expect(await getAccount(fixture[role])).toMatchObject({ cancelledDeals: 0 });
   });
 
   it.each(['seller', 'buyer'] as const)('notifies the %s of its lapse', async role => {
-    const scene = await createReservedScene(server);
+    const fixture = await createReservedFixture(server);
 
     await server.runDueJobsAfter({ hours: 72 });
 
-    expect(await listNotificationTypes(scene[role])).toContain('reservation_lapsed');
+    expect(await listNotificationTypes(fixture[role])).toContain('reservation_lapsed');
   });
 
   it('gives the next holder 24 hours from a late promotion', async () => {
-    const { seller, otherBuyer, listing } = await createReservedScene(server);
+    const { seller, otherBuyer, listing } = await createReservedFixture(server);
     await joinWaitlist(otherBuyer, listing);
 
     await server.runDueJobsAfter({ hours: 77 });
@@ -135,7 +135,7 @@ describe('a reservation', () => {
   ])(
     'from the waiting list at 24 hours plus %i ms leaves the listing %s',
     async (milliseconds, expectedStatus) => {
-      const { seller, otherBuyer, listing, reservation } = await createReservedScene(server);
+      const { seller, otherBuyer, listing, reservation } = await createReservedFixture(server);
       await joinWaitlist(otherBuyer, listing);
       await seller.post(`/reservations/${reservation.id}/release`);
 
@@ -146,7 +146,7 @@ describe('a reservation', () => {
   );
 
   it('ignores its first deadline after an accepted offer restarts it', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const { offer } = await reserveManually(seller, buyer, listing);
     await server.advanceClock({ hours: 24 });
     await acceptOffer(seller, offer);
@@ -157,11 +157,11 @@ describe('a reservation', () => {
   });
 
   it.each(['seller', 'buyer'] as const)('reminds the %s 12 hours before its lapse', async role => {
-    const scene = await createReservedScene(server);
+    const fixture = await createReservedFixture(server);
 
     await server.runDueJobsAfter({ hours: 60 });
 
-    expect(await listNotificationTypes(scene[role])).toContain('reservation_reminder');
+    expect(await listNotificationTypes(fixture[role])).toContain('reservation_reminder');
   });
 
   it.each([
@@ -170,7 +170,7 @@ describe('a reservation', () => {
   ])(
     'at 60 hours plus %i ms has sent %j after the sweep and the job',
     async (milliseconds, expectedTypes) => {
-      const { buyer } = await createReservedScene(server);
+      const { buyer } = await createReservedFixture(server);
 
       await server.runAllJobsAfter({ hours: 60, milliseconds });
 

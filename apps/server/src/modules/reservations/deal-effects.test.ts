@@ -8,12 +8,12 @@ import {
   reserveListing,
 } from '../../../test/deal-factory';
 import {
-  createDealScene,
+  createDealFixture,
   getAccount,
   getListing,
   getOfferStatus,
   listNotificationTypes,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { runInTransaction } from '../../database/transaction';
@@ -23,7 +23,7 @@ const server = await setUpServer();
 
 describe('deleting a listing', () => {
   it('closes its waiting list without a promotion', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await reserveListing(seller, buyer, listing);
     await joinWaitlist(otherBuyer, listing);
 
@@ -33,7 +33,7 @@ describe('deleting a listing', () => {
   });
 
   it('frees the target of the swap that had reserved it', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
     await acceptOffer(seller, await createSwapOffer(buyer, listing, [item]));
 
@@ -45,7 +45,7 @@ describe('deleting a listing', () => {
 
 describe('closeDealsOfListing', () => {
   it('cancels the reservation instead of releasing it when the cause is moderation', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const reservation = await reserveListing(seller, buyer, listing);
 
     await runInTransaction(server.context, transaction =>
@@ -64,7 +64,7 @@ describe('closeDealsBetweenUsers', () => {
   }
 
   it('withdraws only the offers between the two members', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     const otherOffer = await createCashOffer(otherBuyer, listing);
 
@@ -75,7 +75,7 @@ describe('closeDealsBetweenUsers', () => {
   });
 
   it("removes one member from the other's waiting lists", async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await reserveListing(seller, buyer, listing);
     await joinWaitlist(otherBuyer, listing);
 
@@ -87,12 +87,12 @@ describe('closeDealsBetweenUsers', () => {
 
 describe('closeDealsOfUser', () => {
   async function closeDealsOf(role: 'seller' | 'buyer' | 'otherBuyer') {
-    const scene = await createDealScene(server);
-    const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
-    const otherOffer = await createCashOffer(scene.otherBuyer, scene.listing);
-    await joinWaitlist(scene.otherBuyer, scene.listing);
-    await runInTransaction(server.context, transaction => closeDealsOfUser(transaction, scene[role].id));
-    return { ...scene, reservation, otherOffer };
+    const fixture = await createDealFixture(server);
+    const reservation = await reserveListing(fixture.seller, fixture.buyer, fixture.listing);
+    const otherOffer = await createCashOffer(fixture.otherBuyer, fixture.listing);
+    await joinWaitlist(fixture.otherBuyer, fixture.listing);
+    await runInTransaction(server.context, transaction => closeDealsOfUser(transaction, fixture[role].id));
+    return { ...fixture, reservation, otherOffer };
   }
 
   it.each(['seller', 'otherBuyer'] as const)('withdraws the pending offers of the %s', async role => {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { createUsers } from '../../../test/deal-fixture';
 import { listViolatedDealInvariants } from '../../../test/deal-invariants';
-import { createUsers } from '../../../test/deal-scene';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 

@@ -2,26 +2,28 @@ import { afterEach, expect, it, onTestFinished } from 'vitest';
 
 import { createCashOffer, createSwapOffer, reserveListing, sellListing } from '../../../test/deal-factory';
 import {
-  createDealScene,
+  createDealFixture,
   createUsers,
   formatResult,
   getAccount,
   getOfferStatus,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 
 const server = await setUpServer();
 
-/** Each race between two requests runs on this many independent scenes at once. */
-const SCENE_COUNT = 4;
+/** Each race between two requests runs on this many independent fixtures at once. */
+const FIXTURE_COUNT = 4;
 
 async function collectSortedResults(requests: ReturnType<typeof server.visitor.get>[]) {
   return (await Promise.all(requests)).map(formatResult).sort();
 }
 
-function runOnScenes(race: (scene: Awaited<ReturnType<typeof createDealScene>>) => Promise<void>) {
-  return Promise.all(Array.from({ length: SCENE_COUNT }, async () => race(await createDealScene(server))));
+function runOnFixtures(race: (fixture: Awaited<ReturnType<typeof createDealFixture>>) => Promise<void>) {
+  return Promise.all(
+    Array.from({ length: FIXTURE_COUNT }, async () => race(await createDealFixture(server))),
+  );
 }
 
 async function beginTransaction() {
@@ -43,7 +45,7 @@ afterEach(() => {
 });
 
 it('accepts one of 20 offers on one listing', async () => {
-  const { seller, listing } = await createDealScene(server);
+  const { seller, listing } = await createDealFixture(server);
   const buyers = await createUsers(server, 20);
   const offers = await Promise.all(buyers.map(buyer => createCashOffer(buyer, listing)));
 
@@ -53,7 +55,7 @@ it('accepts one of 20 offers on one listing', async () => {
 });
 
 it('lets one of two sellers accept the same offered item', () =>
-  runOnScenes(async ({ seller, buyer, otherBuyer: otherSeller, listing }) => {
+  runOnFixtures(async ({ seller, buyer, otherBuyer: otherSeller, listing }) => {
     const item = await createListing(buyer);
     const offer = await createSwapOffer(buyer, listing, [item]);
     const otherOffer = await createSwapOffer(buyer, await createListing(otherSeller), [item]);
@@ -67,7 +69,7 @@ it('lets one of two sellers accept the same offered item', () =>
   }));
 
 it("lets one of two members accept a swap for the other's listing", () =>
-  runOnScenes(async ({ seller, buyer, listing }) => {
+  runOnFixtures(async ({ seller, buyer, listing }) => {
     const item = await createListing(buyer);
     const offer = await createSwapOffer(buyer, listing, [item]);
     const reverseOffer = await createSwapOffer(seller, item, [listing]);
@@ -81,7 +83,7 @@ it("lets one of two members accept a swap for the other's listing", () =>
   }));
 
 it('applies either an acceptance or a withdrawal', () =>
-  runOnScenes(async ({ seller, buyer, listing }) => {
+  runOnFixtures(async ({ seller, buyer, listing }) => {
     const offer = await createCashOffer(buyer, listing);
 
     const results = await collectSortedResults([
@@ -93,7 +95,7 @@ it('applies either an acceptance or a withdrawal', () =>
   }));
 
 it('applies either a sale or a release', () =>
-  runOnScenes(async ({ seller, buyer, listing }) => {
+  runOnFixtures(async ({ seller, buyer, listing }) => {
     const { id } = await reserveListing(seller, buyer, listing);
 
     const results = await collectSortedResults([
@@ -105,7 +107,7 @@ it('applies either a sale or a release', () =>
   }));
 
 it('stores one of two identical offers', () =>
-  runOnScenes(async ({ buyer, listing }) => {
+  runOnFixtures(async ({ buyer, listing }) => {
     const body = { listingId: listing.id, type: 'cash', amountDzd: 40_000 };
 
     const results = await collectSortedResults([buyer.post('/offers', body), buyer.post('/offers', body)]);
@@ -114,7 +116,7 @@ it('stores one of two identical offers', () =>
   }));
 
 it('stores one of two reviews by the same side', () =>
-  runOnScenes(async ({ seller, buyer, listing }) => {
+  runOnFixtures(async ({ seller, buyer, listing }) => {
     await sellListing(seller, buyer, listing);
     const body = { listingId: listing.id, stars: 5 };
 
@@ -125,7 +127,7 @@ it('stores one of two reviews by the same side', () =>
   }));
 
 it('counts two opposite sales between the same members', () =>
-  runOnScenes(async ({ seller, buyer, listing }) => {
+  runOnFixtures(async ({ seller, buyer, listing }) => {
     const sale = await reserveListing(seller, buyer, listing);
     const oppositeSale = await reserveListing(buyer, seller, await createListing(buyer));
 
@@ -138,7 +140,7 @@ it('counts two opposite sales between the same members', () =>
   }));
 
 it('deletes two listings that are offered for each other', () =>
-  runOnScenes(async ({ seller, buyer, listing }) => {
+  runOnFixtures(async ({ seller, buyer, listing }) => {
     const item = await createListing(buyer);
     await createSwapOffer(buyer, listing, [item]);
     await createSwapOffer(seller, item, [listing]);
@@ -152,7 +154,7 @@ it('deletes two listings that are offered for each other', () =>
   }));
 
 it('withdraws an offer that commits while the deletion of its item waits for the lock', async () => {
-  const { buyer, listing } = await createDealScene(server);
+  const { buyer, listing } = await createDealFixture(server);
   const item = await createListing(buyer);
   const lockHolder = await beginTransaction();
   await lockHolder.query('SELECT FROM listings WHERE id = $1 FOR NO KEY UPDATE', [item.id]);
@@ -168,7 +170,7 @@ it('withdraws an offer that commits while the deletion of its item waits for the
 });
 
 it('completes a sale while a batch of chat messages locks its conversations in id order', async () => {
-  const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+  const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
   const reservation = await reserveListing(seller, buyer, listing);
   const otherOffer = await createCashOffer(otherBuyer, listing);
   const lockQuery = 'SELECT FROM conversations WHERE id = $1 FOR NO KEY UPDATE';
@@ -184,7 +186,7 @@ it('completes a sale while a batch of chat messages locks its conversations in i
 });
 
 it('fills positions 1 to 20 from 30 simultaneous joins', async () => {
-  const { seller, buyer, listing } = await createDealScene(server);
+  const { seller, buyer, listing } = await createDealFixture(server);
   await reserveListing(seller, buyer, listing);
   const members = await createUsers(server, 30);
 

@@ -10,29 +10,29 @@ import {
   sellListing,
 } from '../../../test/deal-factory';
 import {
-  createDealScene,
-  createReservedScene,
+  createDealFixture,
+  createReservedFixture,
   formatResult,
   getAccount,
   getLastMessage,
   getListing,
   getOfferStatus,
   listNotificationTypes,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser } from '../../../test/user-factory';
 
 const server = await setUpServer();
 
-async function createReservedSwapScene() {
-  const scene = await createDealScene(server);
-  const item = await createListing(scene.buyer);
+async function createReservedSwapFixture() {
+  const fixture = await createDealFixture(server);
+  const item = await createListing(fixture.buyer);
   const reservation = await acceptOffer(
-    scene.seller,
-    await createSwapOffer(scene.buyer, scene.listing, [item]),
+    fixture.seller,
+    await createSwapOffer(fixture.buyer, fixture.listing, [item]),
   );
-  return { ...scene, item, path: `/reservations/${reservation.id}` };
+  return { ...fixture, item, path: `/reservations/${reservation.id}` };
 }
 
 describe('an action on the reservation of an accepted offer', () => {
@@ -42,9 +42,9 @@ describe('an action on the reservation of an accepted offer', () => {
     ['decline', 'buyer', '409 reservation_agreed'],
     ['release', 'otherBuyer', '404 reservation_not_found'],
   ] as const)('%s by the %s returns %s', async (action, role, expectedResult) => {
-    const scene = await createReservedScene(server);
+    const fixture = await createReservedFixture(server);
 
-    expect(formatResult(await scene[role].post(`${scene.path}/${action}`))).toBe(expectedResult);
+    expect(formatResult(await fixture[role].post(`${fixture.path}/${action}`))).toBe(expectedResult);
   });
 
   const EVENT_CODES = [
@@ -53,7 +53,7 @@ describe('an action on the reservation of an accepted offer', () => {
   ];
 
   it.each(EVENT_CODES)('%s stores the system message %s', async (action, code) => {
-    const { seller, reservation, path } = await createReservedScene(server);
+    const { seller, reservation, path } = await createReservedFixture(server);
 
     await seller.post(`${path}/${action}`);
 
@@ -65,7 +65,7 @@ describe('an action on the reservation of an accepted offer', () => {
   });
 
   it.each(EVENT_CODES)('%s sends the other party the notification %s', async (action, code) => {
-    const { seller, buyer, path } = await createReservedScene(server);
+    const { seller, buyer, path } = await createReservedFixture(server);
 
     await seller.post(`${path}/${action}`);
 
@@ -75,7 +75,7 @@ describe('an action on the reservation of an accepted offer', () => {
 
 describe('POST /reservations/:id/release', () => {
   it('returns the listing to active when nobody is waiting', async () => {
-    const { seller, listing, path } = await createReservedScene(server);
+    const { seller, listing, path } = await createReservedFixture(server);
 
     await seller.post(`${path}/release`);
 
@@ -90,16 +90,16 @@ describe('POST /reservations/:id/release', () => {
     ['seller', [1, 0]],
     ['buyer', [0, 1]],
   ] as const)('counts as a cancelled deal for the %s who releases', async (role, expectedCounts) => {
-    const scene = await createReservedScene(server);
+    const fixture = await createReservedFixture(server);
 
-    await scene[role].post(`${scene.path}/release`);
+    await fixture[role].post(`${fixture.path}/release`);
 
-    const accounts = [await getAccount(scene.seller), await getAccount(scene.buyer)];
+    const accounts = [await getAccount(fixture.seller), await getAccount(fixture.buyer)];
     expect(accounts.map(account => account.cancelledDeals)).toEqual(expectedCounts);
   });
 
   it('does not release the next holder when it is repeated', async () => {
-    const { seller, otherBuyer, listing, path } = await createReservedScene(server);
+    const { seller, otherBuyer, listing, path } = await createReservedFixture(server);
     await joinWaitlist(otherBuyer, listing);
     await seller.post(`${path}/release`);
 
@@ -110,7 +110,7 @@ describe('POST /reservations/:id/release', () => {
   });
 
   it('frees each item of a swap to its own waiting list', async () => {
-    const { seller, buyer, otherBuyer, listing, item, path } = await createReservedSwapScene();
+    const { seller, buyer, otherBuyer, listing, item, path } = await createReservedSwapFixture();
     await joinWaitlist(otherBuyer, item);
 
     await seller.post(`${path}/release`);
@@ -122,10 +122,10 @@ describe('POST /reservations/:id/release', () => {
 
 describe('POST /reservations/:id/decline', () => {
   async function declineManualReservation() {
-    const scene = await createDealScene(server);
-    const { reservation } = await reserveManually(scene.seller, scene.buyer, scene.listing);
-    await getSuccessBody(scene.buyer.post(`/reservations/${reservation.id}/decline`));
-    return scene;
+    const fixture = await createDealFixture(server);
+    const { reservation } = await reserveManually(fixture.seller, fixture.buyer, fixture.listing);
+    await getSuccessBody(fixture.buyer.post(`/reservations/${reservation.id}/decline`));
+    return fixture;
   }
 
   it('returns the listing to active', async () => {
@@ -149,7 +149,7 @@ describe('POST /reservations/:id/decline', () => {
 
 describe('POST /reservations/:id/complete', () => {
   it('marks every item of a swap sold', async () => {
-    const { seller, buyer, listing, item, path } = await createReservedSwapScene();
+    const { seller, buyer, listing, item, path } = await createReservedSwapFixture();
 
     await seller.post(`${path}/complete`);
 
@@ -158,24 +158,24 @@ describe('POST /reservations/:id/complete', () => {
   });
 
   it.each(['seller', 'buyer'] as const)('counts a swap as one completed deal for the %s', async role => {
-    const scene = await createReservedSwapScene();
+    const fixture = await createReservedSwapFixture();
 
-    await scene.seller.post(`${scene.path}/complete`);
+    await fixture.seller.post(`${fixture.path}/complete`);
 
-    expect(await getAccount(scene[role])).toMatchObject({ completedDeals: 1 });
+    expect(await getAccount(fixture[role])).toMatchObject({ completedDeals: 1 });
   });
 
   it.each(['listing', 'item'] as const)("declines the other offers on the swap's %s", async itemName => {
-    const scene = await createReservedSwapScene();
-    const otherOffer = await createCashOffer(scene.otherBuyer, scene[itemName]);
+    const fixture = await createReservedSwapFixture();
+    const otherOffer = await createCashOffer(fixture.otherBuyer, fixture[itemName]);
 
-    await scene.seller.post(`${scene.path}/complete`);
+    await fixture.seller.post(`${fixture.path}/complete`);
 
-    expect(await getOfferStatus(scene.otherBuyer, otherOffer)).toBe('declined');
+    expect(await getOfferStatus(fixture.otherBuyer, otherOffer)).toBe('declined');
   });
 
   it('withdraws the swap offers that include the sold item', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     const swapOffer = await createSwapOffer(seller, await createListing(otherBuyer), [listing]);
 
     await sellListing(seller, buyer, listing);
@@ -184,7 +184,7 @@ describe('POST /reservations/:id/complete', () => {
   });
 
   it('clears the waiting list', async () => {
-    const { seller, otherBuyer, listing, path } = await createReservedScene(server);
+    const { seller, otherBuyer, listing, path } = await createReservedFixture(server);
     await joinWaitlist(otherBuyer, listing);
 
     await seller.post(`${path}/complete`);
@@ -193,7 +193,7 @@ describe('POST /reservations/:id/complete', () => {
   });
 
   it('notifies the waiting members', async () => {
-    const { seller, otherBuyer, listing, path } = await createReservedScene(server);
+    const { seller, otherBuyer, listing, path } = await createReservedFixture(server);
     await joinWaitlist(otherBuyer, listing);
 
     await seller.post(`${path}/complete`);
@@ -207,7 +207,7 @@ describe('the reliability level after a sale', () => {
     [1, 'new'],
     [2, 'high'],
   ])('of a member with %i earlier deals is %s', async (completedDeals, expectedLevel) => {
-    const { seller, listing } = await createDealScene(server);
+    const { seller, listing } = await createDealFixture(server);
     const buyer = await createUser(server, { completedDeals });
 
     await sellListing(seller, buyer, listing);

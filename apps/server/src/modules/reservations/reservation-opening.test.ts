@@ -9,13 +9,13 @@ import {
   reserveManually,
 } from '../../../test/deal-factory';
 import {
-  createDealScene,
+  createDealFixture,
   formatResult,
   getListing,
   getOfferStatus,
   listNotificationTypes,
   markSuspended,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
@@ -25,7 +25,7 @@ const server = await setUpServer();
 
 describe('accepting an offer', () => {
   it('reserves the listing for the buyer for 72 hours', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
 
     await reserveListing(seller, buyer, listing);
 
@@ -37,7 +37,7 @@ describe('accepting an offer', () => {
   });
 
   it("reserves for the buyer when the buyer accepts the seller's counter", async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     const counter = await getSuccessBody(
       seller.post(`/offers/${offer.id}/counter`, { type: 'cash', amountDzd: 43_000 }),
@@ -49,7 +49,7 @@ describe('accepting an offer', () => {
   });
 
   it('hides the holder from other members', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await reserveListing(seller, buyer, listing);
 
     const { reservedFor, reservationId, reservation } = await getListing(otherBuyer, listing);
@@ -58,7 +58,7 @@ describe('accepting an offer', () => {
   });
 
   it('leaves the other offers pending', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     const otherOffer = await createCashOffer(otherBuyer, listing);
 
     await reserveListing(seller, buyer, listing);
@@ -67,7 +67,7 @@ describe('accepting an offer', () => {
   });
 
   it('emits listing:update to the other buyers', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await createCashOffer(otherBuyer, listing);
     const pendingEvent = waitForEvent(await connectSocket(otherBuyer), 'listing:update');
 
@@ -77,17 +77,17 @@ describe('accepting an offer', () => {
   });
 
   it.each(['buyer', 'otherBuyer'] as const)('is refused for the %s once an offer is accepted', async role => {
-    const scene = await createDealScene(server);
-    await reserveListing(scene.seller, scene.buyer, scene.listing);
-    const secondOffer = await createCashOffer(scene[role], scene.listing);
+    const fixture = await createDealFixture(server);
+    await reserveListing(fixture.seller, fixture.buyer, fixture.listing);
+    const secondOffer = await createCashOffer(fixture[role], fixture.listing);
 
-    const response = await scene.seller.post(`/offers/${secondOffer.id}/accept`);
+    const response = await fixture.seller.post(`/offers/${secondOffer.id}/accept`);
 
     expect(formatResult(response)).toBe('409 listing_reserved');
   });
 
   it('restarts the reservation of a holder who has no accepted offer', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const { offer, reservation } = await reserveManually(seller, buyer, listing);
     await server.advanceClock({ hours: 10 });
 
@@ -99,7 +99,7 @@ describe('accepting an offer', () => {
   });
 
   it('is refused when the buyer is suspended', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const offer = await createCashOffer(buyer, listing);
     await markSuspended(buyer);
 
@@ -109,7 +109,7 @@ describe('accepting an offer', () => {
 
 describe('accepting a swap', () => {
   it('reserves the offered item for the seller', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
 
     const reservation = await acceptOffer(seller, await createSwapOffer(buyer, listing, [item]));
@@ -122,7 +122,7 @@ describe('accepting a swap', () => {
   });
 
   it('is refused while an offered item is reserved', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
     const offer = await createSwapOffer(buyer, listing, [item]);
     await reserveListing(buyer, otherBuyer, item);
@@ -134,14 +134,14 @@ describe('accepting a swap', () => {
 });
 
 describe('POST /listings/:id/reservations', () => {
-  async function createInterestScene() {
-    const scene = await createDealScene(server);
-    await createCashOffer(scene.buyer, scene.listing);
-    return { ...scene, path: `/listings/${scene.listing.id}/reservations` };
+  async function createInterestFixture() {
+    const fixture = await createDealFixture(server);
+    await createCashOffer(fixture.buyer, fixture.listing);
+    return { ...fixture, path: `/listings/${fixture.listing.id}/reservations` };
   }
 
   it('reserves for 72 hours', async () => {
-    const { seller, buyer, path } = await createInterestScene();
+    const { seller, buyer, path } = await createInterestFixture();
 
     const response = await seller.post(path, { buyerId: buyer.id });
 
@@ -154,7 +154,7 @@ describe('POST /listings/:id/reservations', () => {
   });
 
   it('notifies the holder', async () => {
-    const { seller, buyer, path } = await createInterestScene();
+    const { seller, buyer, path } = await createInterestFixture();
 
     await seller.post(path, { buyerId: buyer.id });
 
@@ -162,13 +162,13 @@ describe('POST /listings/:id/reservations', () => {
   });
 
   it('refuses anyone but the seller', async () => {
-    const { buyer, path } = await createInterestScene();
+    const { buyer, path } = await createInterestFixture();
 
     expect(formatResult(await buyer.post(path, { buyerId: buyer.id }))).toBe('403 forbidden');
   });
 
   it('refuses a member who never contacted the seller', async () => {
-    const { seller, otherBuyer, path } = await createInterestScene();
+    const { seller, otherBuyer, path } = await createInterestFixture();
 
     expect(formatResult(await seller.post(path, { buyerId: otherBuyer.id }))).toBe(
       '409 buyer_not_interested',
@@ -176,21 +176,21 @@ describe('POST /listings/:id/reservations', () => {
   });
 
   it('refuses a blocked member', async () => {
-    const { seller, buyer, path } = await createInterestScene();
+    const { seller, buyer, path } = await createInterestFixture();
     await insertBlockRow(buyer, seller);
 
     expect(formatResult(await seller.post(path, { buyerId: buyer.id }))).toBe('403 user_blocked');
   });
 
   it('refuses a suspended member', async () => {
-    const { seller, buyer, path } = await createInterestScene();
+    const { seller, buyer, path } = await createInterestFixture();
     await markSuspended(buyer);
 
     expect(formatResult(await seller.post(path, { buyerId: buyer.id }))).toBe('409 deal_partner_unavailable');
   });
 
   it('refuses a reserved listing', async () => {
-    const { seller, buyer, otherBuyer, listing, path } = await createInterestScene();
+    const { seller, buyer, otherBuyer, listing, path } = await createInterestFixture();
     await reserveListing(seller, otherBuyer, listing);
 
     expect(formatResult(await seller.post(path, { buyerId: buyer.id }))).toBe('409 listing_reserved');
@@ -199,7 +199,7 @@ describe('POST /listings/:id/reservations', () => {
 
 describe('GET /listings/:id/buyers', () => {
   it('lists the members who made contact, without blocked ones', async () => {
-    const { seller, buyer, otherBuyer, listing } = await createDealScene(server);
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
     await createCashOffer(buyer, listing);
     await createCashOffer(otherBuyer, listing);
     await insertBlockRow(otherBuyer, seller);
@@ -208,7 +208,7 @@ describe('GET /listings/:id/buyers', () => {
   });
 
   it('refuses anyone but the seller', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
 
     expect(formatResult(await buyer.get(`/listings/${listing.id}/buyers`))).toBe('403 forbidden');
   });

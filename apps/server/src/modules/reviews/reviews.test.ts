@@ -2,16 +2,21 @@ import { describe, expect, it } from 'vitest';
 
 import { getItemIds, getSuccessBody } from '../../../test/api-client';
 import { acceptOffer, createSwapOffer, reserveListing, sellListing } from '../../../test/deal-factory';
-import { createDealScene, formatResult, getAccount, listNotificationTypes } from '../../../test/deal-scene';
+import {
+  createDealFixture,
+  formatResult,
+  getAccount,
+  listNotificationTypes,
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 
 const server = await setUpServer();
 
-async function createSoldScene() {
-  const scene = await createDealScene(server);
-  const reservation = await sellListing(scene.seller, scene.buyer, scene.listing);
-  return { ...scene, reservation, review: { listingId: scene.listing.id, stars: 5 } };
+async function createSoldFixture() {
+  const fixture = await createDealFixture(server);
+  const reservation = await sellListing(fixture.seller, fixture.buyer, fixture.listing);
+  return { ...fixture, reservation, review: { listingId: fixture.listing.id, stars: 5 } };
 }
 
 describe('POST /reviews', () => {
@@ -19,15 +24,15 @@ describe('POST /reviews', () => {
     ['buyer', 'seller'],
     ['seller', 'buyer'],
   ] as const)('by the %s rates the %s', async (authorRole, targetRole) => {
-    const scene = await createSoldScene();
+    const fixture = await createSoldFixture();
 
-    await scene[authorRole].post('/reviews', scene.review);
+    await fixture[authorRole].post('/reviews', fixture.review);
 
-    expect(await getAccount(scene[targetRole])).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+    expect(await getAccount(fixture[targetRole])).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
   });
 
   it('sets ratingAvg to the mean of all stars', async () => {
-    const { seller, buyer, review } = await createSoldScene();
+    const { seller, buyer, review } = await createSoldFixture();
     const secondListing = await createListing(seller);
     await sellListing(seller, buyer, secondListing);
     await buyer.post('/reviews', review);
@@ -38,7 +43,7 @@ describe('POST /reviews', () => {
   });
 
   it('notifies the target', async () => {
-    const { seller, buyer, review } = await createSoldScene();
+    const { seller, buyer, review } = await createSoldFixture();
 
     await buyer.post('/reviews', review);
 
@@ -46,14 +51,14 @@ describe('POST /reviews', () => {
   });
 
   it('refuses a second review by one side', async () => {
-    const { buyer, review } = await createSoldScene();
+    const { buyer, review } = await createSoldFixture();
     await buyer.post('/reviews', review);
 
     expect(formatResult(await buyer.post('/reviews', review))).toBe('409 review_exists');
   });
 
   it('refuses a second review through the other item of a swap', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
     const reservation = await acceptOffer(seller, await createSwapOffer(buyer, listing, [item]));
     await seller.post(`/reservations/${reservation.id}/complete`);
@@ -68,20 +73,20 @@ describe('POST /reviews', () => {
     [0, '201'],
     [1, '409 review_window_closed'],
   ])('at 30 days plus %i ms returns %s', async (milliseconds, expectedResult) => {
-    const { buyer, review } = await createSoldScene();
+    const { buyer, review } = await createSoldFixture();
     await server.advanceClock({ days: 30, milliseconds });
 
     expect(formatResult(await buyer.post('/reviews', review))).toBe(expectedResult);
   });
 
   it('refuses a member who took no part in the deal', async () => {
-    const { otherBuyer, review } = await createSoldScene();
+    const { otherBuyer, review } = await createSoldFixture();
 
     expect(formatResult(await otherBuyer.post('/reviews', review))).toBe('403 forbidden');
   });
 
   it('refuses a listing that is only reserved', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     await reserveListing(seller, buyer, listing);
 
     expect(formatResult(await buyer.post('/reviews', { listingId: listing.id, stars: 5 }))).toBe(
@@ -90,7 +95,7 @@ describe('POST /reviews', () => {
   });
 
   it('stays open after the seller deletes the sold listing', async () => {
-    const { seller, buyer, listing, review } = await createSoldScene();
+    const { seller, buyer, listing, review } = await createSoldFixture();
     await getSuccessBody(seller.delete(`/listings/${listing.id}`));
 
     expect(formatResult(await buyer.post('/reviews', review))).toBe('201');
@@ -102,7 +107,7 @@ describe('POST /reviews', () => {
     [4.5, '400 invalid_request'],
     [6, '400 invalid_request'],
   ])('with %d stars returns %s', async (stars, expectedResult) => {
-    const { buyer, review } = await createSoldScene();
+    const { buyer, review } = await createSoldFixture();
 
     expect(formatResult(await buyer.post('/reviews', { ...review, stars }))).toBe(expectedResult);
   });
@@ -111,7 +116,7 @@ describe('POST /reviews', () => {
     [500, '201'],
     [501, '400 invalid_request'],
   ])('with a comment of %i characters returns %s', async (length, expectedResult) => {
-    const { buyer, review } = await createSoldScene();
+    const { buyer, review } = await createSoldFixture();
 
     expect(formatResult(await buyer.post('/reviews', { ...review, comment: 'ب'.repeat(length) }))).toBe(
       expectedResult,
@@ -119,7 +124,7 @@ describe('POST /reviews', () => {
   });
 
   it('stores a blank comment as null', async () => {
-    const { buyer, review } = await createSoldScene();
+    const { buyer, review } = await createSoldFixture();
 
     expect((await buyer.post('/reviews', { ...review, comment: ' \n' })).body.comment).toBeNull();
   });
@@ -127,7 +132,7 @@ describe('POST /reviews', () => {
 
 describe('GET /users/:id/reviews', () => {
   it('shows a visitor the received reviews with their authors', async () => {
-    const { seller, buyer, review } = await createSoldScene();
+    const { seller, buyer, review } = await createSoldFixture();
     await buyer.post('/reviews', { ...review, comment: 'On time' });
     await seller.post('/reviews', review);
 
@@ -143,7 +148,7 @@ describe('GET /users/:id/reviews', () => {
 
 describe('GET /reservations', () => {
   it('lists a completed deal only for the side that has not reviewed it', async () => {
-    const { seller, buyer, reservation, review } = await createSoldScene();
+    const { seller, buyer, reservation, review } = await createSoldFixture();
 
     await buyer.post('/reviews', review);
 
@@ -152,7 +157,7 @@ describe('GET /reservations', () => {
   });
 
   it('omits a completed deal after the review window', async () => {
-    const { seller } = await createSoldScene();
+    const { seller } = await createSoldFixture();
 
     await server.advanceClock({ days: 30, milliseconds: 1 });
 

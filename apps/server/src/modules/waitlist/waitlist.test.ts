@@ -2,44 +2,44 @@ import { describe, expect, it } from 'vitest';
 
 import { acceptOffer, createSwapOffer, joinWaitlist } from '../../../test/deal-factory';
 import {
-  createDealScene,
-  createReservedScene,
+  createDealFixture,
+  createReservedFixture,
   createUsers,
   formatResult,
   getLastMessage,
   getListing,
   listNotificationTypes,
   markSuspended,
-} from '../../../test/deal-scene';
+} from '../../../test/deal-fixture';
 import { createListing } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { createUser, insertBlockRow } from '../../../test/user-factory';
 
 const server = await setUpServer();
 
-async function createWaitlistScene() {
-  const scene = await createReservedScene(server);
-  return { ...scene, path: `/listings/${scene.listing.id}/waitlist` };
+async function createWaitlistFixture() {
+  const fixture = await createReservedFixture(server);
+  return { ...fixture, path: `/listings/${fixture.listing.id}/waitlist` };
 }
 
 /** `otherBuyer` waits at position 1, and `lastBuyer` at position 2. */
-async function createSceneWithTwoWaiting() {
-  const scene = await createWaitlistScene();
+async function createFixtureWithTwoWaiting() {
+  const fixture = await createWaitlistFixture();
   const lastBuyer = await createUser(server);
-  await joinWaitlist(scene.otherBuyer, scene.listing);
-  await joinWaitlist(lastBuyer, scene.listing);
-  return { ...scene, lastBuyer };
+  await joinWaitlist(fixture.otherBuyer, fixture.listing);
+  await joinWaitlist(lastBuyer, fixture.listing);
+  return { ...fixture, lastBuyer };
 }
 
 describe('POST /listings/:id/waitlist', () => {
   it('gives the first member position 1', async () => {
-    const { otherBuyer, path } = await createWaitlistScene();
+    const { otherBuyer, path } = await createWaitlistFixture();
 
     expect(await otherBuyer.post(path)).toMatchObject({ status: 201, body: { position: 1 } });
   });
 
   it('keeps the position of a member who joins twice', async () => {
-    const { otherBuyer, path } = await createSceneWithTwoWaiting();
+    const { otherBuyer, path } = await createFixtureWithTwoWaiting();
 
     expect(await otherBuyer.post(path)).toMatchObject({ status: 200, body: { position: 1 } });
   });
@@ -48,7 +48,7 @@ describe('POST /listings/:id/waitlist', () => {
     [19, '201'],
     [20, '409 waitlist_full'],
   ])('with %i members waiting returns %s', async (waitingCount, expectedResult) => {
-    const { otherBuyer, listing, path } = await createWaitlistScene();
+    const { otherBuyer, listing, path } = await createWaitlistFixture();
     const members = await createUsers(server, waitingCount);
     await Promise.all(members.map(member => joinWaitlist(member, listing)));
 
@@ -59,13 +59,13 @@ describe('POST /listings/:id/waitlist', () => {
     ['seller', '403 deal_on_own_listing'],
     ['buyer', '409 reservation_already_held'],
   ] as const)('refuses the %s of the reservation', async (role, expectedResult) => {
-    const scene = await createWaitlistScene();
+    const fixture = await createWaitlistFixture();
 
-    expect(formatResult(await scene[role].post(scene.path))).toBe(expectedResult);
+    expect(formatResult(await fixture[role].post(fixture.path))).toBe(expectedResult);
   });
 
   it('refuses the member who receives the item in a swap', async () => {
-    const { seller, buyer, listing } = await createDealScene(server);
+    const { seller, buyer, listing } = await createDealFixture(server);
     const item = await createListing(buyer);
     await acceptOffer(seller, await createSwapOffer(buyer, listing, [item]));
 
@@ -73,20 +73,20 @@ describe('POST /listings/:id/waitlist', () => {
   });
 
   it('refuses an active listing', async () => {
-    const { buyer, listing } = await createDealScene(server);
+    const { buyer, listing } = await createDealFixture(server);
 
     await expect(joinWaitlist(buyer, listing)).rejects.toThrow('listing_not_reserved');
   });
 
   it('refuses a blocked member', async () => {
-    const { seller, otherBuyer, path } = await createWaitlistScene();
+    const { seller, otherBuyer, path } = await createWaitlistFixture();
     await insertBlockRow(seller, otherBuyer);
 
     expect(formatResult(await otherBuyer.post(path))).toBe('403 user_blocked');
   });
 
   it('refuses a suspended member', async () => {
-    const { otherBuyer, path } = await createWaitlistScene();
+    const { otherBuyer, path } = await createWaitlistFixture();
     await markSuspended(otherBuyer);
 
     expect(formatResult(await otherBuyer.post(path))).toBe('403 account_suspended');
@@ -101,11 +101,11 @@ describe('DELETE /listings/:id/waitlist/:userId', () => {
   ] as const)(
     'of the first entry by the %s leaves the second at position %i',
     async (role, expectedPosition) => {
-      const scene = await createSceneWithTwoWaiting();
+      const fixture = await createFixtureWithTwoWaiting();
 
-      await scene[role].delete(`${scene.path}/${scene.otherBuyer.id}`);
+      await fixture[role].delete(`${fixture.path}/${fixture.otherBuyer.id}`);
 
-      expect(await getListing(scene.lastBuyer, scene.listing)).toMatchObject({
+      expect(await getListing(fixture.lastBuyer, fixture.listing)).toMatchObject({
         waitlistPosition: expectedPosition,
       });
     },
@@ -114,7 +114,7 @@ describe('DELETE /listings/:id/waitlist/:userId', () => {
 
 describe('the view of a waiting list', () => {
   it('gives the seller the members in order', async () => {
-    const { seller, otherBuyer, lastBuyer, path } = await createSceneWithTwoWaiting();
+    const { seller, otherBuyer, lastBuyer, path } = await createFixtureWithTwoWaiting();
 
     expect((await seller.get(path)).body.items).toMatchObject([
       { position: 1, member: { id: otherBuyer.id } },
@@ -123,13 +123,13 @@ describe('the view of a waiting list', () => {
   });
 
   it('refuses the list of members to anyone else', async () => {
-    const { otherBuyer, path } = await createSceneWithTwoWaiting();
+    const { otherBuyer, path } = await createFixtureWithTwoWaiting();
 
     expect(formatResult(await otherBuyer.get(path))).toBe('403 forbidden');
   });
 
   it('gives a member only the count and their own position', async () => {
-    const { lastBuyer, listing } = await createSceneWithTwoWaiting();
+    const { lastBuyer, listing } = await createFixtureWithTwoWaiting();
 
     expect(await getListing(lastBuyer, listing)).toMatchObject({
       waitlist: [],
@@ -139,7 +139,7 @@ describe('the view of a waiting list', () => {
   });
 
   it('lists the entry in GET /me/waitlists', async () => {
-    const { lastBuyer, listing } = await createSceneWithTwoWaiting();
+    const { lastBuyer, listing } = await createFixtureWithTwoWaiting();
 
     expect((await lastBuyer.get('/me/waitlists')).body.items).toMatchObject([
       { position: 2, listing: { id: listing.id }, reservedUntil: '2100-01-07T09:00:00.000Z' },
@@ -149,7 +149,7 @@ describe('the view of a waiting list', () => {
 
 describe('a promotion', () => {
   it('reserves for the first member for 24 hours', async () => {
-    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createSceneWithTwoWaiting();
+    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createFixtureWithTwoWaiting();
 
     await seller.post(`/reservations/${reservation.id}/release`);
 
@@ -161,7 +161,7 @@ describe('a promotion', () => {
   });
 
   it('notifies the new holder', async () => {
-    const { seller, otherBuyer, reservation } = await createSceneWithTwoWaiting();
+    const { seller, otherBuyer, reservation } = await createFixtureWithTwoWaiting();
 
     await seller.post(`/reservations/${reservation.id}/release`);
 
@@ -169,7 +169,7 @@ describe('a promotion', () => {
   });
 
   it('opens a conversation with a system message', async () => {
-    const { seller, otherBuyer, listing, reservation } = await createSceneWithTwoWaiting();
+    const { seller, otherBuyer, listing, reservation } = await createFixtureWithTwoWaiting();
 
     await seller.post(`/reservations/${reservation.id}/release`);
 
@@ -181,7 +181,7 @@ describe('a promotion', () => {
   });
 
   it('passes to the next member when its holder declines', async () => {
-    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createSceneWithTwoWaiting();
+    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createFixtureWithTwoWaiting();
     await seller.post(`/reservations/${reservation.id}/release`);
     const { reservationId } = await getListing(otherBuyer, listing);
 
@@ -191,7 +191,7 @@ describe('a promotion', () => {
   });
 
   it('skips a suspended member', async () => {
-    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createSceneWithTwoWaiting();
+    const { seller, otherBuyer, lastBuyer, listing, reservation } = await createFixtureWithTwoWaiting();
     await markSuspended(otherBuyer);
 
     await seller.post(`/reservations/${reservation.id}/release`);

@@ -9,7 +9,7 @@ interface Resource {
 }
 
 /** A seller with one active listing of mode "both", and two members who have no deal yet. */
-export async function createDealScene(server: TestServer, listingOverrides = {}) {
+export async function createDealFixture(server: TestServer, listingOverrides = {}) {
   const [seller, buyer, otherBuyer] = await Promise.all([
     createUser(server),
     createUser(server),
@@ -18,11 +18,11 @@ export async function createDealScene(server: TestServer, listingOverrides = {})
   return { seller, buyer, otherBuyer, listing: await createListing(seller, listingOverrides) };
 }
 
-/** A deal scene whose listing is reserved for `buyer` through an accepted offer. */
-export async function createReservedScene(server: TestServer) {
-  const scene = await createDealScene(server);
-  const reservation = await reserveListing(scene.seller, scene.buyer, scene.listing);
-  return { ...scene, reservation, path: `/reservations/${reservation.id}` };
+/** A deal fixture whose listing is reserved for `buyer` through an accepted offer. */
+export async function createReservedFixture(server: TestServer) {
+  const fixture = await createDealFixture(server);
+  const reservation = await reserveListing(fixture.seller, fixture.buyer, fixture.listing);
+  return { ...fixture, reservation, path: `/reservations/${reservation.id}` };
 }
 
 export function createUsers(server: TestServer, userCount: number) {
