@@ -5,7 +5,7 @@ import type { NewOffer, Offer, OfferDirection, OfferTerms } from '@tebdila/domai
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
 import { DEAL_TAGS, OFFER_LIST_TAG } from './deal-tags';
 
-const offersApi = baseApi.injectEndpoints({
+export const offersApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getOffer: build.query<Offer, string>({
       query: offerId => ({ url: `/offers/${offerId}` }),

@@ -5,12 +5,13 @@ import { getErrorCode } from '../api/api-error';
 import { baseApi } from '../api/base-api';
 import { favouritesApi } from '../api/favourites-api';
 import { listingsApi } from '../api/listings-api';
+import { offersApi } from '../api/offers-api';
 import { refreshDeviceLocation } from '../preferences/location-thunks';
 import { endSession, startSession } from '../session/session-slice';
 import { enterForeground, startApp } from '../store/lifecycle-slice';
 import type { StartListening } from '../store/store-types';
 import { selectOwnSwipes } from './browsing-selectors';
-import { clearSwipeHistory, removeNearbyItem, removeUnavailableItem, updateDeckItem } from './decks-slice';
+import { clearSwipeHistory, removeDeckItem, removeNearbyItem, updateDeckItem } from './decks-slice';
 import { selectNextSwipeToSend, sendSwipe } from './swipe-delivery';
 import { removeSwipes } from './swipes-slice';
 
@@ -78,9 +79,16 @@ function registerDeckUpdates(startListening: StartListening): void {
   });
 
   startListening({
+    matcher: offersApi.endpoints.createOffer.matchFulfilled,
+    effect: ({ meta }, { dispatch }) => {
+      dispatch(removeDeckItem(meta.arg.originalArgs.listingId));
+    },
+  });
+
+  startListening({
     matcher: listingsApi.endpoints.getListing.matchFulfilled,
     effect: ({ payload: listing }, { dispatch }) => {
-      dispatch(listing.status === 'sold' ? removeUnavailableItem(listing.id) : updateDeckItem(listing));
+      dispatch(listing.status === 'sold' ? removeDeckItem(listing.id) : updateDeckItem(listing));
     },
   });
 
@@ -88,7 +96,7 @@ function registerDeckUpdates(startListening: StartListening): void {
     matcher: listingsApi.endpoints.getListing.matchRejected,
     effect: ({ payload: error, meta }, { dispatch }) => {
       if (getErrorCode(error) === 'listing_not_found') {
-        dispatch(removeUnavailableItem(meta.arg.originalArgs));
+        dispatch(removeDeckItem(meta.arg.originalArgs));
       }
     },
   });

@@ -122,8 +122,8 @@ export const decksSlice = createSlice({
         );
       }
     },
-    /** Leaves `removedIds` as it is, so that a republished listing can return. */
-    removeUnavailableItem(state, { payload: listingId }: PayloadAction<string>) {
+    /** Leaves `removedIds` as it is, so that a reload can bring the listing back. */
+    removeDeckItem(state, { payload: listingId }: PayloadAction<string>) {
       for (const deck of Object.values(state)) {
         deck.items = deck.items.filter(item => item.id !== listingId);
       }
@@ -144,6 +144,6 @@ export const {
   revertLastSwipe,
   removeNearbyItem,
   updateDeckItem,
-  removeUnavailableItem,
+  removeDeckItem,
   clearSwipeHistory,
 } = decksSlice.actions;

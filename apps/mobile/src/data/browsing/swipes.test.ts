@@ -6,7 +6,9 @@ import { waitForRequest } from '../../../test/request-assertions';
 import { buildAccount, buildPage } from '../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';
+import { offersApi } from '../api/offers-api';
 import { markOffline, retryConnection } from '../connection/connection-slice';
+import { updatePreferences } from '../preferences/preferences-slice';
 import { endSession, expireSession, startSession } from '../session/session-slice';
 import { createAppStore } from '../store/create-store';
 import { enterForeground, stopApp } from '../store/lifecycle-slice';
@@ -244,4 +246,24 @@ it('leaves a confirmed swipe out of a late response that still holds it', async 
   receivePage([1, 2]);
 
   expect(getDeckIds()).toEqual(['2']);
+});
+
+it('moves the deck past a listing that the member made an offer on', async () => {
+  server.stubRoute('POST /offers', {});
+  signInUser('1');
+  receivePage([1, 2]);
+
+  await store.dispatch(offersApi.endpoints.createOffer.initiate({ listingId: '1' }));
+
+  expect(getDeckIds()).toEqual(['2']);
+});
+
+it('follows the device to its new position when the app returns after a day', async () => {
+  store.dispatch(updatePreferences({ location: { source: 'device', wilaya: 31, lat: 35.7, lng: -0.63 } }));
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+
+  store.dispatch(enterForeground());
+
+  clock.mockRestore();
+  await waitFor(() => expect(store.getState().preferences.location.wilaya).toBe(16));
 });
