@@ -12,7 +12,7 @@ const THUMBNAIL_LONG_EDGE_PX = 480;
 const THUMBNAIL_QUALITY = 58;
 const WEBP_EFFORT = 3;
 
-/** Decoding a progressive JPEG takes up to 6 bytes a pixel, so photos above this size are decoded one at a time. */
+/** Decoding a progressive JPEG takes up to 8 bytes a pixel, so photos above this size are decoded one at a time. */
 const LARGE_PHOTO_PIXELS = 4_000_000;
 const runLargePhotoTask = pLimit(1);
 const runRegularPhotoTask = pLimit(2);
