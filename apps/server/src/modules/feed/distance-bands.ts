@@ -7,7 +7,7 @@ import { findNearestWilaya } from '@tebdila/domain/wilayas';
 export const NARROW_BAND_OFFSETS_KM = [
   2, 5, 12, 25, 50, 100, 150, 200, 275, 350, 450, 550, 700, 850, 1000, 1200,
 ];
-export const WIDE_BAND_OFFSETS_KM = [1.5, 5, 25, 100, 400];
+export const WIDE_BAND_OFFSETS_KM = [1.5, 5, 20, 50, 100, 170, 260, 400, 600, 900];
 
 /** An origin this far from every wilaya's capital is abroad or in the open desert. */
 const REMOTE_ORIGIN_KM = 50;
