@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { buildListingSummary, buildPage, buildPublicUser } from './response-factories';
 import type { setUpStubServer } from './stub-server';
 
@@ -41,6 +43,10 @@ export function buildConversation(overrides = {}) {
     readOnlyReason: null,
     ...overrides,
   };
+}
+
+export function waitUntilConnected(server: ReturnType<typeof setUpStubServer>) {
+  return waitFor(() => expect(server.sockets.sockets.sockets.size).toBe(1));
 }
 
 /** Serves conversation 7 from `server`, with paging and deduplication by `clientId`. */

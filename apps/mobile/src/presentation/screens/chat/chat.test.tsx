@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildConversation, buildMessage, stubChat } from '../../../../test/chat-stub';
+import { buildConversation, stubChat, waitUntilConnected } from '../../../../test/chat-stub';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
-import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
-import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
+import { buildAccount, buildPublicUser } from '../../../../test/response-factories';
+import { setUpStubServer, StubError } from '../../../../test/stub-server';
 import * as textBubbleModule from './messages/TextBubble';
 
 const server = setUpStubServer();
@@ -22,10 +22,6 @@ function openChat(services?) {
     route: { name: 'Chat', params: { conversationId: '7' } },
     services,
   });
-}
-
-function waitUntilConnected() {
-  return waitFor(() => expect(server.sockets.sockets.sockets.size).toBe(1));
 }
 
 afterEach(() => textBubbleModule.TextBubble.mockRestore?.());
@@ -47,7 +43,7 @@ describe('the thread', () => {
     stubChat(server).storeMessage({ senderId: '1' });
     openChat();
     await screen.findByLabelText('Sent');
-    await waitUntilConnected();
+    await waitUntilConnected(server);
     server.stubRoute('GET /conversations/7', buildConversation({ otherReadSequenceNumber: 1 }));
 
     server.sockets.emit('read', { conversationId: '7', userId: '2', sequenceNumber: 1, unreadCount: 0 });
@@ -211,9 +207,10 @@ describe('meetings', () => {
     stubMeeting();
     openChat();
     await screen.findByText('Meeting proposed');
-    await waitUntilConnected();
+    await waitUntilConnected(server);
     server.stubRoute('GET /meetings/3', new StubError(500, 'internal_error'));
 
+    // Repeated, because the refetch that follows a connection can overwrite an early event.
     await waitFor(() => {
       server.sockets.emit('meeting:update', { ...MEETING, status: 'cancelled' });
       expect(screen.getByText('Meeting cancelled')).toBeOnTheScreen();
@@ -239,65 +236,5 @@ describe('meetings', () => {
 
     await screen.findByText(/^Tebdila is unavailable/);
     expect(screen.getByDisplayValue('Place Audin')).toBeOnTheScreen();
-  });
-});
-
-describe('the inbox', () => {
-  function openInbox() {
-    const secondConversation = { id: '8', otherMember: buildPublicUser({ id: '3', displayName: 'Lina' }) };
-    server.stubRoute(
-      'GET /conversations',
-      buildPage([buildConversation(), buildConversation(secondConversation)]),
-    );
-    renderApp(server, { account: buildAccount(), route: { name: 'Tabs', params: { screen: 'Inbox' } } });
-    return screen.findByText('Lina');
-  }
-
-  it('groups the conversations of a listing under one title', async () => {
-    await openInbox();
-
-    expect(screen.getAllByText('iPhone 13 128 Go')).toHaveLength(1);
-  });
-
-  it('opens a listed chat for writing when its requests get no response', async () => {
-    server.stubRoute('GET /conversations/8', NO_RESPONSE);
-    server.stubRoute('GET /conversations/8/messages', NO_RESPONSE);
-    fireEvent.press(await openInbox());
-
-    await pressControl('Is it still available?');
-
-    expect(await within(screen.getByLabelText('Conversation')).findByText('Pending')).toBeOnTheScreen();
-  });
-
-  it('previews an unsent message', async () => {
-    stubChat(server).refuseNextSend('conversation_read_only');
-    await openInbox();
-    fireEvent.press(screen.getByText('Yacine'));
-    await pressControl('Is it still available?');
-
-    await pressControl('Back');
-
-    expect(await screen.findByText('You: Is it still available?')).toBeOnTheScreen();
-  });
-
-  it('requests the chosen filter', async () => {
-    await openInbox();
-
-    await pressControl('Unread', 'tab');
-
-    await waitFor(() =>
-      expect(server.getRequests('GET /conversations').at(-1).query).toEqual({ filter: 'unread' }),
-    );
-  });
-
-  it('updates the tab badge when a message arrives', async () => {
-    await openInbox();
-    await waitUntilConnected();
-    server.stubRoute('GET /conversations/unread-count', { count: 4 });
-
-    server.sockets.emit('message:new', buildMessage(1));
-
-    const tab = screen.getByRole('tab', { name: /^Inbox/ });
-    expect(await within(tab).findByText('4', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });

@@ -3,10 +3,12 @@ import { getAllowedReservationActions } from '@tebdila/domain/reservation-rules'
 import type { ListingSummary } from '@tebdila/domain/schemas/listing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useListActionableReservationsQuery } from '../../../data/api/reservations-api';
 import { Button } from '../../components/base/Button';
 import { ListingStatusTag } from '../../components/listing/ListingStatusTag';
+import { SPACING } from '../../theme/metrics';
 import type { DealConversation } from './deal-conversation';
 import { ReservationActionSheet, type ReservationSelection } from './ReservationActionSheet';
 import { useDealActor } from './use-deal-actor';
@@ -36,6 +38,7 @@ export function DealNextStep({ conversation }: DealNextStepProps): ReactElement 
           label={t(`deals.actions.${action}`)}
           variant={action === 'complete' || action === 'review' ? 'primary' : 'link'}
           isCompact
+          style={styles.button}
           onPress={() => setSelection({ reservation, action })}
         />
       ) : (
@@ -45,3 +48,6 @@ export function DealNextStep({ conversation }: DealNextStepProps): ReactElement 
     </>
   );
 }
+
+// With large text the label wraps, so that the price beside it stays whole.
+const styles = StyleSheet.create({ button: { maxWidth: '42%', paddingHorizontal: SPACING.md } });

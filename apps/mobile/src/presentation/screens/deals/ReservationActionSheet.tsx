@@ -52,6 +52,7 @@ export function ReservationActionSheet({
       consequences={consequences[action]}
       confirmLabel={t(`deals.${action}.confirm`)}
       confirmVariant={action === 'release' ? 'danger' : 'primary'}
+      cancelLabel={action === 'complete' ? undefined : t('deals.keepReservation')}
       onConfirm={() => closeReservation({ reservationId: reservation.id, action }).unwrap()}
       onClose={onClose}
     >

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMessage } from '../../../../test/chat-stub';
+import { buildMessage, waitUntilConnected } from '../../../../test/chat-stub';
 import { buildListingDetail, buildReservation, formatTimeFromNow } from '../../../../test/deal-responses';
 import { enterText, pressControl, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
@@ -21,7 +21,7 @@ function buildCompletedReservation(role: 'buyer' | 'seller', overrides = {}) {
 }
 
 async function emitSystemMessage(code: string) {
-  await waitFor(() => expect(server.sockets.sockets.sockets.size).toBe(1));
+  await waitUntilConnected(server);
   server.sockets.emit(
     'message:new',
     buildMessage(1, { type: 'system', payload: { code, reservationId: '50' } }),

@@ -56,6 +56,7 @@ export function OfferActionSheet({ offer, action, onClose }: OfferActionSheetPro
       consequences={consequences[action]}
       confirmLabel={t(`offers.${action}.confirm`)}
       confirmVariant={action === 'accept' ? 'accept' : 'danger'}
+      cancelLabel={action === 'withdraw' ? t('offers.withdraw.keep') : undefined}
       onConfirm={() => closeOffer({ offerId: offer.id, action }).unwrap()}
       onClose={onClose}
     />

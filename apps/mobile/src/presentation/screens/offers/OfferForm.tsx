@@ -97,8 +97,8 @@ export function OfferForm({
         <>
           {type === 'cash' && <CashFields form={form} negotiation={negotiation} />}
           {type === 'swap' && <SwapFields form={form} negotiation={negotiation} swapItems={swapItems} />}
+          {renderNotice()}
           <Column gap="sm">
-            {renderNotice()}
             <Button
               label={submitLabel}
               isLoading={submission.isLoading}

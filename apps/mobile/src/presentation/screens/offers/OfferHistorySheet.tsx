@@ -35,9 +35,12 @@ function HistoryEntry({ offer, isLast }: { offer: Offer; isLast: boolean }): Rea
         {!isLast && <View style={styles.line} />}
       </View>
       <Column isFlexible style={styles.text}>
-        <Text variant="label" numberOfLines={2}>
-          {formatHeadline(offer)}
-        </Text>
+        <Row gap="sm">
+          <Text variant="label" numberOfLines={2} style={styles.headline}>
+            {formatHeadline(offer)}
+          </Text>
+          <OfferStatusTag offer={offer} />
+        </Row>
         {topUpLabel !== undefined && <Text variant="small">{topUpLabel}</Text>}
         <Text variant="caption" color="muted">
           {joinParts(
@@ -46,7 +49,6 @@ function HistoryEntry({ offer, isLast }: { offer: Offer; isLast: boolean }): Rea
           )}
         </Text>
       </Column>
-      <OfferStatusTag offer={offer} />
     </Row>
   );
 }
@@ -82,5 +84,6 @@ const useStyles = createStylesHook(colors => ({
   entry: { alignItems: 'flex-start' },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
+  headline: { flex: 1 },
   text: { paddingBottom: SPACING.xl },
 }));

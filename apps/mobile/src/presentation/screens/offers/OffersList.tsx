@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { OfferDirection } from '@tebdila/domain/schemas/offer';
+import type { Reservation } from '@tebdila/domain/schemas/reservation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,8 @@ import { Column } from '../../components/layout/Stack';
 import { MODE_ICONS } from '../../components/listing/listing-icons';
 import { SPACING } from '../../theme/metrics';
 import { ReviewReminder } from '../reviews/ReviewReminder';
+import { ReviewSheet } from '../reviews/ReviewSheet';
+import { useReviewableReservation } from '../reviews/use-reviewable-reservation';
 import { OfferActionSheet, type OfferSelection } from './OfferActionSheet';
 import { OfferButtons } from './OfferButtons';
 import { OfferRow } from './OfferRow';
@@ -44,6 +47,8 @@ export function OffersList(): ReactElement {
   const { t } = useTranslation();
   const [direction, setDirection] = useState<OfferDirection>('received');
   const [selection, setSelection] = useState<OfferSelection | null>(null);
+  const [reservationInReview, setReservationInReview] = useState<Reservation | null>(null);
+  const reviewableReservation = useReviewableReservation();
   const query = useListOffersInfiniteQuery(direction);
   return (
     <Column gap="xs" isFlexible>
@@ -52,10 +57,15 @@ export function OffersList(): ReactElement {
         value={direction}
         onChange={setDirection}
       />
-      {query.data && <ReviewReminder />}
       <PagedList
         key={direction}
         query={query}
+        header={
+          query.currentData &&
+          reviewableReservation && (
+            <ReviewReminder reservation={reviewableReservation} onReview={setReservationInReview} />
+          )
+        }
         emptyState={<OffersEmptyState direction={direction} />}
         renderItem={offer => (
           <Card gap="md" style={styles.card}>
@@ -65,6 +75,9 @@ export function OffersList(): ReactElement {
         )}
       />
       {selection && <OfferActionSheet {...selection} onClose={() => setSelection(null)} />}
+      {reservationInReview && (
+        <ReviewSheet reservation={reservationInReview} onClose={() => setReservationInReview(null)} />
+      )}
     </Column>
   );
 }

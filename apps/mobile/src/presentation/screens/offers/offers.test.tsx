@@ -5,6 +5,7 @@ import {
   buildListingDetail,
   buildOffer,
   buildOfferItem,
+  buildReservation,
   formatTimeFromNow,
 } from '../../../../test/deal-responses';
 import { enterText, pressControl, renderApp } from '../../../../test/render-app';
@@ -167,6 +168,16 @@ describe('the list of received offers', () => {
 
     expect(await screen.findByText(/already reserved/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  });
+
+  it('opens the review of a completed deal from its reminder', async () => {
+    const reservation = buildReservation('seller', { outcome: 'completed', closedAt: formatTimeFromNow(-1) });
+    server.stubRoute('GET /reservations', buildPage([reservation]));
+    renderOffers(buildOffer('seller'));
+
+    await pressControl('Leave a review');
+
+    expect(await screen.findByLabelText('Publish review')).toBeOnTheScreen();
   });
 
   it('shows a pending offer as expired once its deadline has passed', async () => {

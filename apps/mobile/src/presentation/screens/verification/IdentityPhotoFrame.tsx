@@ -6,7 +6,7 @@ import { Icon } from '../../components/base/Icon';
 import { Tag } from '../../components/base/Tag';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
-import { Column } from '../../components/layout/Stack';
+import { Column, Row } from '../../components/layout/Stack';
 import { Photo } from '../../components/listing/Photo';
 import { useServices } from '../../hooks/use-services';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -54,13 +54,15 @@ export function IdentityPhotoFrame({
       style={[styles.frame, styles.filledFrame]}
     >
       <Photo url={fileStorage.getFileUri(fileName)} rendition="original" style={styles.photo} />
-      <Column gap="xs" isFlexible style={styles.labels}>
+      <Column gap="xs" isFlexible>
         <Text variant="label">{label}</Text>
-        <Tag tone="success" icon="check" label={t('verification.added')} />
+        <Row gap="xs" style={styles.status}>
+          <Tag tone="success" icon="check" label={t('verification.added')} />
+          <Text variant="small" weight="bold" color={isDisabled ? 'muted' : 'primary'}>
+            {t('verification.retake')}
+          </Text>
+        </Row>
       </Column>
-      <Text variant="small" weight="bold" color={isDisabled ? 'muted' : 'primary'}>
-        {t('verification.retake')}
-      </Text>
     </Touchable>
   );
 }
@@ -77,5 +79,5 @@ const useStyles = createStylesHook(colors => ({
   },
   filledFrame: { flexDirection: 'row', gap: SPACING.md, borderStyle: 'solid', borderColor: colors.border },
   photo: { width: 100, height: 66, borderRadius: RADII.small },
-  labels: { alignItems: 'flex-start' },
+  status: { flexWrap: 'wrap', justifyContent: 'space-between' },
 }));

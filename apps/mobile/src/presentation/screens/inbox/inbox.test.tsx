@@ -1,0 +1,67 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildConversation, buildMessage, stubChat, waitUntilConnected } from '../../../../test/chat-stub';
+import { pressControl, renderApp } from '../../../../test/render-app';
+import { expectLatestQuery } from '../../../../test/request-assertions';
+import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
+import { NO_RESPONSE, setUpStubServer } from '../../../../test/stub-server';
+
+const server = setUpStubServer();
+
+describe('the inbox', () => {
+  function openInbox() {
+    const secondConversation = { id: '8', otherMember: buildPublicUser({ id: '3', displayName: 'Lina' }) };
+    server.stubRoute(
+      'GET /conversations',
+      buildPage([buildConversation(), buildConversation(secondConversation)]),
+    );
+    renderApp(server, { account: buildAccount(), route: { name: 'Tabs', params: { screen: 'Inbox' } } });
+    return screen.findByText('Lina');
+  }
+
+  it('groups the conversations of a listing under one title', async () => {
+    await openInbox();
+
+    expect(screen.getAllByText('iPhone 13 128 Go')).toHaveLength(1);
+  });
+
+  it('opens a listed chat for writing when its requests get no response', async () => {
+    server.stubRoute('GET /conversations/8', NO_RESPONSE);
+    server.stubRoute('GET /conversations/8/messages', NO_RESPONSE);
+    fireEvent.press(await openInbox());
+
+    await pressControl('Is it still available?');
+
+    expect(await within(screen.getByLabelText('Conversation')).findByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('previews an unsent message', async () => {
+    stubChat(server).refuseNextSend('conversation_read_only');
+    await openInbox();
+    fireEvent.press(screen.getByText('Yacine'));
+    await pressControl('Is it still available?');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('You: Is it still available?')).toBeOnTheScreen();
+  });
+
+  it('requests the chosen filter', async () => {
+    await openInbox();
+
+    await pressControl('Unread', 'tab');
+
+    await expectLatestQuery(server, 'GET /conversations', { filter: 'unread' });
+  });
+
+  it('updates the tab badge when a message arrives', async () => {
+    await openInbox();
+    await waitUntilConnected(server);
+    server.stubRoute('GET /conversations/unread-count', { count: 4 });
+
+    server.sockets.emit('message:new', buildMessage(1));
+
+    const tab = screen.getByRole('tab', { name: /^Inbox/ });
+    expect(await within(tab).findByText('4', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
