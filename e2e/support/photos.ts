@@ -61,7 +61,7 @@ const SAMPLES = {
 type SampleName = keyof typeof SAMPLES;
 
 /** Returns a JPEG: a photograph from `PHOTO_DIRECTORY` when that variable is set, otherwise a demo picture. */
-export async function getPhotoPath(name: SampleName, index = 0) {
+async function getPhotoPath(name: SampleName, index = 0) {
   const { PHOTO_DIRECTORY } = process.env;
   if (PHOTO_DIRECTORY) {
     const fileNames = (await readdir(PHOTO_DIRECTORY)).filter(fileName => fileName.startsWith(`${name}-`));

@@ -3,7 +3,7 @@ import ngeohash from 'ngeohash';
 export const EARTH_RADIUS_KM = 6371.0088;
 
 /** A 6-character geohash cell measures about 1 km by 0.6 km in Algeria. */
-export const GEOHASH_LENGTH = 6;
+const GEOHASH_LENGTH = 6;
 
 export interface Coordinates {
   lat: number;

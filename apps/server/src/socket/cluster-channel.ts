@@ -8,6 +8,7 @@ import { createPool } from '../database/connection';
 import { runLocalCommand, type SocketCommand, type SocketServer } from './socket-server';
 
 const HEARTBEAT_INTERVAL_MS = 3000;
+const CLOSE_TIMEOUT_MS = 1000;
 
 /** One connection listens and one publishes. */
 const ADAPTER_CONNECTION_COUNT = 2;
@@ -35,8 +36,9 @@ function guardAdapterPool(pool: Pool): () => Promise<void> {
   });
 
   return async () => {
-    pool.on('acquire', client => void client.end());
-    await Promise.all([pool.end(), ...[...acquiredClients].map(client => client.end())]);
+    const timer = setTimeout(() => acquiredClients.forEach(client => void client.end()), CLOSE_TIMEOUT_MS);
+    await pool.end();
+    clearTimeout(timer);
   };
 }
 

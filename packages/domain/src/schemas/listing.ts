@@ -21,7 +21,6 @@ export const CATEGORIES = [
 export type Category = (typeof CATEGORIES)[number];
 
 export const CONDITIONS = ['new', 'like_new', 'good', 'fair'] as const;
-export type Condition = (typeof CONDITIONS)[number];
 
 export const LISTING_MODES = ['cash', 'swap', 'both'] as const;
 export type ListingMode = (typeof LISTING_MODES)[number];

@@ -24,7 +24,7 @@ export function isNumber(word: string): boolean {
 }
 
 /** True for an article or a preposition that people type or omit at will: "machine (à) laver". */
-export function isLinkingWord(word: string): boolean {
+function isLinkingWord(word: string): boolean {
   return LINKING_WORDS.has(word);
 }
 
