@@ -7,7 +7,7 @@ import { useTextStyle } from '../../hooks/use-text-style';
 import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import { MAX_FONT_SCALE, type TextVariant } from '../../theme/typography';
-import { IsInsideSheetContext } from '../sheets/sheet-context';
+import { MarkSheetEditedContext } from '../sheets/sheet-context';
 import { FieldGroup } from './FieldGroup';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -39,6 +39,7 @@ export function TextField({
   textVariant = 'input',
   startAdornment,
   endAdornment,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -50,7 +51,9 @@ export function TextField({
   const { fontFamily, fontSize } = useTextStyle(inputProps.value, textVariant);
   // A TextInput's alignment is physical on every platform, unlike that of a Text.
   const textAlign = useIsRtl() ? 'right' : 'left';
-  const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
+  const markSheetEdited = use(MarkSheetEditedContext);
+  // An input inside a sheet must be the library's own, so that the sheet moves with the keyboard.
+  const Input = markSheetEdited ? SheetTextInput : TextInput;
 
   return (
     <FieldGroup
@@ -67,6 +70,10 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
+          onChangeText={text => {
+            markSheetEdited?.();
+            onChangeText?.(text);
+          }}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

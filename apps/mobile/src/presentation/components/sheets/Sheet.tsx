@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useId, useRef, type ReactElement } from 'react';
+import { use, useCallback, useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,13 +9,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToast } from '../../hooks/use-toast';
 import { MOTION, RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { IsInsideSheetContext, RegisterSheetContext } from './sheet-context';
+import { Notice } from '../feedback/Notice';
+import { MarkSheetEditedContext, RegisterSheetContext } from './sheet-context';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 
-export type SheetProps = SheetContentProps;
+export interface SheetProps extends SheetContentProps {
+  /** Once the user has typed in the sheet, closing it asks first, and a drag or a tap outside does nothing. */
+  shouldConfirmDiscard?: boolean;
+}
 
 // The close button is the accessible way out, so the library's own controls, labelled in English, are hidden.
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }): ReactElement {
   const { t } = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -30,6 +34,10 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <SheetBackdrop {...props} pressBehavior="none" />;
+}
+
 function SheetBackground(): ReactElement {
   return <View style={useStyles().background} />;
 }
@@ -38,8 +46,15 @@ function SheetHandle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-function PresentedSheet(props: SheetProps): ReactElement {
-  const { onClose } = props;
+function PresentedSheet({
+  shouldConfirmDiscard = false,
+  onClose,
+  children,
+  ...contentProps
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const registerSheet = use(RegisterSheetContext);
@@ -49,6 +64,19 @@ function PresentedSheet(props: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const isOpenRef = useRef(false);
   const pendingRemovalRef = useRef<(() => void) | null>(null);
+
+  const requestClose = useCallback(() => {
+    if (hasUnsavedText && !isConfirmingDiscard) {
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }, [hasUnsavedText, isConfirmingDiscard, onClose]);
+
+  const markEdited = useCallback(() => {
+    setHasUnsavedText(shouldConfirmDiscard);
+    setIsConfirmingDiscard(false);
+  }, [shouldConfirmDiscard]);
 
   useEffect(() => registerSheet?.(), [registerSheet]);
 
@@ -61,11 +89,11 @@ function PresentedSheet(props: SheetProps): ReactElement {
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [requestClose]);
 
   // An open sheet stays in the portal after its parent unmounts it, until it has slid out.
   function removeAfterClosing(removeFromPortal: () => void): void {
@@ -90,11 +118,11 @@ function PresentedSheet(props: SheetProps): ReactElement {
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        enablePanDownToClose
+        enablePanDownToClose={!hasUnsavedText}
         topInset={insets.top + SPACING.sm}
         keyboardBlurBehavior="restore"
         enableBlurKeyboardOnGesture
-        backdropComponent={SheetBackdrop}
+        backdropComponent={hasUnsavedText ? InertBackdrop : SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onChange={index => {
@@ -103,9 +131,19 @@ function PresentedSheet(props: SheetProps): ReactElement {
         onClose={finishClosing}
       >
         <NavigationContext value={navigation}>
-          <IsInsideSheetContext value>
-            <SheetContent {...props} />
-          </IsInsideSheetContext>
+          <MarkSheetEditedContext value={markEdited}>
+            <SheetContent {...contentProps} onClose={requestClose}>
+              {isConfirmingDiscard && (
+                <Notice
+                  tone="warning"
+                  icon="triangle-alert"
+                  message={t('common.discardQuestion')}
+                  action={{ label: t('common.discard'), onPress: onClose }}
+                />
+              )}
+              {children}
+            </SheetContent>
+          </MarkSheetEditedContext>
         </NavigationContext>
       </BottomSheet>
     </Portal>

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-/** An input inside a sheet must be the library's own, so that the sheet moves with the keyboard. */
-export const IsInsideSheetContext = createContext(false);
+/** Tells the enclosing sheet that the user typed in it. Null outside a sheet. */
+export const MarkSheetEditedContext = createContext<(() => void) | null>(null);
 
 /** Tells `SheetHost` that a sheet opened. Returns the function to call when it closes. */
 export const RegisterSheetContext = createContext<(() => () => void) | null>(null);

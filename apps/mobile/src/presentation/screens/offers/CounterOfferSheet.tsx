@@ -25,6 +25,7 @@ export function CounterOfferSheet({ offer, onClose }: { offer: Offer; onClose: (
 
   return (
     <Sheet
+      shouldConfirmDiscard
       title={t('offerForm.counterTitle')}
       subtitle={t('offerForm.counteredTerms', { terms: formatTerms(offer) })}
       headerStart={<Thumbnail url={listing.photo} />}

@@ -89,6 +89,7 @@ export function OfferComposerSheet({
   const loadedListing = query.currentData;
   return (
     <Sheet
+      shouldConfirmDiscard
       title={t('offerForm.title')}
       subtitle={loadedListing && joinParts(formatExactPrice(loadedListing.priceDzd), loadedListing.title)}
       headerStart={loadedListing && <Thumbnail url={loadedListing.photos[0]} />}

@@ -65,6 +65,7 @@ export function RejectionSheet({
 
   return (
     <Sheet
+      shouldConfirmDiscard
       title={t('reviewer.rejectTitle')}
       subtitle={t('reviewer.rejectSubtitle', { name: user.displayName })}
       onClose={onClose}

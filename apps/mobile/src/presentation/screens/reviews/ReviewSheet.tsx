@@ -91,6 +91,7 @@ export function ReviewSheet({
   const { listing, otherMember } = reservation;
   return (
     <Sheet
+      shouldConfirmDiscard
       title={t(isNewlyCompleted ? 'review.dealDone' : 'deals.actions.review')}
       subtitle={listing.title}
       headerStart={<Thumbnail url={listing.photo} />}

@@ -31,7 +31,12 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
   }
 
   return (
-    <Sheet title={t(`report.titles.${targetType}`)} subtitle={t('report.anonymous')} onClose={onClose}>
+    <Sheet
+      shouldConfirmDiscard
+      title={t(`report.titles.${targetType}`)}
+      subtitle={t('report.anonymous')}
+      onClose={onClose}
+    >
       {targetType === 'message' && <Notice tone="primary" icon="lock" message={t('report.messagePrivacy')} />}
       <ReasonForm
         presets={presets}

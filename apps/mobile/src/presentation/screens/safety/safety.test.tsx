@@ -33,6 +33,26 @@ describe('reporting', () => {
     });
   });
 
+  it('asks before closing with typed details', async () => {
+    await openReportSheet();
+    await enterText('Details', 'Asked for a deposit');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Close and lose what you typed?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Details')).toHaveDisplayValue('Asked for a deposit');
+  });
+
+  it('closes when the member discards the typed details', async () => {
+    await openReportSheet();
+    await enterText('Details', 'Asked for a deposit');
+    await pressControl('Close');
+
+    await pressControl('Discard');
+
+    await waitFor(() => expect(screen.queryByLabelText('Details')).not.toBeOnTheScreen());
+  });
+
   it('asks for details when no preset fits', async () => {
     await openReportSheet();
 

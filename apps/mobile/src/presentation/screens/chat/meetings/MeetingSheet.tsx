@@ -83,6 +83,7 @@ export function MeetingSheet(props: MeetingSheetProps): ReactElement {
   const [hasEarlierProposal] = useState(() => thread?.some(message => message.type === 'meeting'));
   return (
     <Sheet
+      shouldConfirmDiscard
       title={t('meeting.propose')}
       subtitle={hasEarlierProposal ? t('meeting.replacesOpenOne') : undefined}
       onClose={props.onClose}
