@@ -15,16 +15,14 @@ type Operation<Result> = (transaction: Transaction) => Promise<Result>;
 
 async function attemptTransaction<Result>(context: Context, operation: Operation<Result>): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await context.database
-    .transaction()
-    .execute(database =>
-      operation({
-        ...context,
-        database,
-        now: context.clock.getNow(),
-        runAfterCommit: effect => effects.push(effect),
-      }),
-    );
+  const result = await context.database.transaction().execute(database =>
+    operation({
+      ...context,
+      database,
+      now: context.clock.getNow(),
+      runAfterCommit: effect => effects.push(effect),
+    }),
+  );
   effects.forEach(effect => effect());
   return result;
 }

@@ -101,7 +101,8 @@ export async function deliverFallback(
   { notificationId }: z.infer<typeof fallbackPayloadSchema>,
 ): Promise<void> {
   const delivery = await prepareDelivery(context, notificationId);
-  if (!delivery) {
+  // The text urges the member to act before the reservation ends, which is wrong once it has ended.
+  if (delivery?.notification.listing?.status !== 'reserved') {
     return;
   }
   const { phone, email, emailConfirmedAt, language } = delivery.recipient;
