@@ -89,5 +89,8 @@ async function createSavedItems({ getClient, getListing }: DemoContext): Promise
 export async function createDemoActivity(demo: DemoContext): Promise<void> {
   await createSavedItems(demo);
   await createReservations(demo);
+  // An unread acceptance would be sent by mail as soon as the server starts.
+  await demo.getClient('lina').markEverythingRead();
+  await demo.getClient('buyer').sendRequest('POST', '/notifications/read');
   await createSellerInbox(demo);
 }

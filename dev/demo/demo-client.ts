@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@tebdila/domain/schemas/common';
+import type { Conversation } from '@tebdila/domain/schemas/conversation';
 import type { Session } from '@tebdila/domain/schemas/user';
 import { io } from 'socket.io-client';
 
@@ -51,14 +53,30 @@ export class DemoClient {
     return (await this.sendRequest<{ url: string }>('POST', path, body)).url;
   }
 
-  async sendText(conversationId: string, body: string): Promise<void> {
+  sendText(conversationId: string, body: string): Promise<void> {
+    return this.sendEvent(
+      'message:send',
+      { conversationId, clientId: randomUUID(), type: 'text', body },
+      'message:ack',
+    );
+  }
+
+  async markEverythingRead(): Promise<void> {
+    const { items } = await this.sendRequest<Page<Conversation>>('GET', '/conversations');
+    for (const { id, lastSequenceNumber } of items) {
+      await this.sendEvent('read', { conversationId: id, sequenceNumber: lastSequenceNumber }, 'read');
+    }
+    await this.sendRequest('POST', '/notifications/read');
+  }
+
+  private async sendEvent(eventName: string, payload: object, responseEventName: string): Promise<void> {
     const socket = io(this.apiUrl, {
       auth: { token: this.token },
       transports: ['websocket'],
       forceNew: true,
     });
-    socket.emit('message:send', { conversationId, clientId: randomUUID(), type: 'text', body });
-    await new Promise((resolve, reject) => socket.on('message:ack', resolve).on('message:error', reject));
+    socket.emit(eventName, payload);
+    await new Promise((resolve, reject) => socket.on(responseEventName, resolve).on('message:error', reject));
     socket.close();
   }
 }

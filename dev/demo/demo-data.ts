@@ -77,5 +77,6 @@ export async function createDemoData(
     advanceClock,
   };
   await createDemoHistory(demo);
+  await Promise.all(members.map(({ client }) => client.markEverythingRead()));
   await createDemoActivity(demo);
 }
