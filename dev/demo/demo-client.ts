@@ -63,8 +63,12 @@ export class DemoClient {
 
   async markEverythingRead(): Promise<void> {
     const { items } = await this.sendRequest<Page<Conversation>>('GET', '/conversations');
-    for (const { id, lastSequenceNumber } of items) {
-      await this.sendEvent('read', { conversationId: id, sequenceNumber: lastSequenceNumber }, 'read');
+    for (const { id, lastMessage } of items) {
+      await this.sendEvent(
+        'read',
+        { conversationId: id, sequenceNumber: lastMessage?.sequenceNumber },
+        'read',
+      );
     }
     await this.sendRequest('POST', '/notifications/read');
   }
