@@ -91,7 +91,6 @@ export function ReviewSheet({
   const { listing, otherMember } = reservation;
   return (
     <Sheet
-      shouldConfirmDiscard
       title={t(isNewlyCompleted ? 'review.dealDone' : 'deals.actions.review')}
       subtitle={listing.title}
       headerStart={<Thumbnail url={listing.photo} />}
