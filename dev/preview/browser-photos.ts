@@ -1,15 +1,14 @@
 import { PHOTO_JPEG_QUALITY } from '@tebdila/domain/limits';
 import type { PhotoService, TemporaryPhoto } from '@tebdila/mobile/src/services/media-services';
 
-async function decodeImage(uri: string): Promise<HTMLImageElement> {
-  const image = Object.assign(new Image(), { src: uri });
-  await image.decode();
-  return image;
+async function decodeImage(uri: string): Promise<ImageBitmap> {
+  const response = await fetch(uri);
+  return createImageBitmap(await response.blob());
 }
 
 async function createPhoto(blob: Blob): Promise<TemporaryPhoto> {
-  const { src, width, height } = await decodeImage(URL.createObjectURL(blob));
-  return { uri: src, width, height };
+  const { width, height } = await createImageBitmap(blob);
+  return { uri: URL.createObjectURL(blob), width, height };
 }
 
 async function choosePhotos(maxCount: number): Promise<TemporaryPhoto[]> {

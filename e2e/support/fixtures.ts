@@ -71,6 +71,8 @@ export const test = baseTest.extend<Fixtures>({
       });
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+      // A listener turns interception on asynchronously. Chromium cancels a file chooser that opens before that.
+      page.on('filechooser', () => undefined);
       await options.beforeLoad?.(page);
       previewUrl.hash = options.deepLink ?? '';
       await page.goto(previewUrl.href);
