@@ -1,6 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
-import { getReliabilityLevel } from './reliability';
+import { calculateCompletionRate, getReliabilityLevel } from './reliability';
+
+describe('calculateCompletionRate', () => {
+  it('divides the completed deals by all deals', () => {
+    expect(calculateCompletionRate({ completedDeals: 3, cancelledDeals: 1 })).toBe(0.75);
+  });
+
+  it('returns null without any deal', () => {
+    expect(calculateCompletionRate({ completedDeals: 0, cancelledDeals: 0 })).toBeNull();
+  });
+});
 
 describe('getReliabilityLevel', () => {
   it.each([

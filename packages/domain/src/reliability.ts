@@ -19,7 +19,7 @@ interface ReliabilityInput extends DealCounts {
 }
 
 /** Returns a rate from 0 to 1, or null without any deal. */
-function calculateCompletionRate({ completedDeals, cancelledDeals }: DealCounts): number | null {
+export function calculateCompletionRate({ completedDeals, cancelledDeals }: DealCounts): number | null {
   const dealCount = completedDeals + cancelledDeals;
   return dealCount === 0 ? null : completedDeals / dealCount;
 }
