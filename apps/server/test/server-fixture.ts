@@ -35,6 +35,14 @@ async function runEarliestDueJobs({ pool, context }: TestServer) {
   return rowCount;
 }
 
+/** Runs every queued job that is due on the test clock, in order, and the due jobs that those enqueue. */
+export async function runDueJobs(server: TestServer) {
+  let jobCount;
+  do {
+    jobCount = await runEarliestDueJobs(server);
+  } while (jobCount);
+}
+
 /**
  * Starts one server for the calling test file. Before each test its tables are emptied and its clock is set
  * to 2100-01-04T09:00:00.000Z. The clock moves only through `advanceClock`.
@@ -68,14 +76,6 @@ export async function setUpServer(options: TestServerOptions = {}) {
     await server.pool.query('UPDATE rate_limits SET expire = expire - $1', [convertToMilliseconds(duration)]);
   }
 
-  /** Runs every queued job that is due on the test clock, in order, and the due jobs that those enqueue. */
-  async function runDueJobs() {
-    let jobCount;
-    do {
-      jobCount = await runEarliestDueJobs(server);
-    } while (jobCount);
-  }
-
   /** Runs every job that has a crontab schedule, once. */
   async function runScheduledJobs() {
     for (const handler of JOB_HANDLERS.filter(({ schedule }) => schedule)) {
@@ -85,16 +85,16 @@ export async function setUpServer(options: TestServerOptions = {}) {
 
   return Object.assign(server, {
     advanceClock,
-    runDueJobs,
+    runDueJobs: () => runDueJobs(server),
     runScheduledJobs,
     async runDueJobsAfter(duration: Duration) {
       await advanceClock(duration);
-      await runDueJobs();
+      await runDueJobs(server);
     },
     async runAllJobsAfter(duration: Duration) {
       await advanceClock(duration);
       await runScheduledJobs();
-      await runDueJobs();
+      await runDueJobs(server);
     },
     /** Counts `eventCount` events against a rate limit, without the requests that would cause them. */
     async consumeQuota(name: RateLimitName, key: string, eventCount: number) {

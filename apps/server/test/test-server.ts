@@ -15,12 +15,17 @@ import { RecordingMailer, RecordingPushGateway, RecordingSmsGateway } from './re
 
 export type TestServerOptions = Partial<Omit<ServerOptions, 'settings'>> & {
   settings?: Partial<ServerSettings>;
+  /** The migrated database to clone. Defaults to the empty one of the global setup. */
+  templateName?: string;
 };
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 
 /** Starts the real server on a loopback port, with its own clone of the template database. */
-export async function createTestServer(clock: Clock, overrides: TestServerOptions = {}) {
-  const temporaryDatabase = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME);
+export async function createTestServer(
+  clock: Clock,
+  { templateName = process.env.TEMPLATE_DATABASE_NAME, ...overrides }: TestServerOptions = {},
+) {
+  const temporaryDatabase = await createTemporaryDatabase(templateName);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'tebdila-media-'));
   const logLines: string[] = [];
   const logger = createLogger('info', { write: line => logLines.push(line) });
