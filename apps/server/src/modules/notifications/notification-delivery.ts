@@ -14,6 +14,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/transaction';
 import { defineJob, enqueueJob, enqueueJobs } from '../../jobs/job-queue';
 import { consumeSmsQuota } from '../auth/sms-quota';
+import { listOpenReservationsByItems } from '../reservations/reservation-queries';
 import { getUserById, type UserRow } from '../users/user-queries';
 import { findUnreadNotification, type NotificationRow } from './notification-queries';
 import { buildNotifications } from './notification-responses';
@@ -96,13 +97,22 @@ export async function deliverPush(
   });
 }
 
+/** False also when the listing has since been reserved for another member. */
+async function isReservationOpen(
+  context: Context,
+  { listing, conversationId }: Notification,
+): Promise<boolean> {
+  const reservations = listing ? await listOpenReservationsByItems(context, [listing.id]) : [];
+  return reservations.some(reservation => reservation.conversationId === conversationId);
+}
+
 export async function deliverFallback(
   context: Context,
   { notificationId }: z.infer<typeof fallbackPayloadSchema>,
 ): Promise<void> {
   const delivery = await prepareDelivery(context, notificationId);
   // The text urges the member to act before the reservation ends, which is wrong once it has ended.
-  if (delivery?.notification.listing?.status !== 'reserved') {
+  if (!delivery || !(await isReservationOpen(context, delivery.notification))) {
     return;
   }
   const { phone, email, emailConfirmedAt, language } = delivery.recipient;
