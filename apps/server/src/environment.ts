@@ -4,6 +4,13 @@ export const DEFAULT_SMS_DAILY_LIMIT = 5000;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const portSchema = z.coerce.number().int().min(0).max(65_535);
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'uniquelocal']),
+]);
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
@@ -21,8 +28,8 @@ const commonSchema = databaseEnvironmentSchema.extend({
   SUPPORT_EMAIL: z.email(),
   TRUST_PROXY: z
     .string()
-    .regex(
-      /^([\da-f.:/]+|loopback|uniquelocal)(, ?([\da-f.:/]+|loopback|uniquelocal))*$/i,
+    .refine(
+      list => list.split(',').every(entry => proxyAddressSchema.safeParse(entry.trim()).success),
       'expected proxy addresses or CIDR ranges, separated by commas',
     )
     .optional(),
