@@ -28,8 +28,8 @@ const MARKER = 'zrbt';
 const PHONE = '+213551234567';
 const EMAIL = `${MARKER}@example.com`;
 
-/** Returns `table.column` for every column, the job queue's included, in which a value contains one of `texts`. */
-async function findColumnsContaining(texts: string[]) {
+/** Returns `table.column` for every column, the job queue's included, in which a value matches one of `patterns`. */
+async function findColumnsMatching(patterns: string[]) {
   const { rows: tables } = await server.pool.query(
     `SELECT schemaname, tablename FROM pg_tables WHERE schemaname IN ('public', 'graphile_worker')`,
   );
@@ -39,8 +39,12 @@ async function findColumnsContaining(texts: string[]) {
        FROM ${schemaname}.${tablename} AS record, jsonb_each_text(to_jsonb(record)) AS cell
        WHERE cell.value ILIKE ANY($1)`,
   );
-  const { rows } = await server.pool.query(queries.join(' UNION '), [texts.map(text => `%${text}%`)]);
+  const { rows } = await server.pool.query(queries.join(' UNION '), [patterns]);
   return rows.map(({ name }) => name);
+}
+
+function findColumnsContaining(texts: string[]) {
+  return findColumnsMatching(texts.map(text => `%${text}%`));
 }
 
 async function createMarkedListing(member) {
@@ -149,6 +153,21 @@ describe('DELETE /me', () => {
     await server.runDueJobs();
 
     expect(await listStoredFileNames(server)).toEqual([]);
+  });
+
+  it('leaves no row that has the member as its user_id', async () => {
+    const { member, offer } = await createActiveMember();
+    await member.put(`/favourites/${offer.listingId}`);
+    await member.put(`/hides/${offer.listingId}`);
+    await server.pool.query('INSERT INTO swap_match_alerts (user_id, listing_id) VALUES ($1, $2)', [
+      member.id,
+      offer.listingId,
+    ]);
+
+    await member.delete('/me');
+
+    const columnNames = await findColumnsMatching([member.id]);
+    expect(columnNames.filter(name => name.endsWith('.user_id'))).toEqual([]);
   });
 
   it("erases the position of the member's listings", async () => {

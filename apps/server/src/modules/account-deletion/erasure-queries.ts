@@ -6,8 +6,8 @@ import type { Context } from '../../context';
 import type { Listings } from '../../database/generated-types';
 import { MEMBER_MESSAGE_TYPES, REMOVED_MESSAGE_COLUMNS } from '../reports/takedown-queries';
 
-/** Tables whose rows only the user in `userId` can read. */
-const PRIVATE_TABLES = ['favourites', 'hides', 'notifications', 'savedSearches'] as const;
+/** Tables whose rows concern only the user in `userId`. */
+const PRIVATE_TABLES = ['favourites', 'hides', 'notifications', 'savedSearches', 'swapMatchAlerts'] as const;
 
 export async function deletePrivateRows({ database }: Context, userId: string): Promise<void> {
   for (const table of PRIVATE_TABLES) {
