@@ -1,5 +1,6 @@
 import type { Transaction } from '../../database/transaction';
 import { deleteMedia, scheduleReferenceCheck } from '../media/media-deletion';
+import { cancelMeetingsWithNotifications } from '../meetings/meeting-cancellation';
 import { closeDealsOfListing } from '../reservations/deal-effects';
 import { lockListingWithDeals } from '../reservations/deal-locks';
 import { emitListingUpdate } from './listing-events';
@@ -24,7 +25,7 @@ async function releasePhotos(
   return photoKeys.slice(0, 1);
 }
 
-/** Ends the listing's offers, reservation and waiting list. Throws `listing_not_found` if it is already deleted. */
+/** Ends the listing's meetings, offers, reservation and waiting list. Throws `listing_not_found` if it is deleted. */
 export async function takeDownListing(
   transaction: Transaction,
   listingId: string,
@@ -32,7 +33,8 @@ export async function takeDownListing(
 ): Promise<ListingRow> {
   const listing = await lockListingWithDeals(transaction, listingId);
   await emitListingUpdate(transaction, listingId);
-  await closeDealsOfListing(transaction, listingId, cause);
+  await cancelMeetingsWithNotifications(transaction, { userId: listing.sellerId, listingId });
+  await closeDealsOfListing(transaction, listing, cause);
   const photoKeys =
     status === 'deleted' ? await releasePhotos(transaction, listing.photoKeys, cause) : listing.photoKeys;
   return updateListing(transaction, listingId, {

@@ -155,7 +155,7 @@ export function editListing(
       ...changes,
     });
     const listing = await updateListing(transaction, id, { ...columns, photoKeys });
-    await declineOffersNotAllowedByMode(transaction, id, listing.mode);
+    await declineOffersNotAllowedByMode(transaction, listing);
     await handleListingChange(transaction, { listing, previousListing });
     await emitListingUpdate(transaction, id);
     return buildListingDetail(transaction, listing, key.sellerId);

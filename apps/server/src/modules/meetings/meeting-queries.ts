@@ -15,6 +15,9 @@ export interface MeetingFilter {
   /** Limits the filter to the conversations between the two members. */
   otherUserId?: string;
   conversationId?: string;
+  listingId?: string;
+  /** Omits the conversations in which this member is the buyer. */
+  excludedBuyerId?: string;
 }
 
 function matchMember(userId: string) {
@@ -73,7 +76,7 @@ export function updateMeeting(
 /** Cancels the proposed meetings and the accepted future ones. Returns the changed rows. */
 export function cancelOpenMeetingRows(
   { database, now }: Transaction,
-  { userId, otherUserId, conversationId }: MeetingFilter,
+  { userId, otherUserId, conversationId, listingId, excludedBuyerId }: MeetingFilter,
 ): Promise<MeetingRow[]> {
   let query = database
     .updateTable('meetings')
@@ -92,6 +95,12 @@ export function cancelOpenMeetingRows(
   }
   if (conversationId !== undefined) {
     query = query.where('conversationId', '=', conversationId);
+  }
+  if (listingId !== undefined) {
+    query = query.where('listingId', '=', listingId);
+  }
+  if (excludedBuyerId !== undefined) {
+    query = query.where('buyerId', '<>', excludedBuyerId);
   }
   return query.returningAll('meetings').returning(CONVERSATION_COLUMNS).execute();
 }

@@ -2,7 +2,15 @@ import { describe, expect, it } from 'vitest';
 
 import { getItemIds } from '../../../test/api-client';
 import { createConversationWithMembers, createMeeting } from '../../../test/chat-factory';
-import { createCashOffer, reserveListing } from '../../../test/deal-factory';
+import {
+  acceptOffer,
+  createCashOffer,
+  createSwapOffer,
+  joinWaitlist,
+  reserveListing,
+} from '../../../test/deal-factory';
+import { createDealFixture, listNotificationTypes } from '../../../test/deal-fixture';
+import { createListing } from '../../../test/listing-factory';
 import { suspendUser } from '../../../test/moderation-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
@@ -51,6 +59,17 @@ describe('a suspension', () => {
       status: 'active',
       seller: { cancelledDeals: 0 },
     });
+  });
+
+  it("promotes nobody on the second of the member's two items in a swap", async () => {
+    const { seller, buyer, otherBuyer, listing } = await createDealFixture(server);
+    const items = [await createListing(buyer), await createListing(buyer)];
+    await acceptOffer(seller, await createSwapOffer(buyer, listing, items));
+    await joinWaitlist(otherBuyer, items[1]);
+
+    await suspendUser(buyer);
+
+    expect(await listNotificationTypes(otherBuyer)).toEqual(['waitlist_closed']);
   });
 
   it("cancels the member's meeting", async () => {

@@ -5,7 +5,7 @@ import { buildMessage } from '../chat/message-responses';
 import { listListingsByIds } from '../listings/listing-queries';
 import { takeDownListing } from '../listings/listing-removal';
 import { deleteMedia } from '../media/media-deletion';
-import { cancelMeetings } from '../meetings/meeting-cancellation';
+import { cancelMeetingsWithNotifications } from '../meetings/meeting-cancellation';
 import { createNotification } from '../notifications/create-notification';
 import { closeDealsOfUser } from '../reservations/deal-effects';
 import {
@@ -48,11 +48,13 @@ export async function takeDownMember(
   userId: string,
   listingStatus: 'archived' | 'deleted',
 ): Promise<void> {
+  // This comes first, because it locks the listings of all the member's deals at once, in id order.
+  await closeDealsOfUser(transaction, userId);
+
   const affectedStatuses =
     listingStatus === 'archived' ? (['active', 'reserved'] as const) : LISTING_STATUSES;
   for (const listingId of await lockListingIdsBySeller(transaction, userId, affectedStatuses)) {
     await takeDownListing(transaction, listingId, { status: listingStatus, cause: 'moderation' });
   }
-  await closeDealsOfUser(transaction, userId);
-  await cancelMeetings(transaction, { userId });
+  await cancelMeetingsWithNotifications(transaction, { userId });
 }

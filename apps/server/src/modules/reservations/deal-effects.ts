@@ -1,29 +1,27 @@
 import { isOfferTypeAllowed } from '@tebdila/domain/offer-rules';
-import type { ListingMode } from '@tebdila/domain/schemas/listing';
 
 import type { Transaction } from '../../database/transaction';
 import { emitListingUpdate } from '../listings/listing-events';
-import { listListingsByIds } from '../listings/listing-queries';
+import { listListingsByIds, type ListingRow } from '../listings/listing-queries';
 import { listPendingOffersByItems, listPendingOffersByUser, type OfferRow } from '../offers/offer-queries';
 import { closeOffers } from '../offers/offer-transitions';
 import { clearWaitlist, removeWaitlistEntry } from '../waitlist/waitlist-clearing';
 import { deleteWaitlistEntries, listWaitlistEntriesBetween } from '../waitlist/waitlist-queries';
 import { getPartyIds } from './deal-events';
-import { lockDeals, lockListingWithDeals } from './deal-locks';
+import { lockDeals } from './deal-locks';
 import { listDealListingIdsByUser } from './deal-queries';
 import { endReservation, releaseReservation } from './reservation-closing';
 import { listOpenReservationsByItems } from './reservation-queries';
 
 /**
  * Withdraws the offers that involve the listing, clears its waiting list and ends its reservation, which counts
- * as a release when the owner is the cause. The caller then sets the listing's status.
+ * as a release when the owner is the cause. The caller has locked the listing, and then sets its status.
  */
 export async function closeDealsOfListing(
   transaction: Transaction,
-  listingId: string,
+  { id: listingId, sellerId }: ListingRow,
   cause: 'owner' | 'moderation',
 ): Promise<void> {
-  const { sellerId } = await lockListingWithDeals(transaction, listingId);
   const offers = await listPendingOffersByItems(transaction, [listingId]);
   await closeOffers(transaction, offers, 'offer_withdrawn', [sellerId]);
   await clearWaitlist(transaction, listingId);
@@ -41,12 +39,11 @@ export async function closeDealsOfListing(
   }
 }
 
+/** The caller has locked the listing. The offers that give it in a swap stay, because any mode allows that. */
 export async function declineOffersNotAllowedByMode(
   transaction: Transaction,
-  listingId: string,
-  mode: ListingMode,
+  { id: listingId, sellerId, mode }: ListingRow,
 ): Promise<void> {
-  const { sellerId } = await lockListingWithDeals(transaction, listingId);
   const offers = await listPendingOffersByItems(transaction, [listingId]);
   const disallowedOffers = offers.filter(
     offer => offer.listingId === listingId && !isOfferTypeAllowed(mode, offer.type),

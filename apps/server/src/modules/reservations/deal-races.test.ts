@@ -185,6 +185,22 @@ it('completes a sale while a batch of chat messages locks its conversations in i
   expect(formatResult(await pendingSale)).toBe('200');
 });
 
+it('deletes an account while another transaction locks the items of its swap in id order', async () => {
+  const { buyer, listing } = await createDealFixture(server);
+  const item = await createListing(buyer);
+  await createSwapOffer(buyer, listing, [item]);
+  const lockQuery = 'SELECT FROM listings WHERE id = $1 FOR NO KEY UPDATE';
+  const lockHolder = await beginTransaction();
+  await lockHolder.query(lockQuery, [listing.id]);
+  const pendingDeletion = buyer.delete('/me');
+  await waitForBlockedRequests(1);
+
+  await lockHolder.query(lockQuery, [item.id]);
+  await lockHolder.query('COMMIT');
+
+  expect(formatResult(await pendingDeletion)).toBe('204');
+});
+
 it('fills positions 1 to 20 from 30 simultaneous joins', async () => {
   const { seller, buyer, listing } = await createDealFixture(server);
   await reserveListing(seller, buyer, listing);

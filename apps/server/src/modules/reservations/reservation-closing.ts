@@ -1,5 +1,8 @@
+import { getOtherPartyId } from '@tebdila/domain/offer-rules';
+
 import type { Transaction } from '../../database/transaction';
 import type { ListingRow } from '../listings/listing-queries';
+import { cancelMeetingsWithNotifications } from '../meetings/meeting-cancellation';
 import { listPendingOffersByItems } from '../offers/offer-queries';
 import { closeOffers } from '../offers/offer-transitions';
 import { clearWaitlist } from '../waitlist/waitlist-clearing';
@@ -109,8 +112,14 @@ export async function completeReservation(
   await closeOffers(transaction, offersOnItems, 'listing_sold', partyIds);
   await closeOffers(transaction, offersOfItems, 'offer_withdrawn', partyIds);
 
-  for (const itemId of itemIds) {
-    await clearWaitlist(transaction, itemId);
+  for (const item of items) {
+    await clearWaitlist(transaction, item.id);
+    // The two parties keep their meeting, because a seller can mark an item sold before handing it over.
+    await cancelMeetingsWithNotifications(transaction, {
+      userId: item.sellerId,
+      listingId: item.id,
+      excludedBuyerId: getOtherPartyId(reservation, item.sellerId),
+    });
   }
   await recordOutcome(transaction, reservation, 'completed', getActionAudience(reservation, userId));
   await incrementDealCounter(transaction, partyIds, 'completedDeals');
