@@ -4,13 +4,13 @@ import { buildFeedItem, stubFeed } from '../../../test/feed-stubs';
 import { readStoredSlice } from '../../../test/render-app';
 import { waitForRequest } from '../../../test/request-assertions';
 import { buildAccount, buildPage } from '../../../test/response-factories';
+import { startStore } from '../../../test/start-store';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';
 import { offersApi } from '../api/offers-api';
 import { markOffline, retryConnection } from '../connection/connection-slice';
 import { updatePreferences } from '../preferences/preferences-slice';
 import { endSession, expireSession, startSession } from '../session/session-slice';
-import { createAppStore } from '../store/create-store';
 import { enterForeground, stopApp } from '../store/lifecycle-slice';
 import { clearHides, commitSwipe, receiveDeckPage, undoLastSwipe } from './swipe-thunks';
 
@@ -19,11 +19,6 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const server = setUpStubServer();
 let services;
 let store;
-
-async function startStore() {
-  store = createAppStore(services);
-  await waitFor(() => expect(store.getState().lifecycle.isStarted).toBe(true));
-}
 
 function signInUser(id: string) {
   store.dispatch(startSession({ token: `token-${id}`, user: buildAccount({ id }) }));
@@ -46,8 +41,7 @@ beforeEach(async () => {
   stubFeed(server, 5);
   server.stubRoute('GET /health', {});
   services = createTestServices();
-  services.config.apiUrl = server.url;
-  await startStore();
+  store = await startStore(server, services);
 });
 
 afterEach(() => {
@@ -81,7 +75,7 @@ describe('swipe queue', () => {
     const acceptSave = jest.fn();
     server.stubRoute('PUT /favourites/1', acceptSave);
 
-    await startStore();
+    store = await startStore(server, services);
 
     await waitFor(() => expect(acceptSave).toHaveBeenCalled());
   });
@@ -213,7 +207,7 @@ describe('hides', () => {
     store.dispatch(stopApp());
     services = createTestServices();
     services.keyValueStorage.values.set('tebdila.browsing', JSON.stringify(storedSlice));
-    await startStore();
+    store = await startStore(server, services);
 
     swipeListing(1001, 'hide');
 

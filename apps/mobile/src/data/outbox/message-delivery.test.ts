@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { stubChat } from '../../../test/chat-stub';
 import { buildAccount } from '../../../test/response-factories';
+import { startStore } from '../../../test/start-store';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';
 import { baseApi } from '../api/base-api';
@@ -9,7 +10,6 @@ import { selectThread } from '../api/messages-api';
 import { markOffline, retryConnection } from '../connection/connection-slice';
 import { endSession, startSession } from '../session/session-slice';
 import { createSocketClient } from '../socket/socket-client';
-import { createAppStore } from '../store/create-store';
 import { enterForeground, stopApp } from '../store/lifecycle-slice';
 import { enqueueMessage } from './outbox-thunks';
 
@@ -32,7 +32,7 @@ function getBodies(messages) {
   return messages.map(message => message.body);
 }
 
-function signIn(userId) {
+function signInUser(userId) {
   store.dispatch(startSession({ token: `token-${userId}`, user: buildAccount({ id: userId }) }));
 }
 
@@ -67,12 +67,11 @@ function refuseNextHandshake(code) {
 beforeEach(async () => {
   chat = stubChat(server);
   services = createTestServices();
-  services.config.apiUrl = server.url;
   services.keyValueStorage.values.set(
     'tebdila.session',
     JSON.stringify({ token: 'token-1', account: buildAccount() }),
   );
-  store = createAppStore(services);
+  store = await startStore(server, services);
   await waitFor(() => expect(getSocketClient().isConnected()).toBe(true));
   await store.dispatch(baseApi.endpoints.getThread.initiate('7'));
 });
@@ -112,7 +111,7 @@ describe('the outbox', () => {
     await sendText('Second');
     store.dispatch(stopApp());
 
-    store = createAppStore(services);
+    store = await startStore(server, services);
 
     await waitFor(() => expect(getBodies(chat.messages)).toEqual(['First', 'Second']));
   });
@@ -193,13 +192,13 @@ describe('after a 401, a queued message', () => {
   });
 
   it('is sent when the same user signs in', async () => {
-    signIn('1');
+    signInUser('1');
 
     await waitFor(() => expect(chat.messages).toMatchObject([{ type: 'photo' }]));
   });
 
   it('is not sent when another user signs in', async () => {
-    signIn('2');
+    signInUser('2');
 
     await sendText('From user 2', { ...SCOPE, userId: '2' });
 
