@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildListingSummary, buildPage, buildPublicUser } from './response-factories';
+import { renderApp } from './render-app';
+import { buildAccount, buildListingSummary, buildPage, buildPublicUser } from './response-factories';
 import type { setUpStubServer } from './stub-server';
 
 const PAGE_SIZE = 50;
@@ -43,6 +44,12 @@ export function buildConversation(overrides = {}) {
     readOnlyReason: null,
     ...overrides,
   };
+}
+
+/** Renders the app on conversation 7, and returns its services. */
+export function openChat(server: ReturnType<typeof setUpStubServer>, services?) {
+  const route = { name: 'Chat', params: { conversationId: '7' } };
+  return renderApp(server, { account: buildAccount(), route, services });
 }
 
 export function waitUntilConnected(server: ReturnType<typeof setUpStubServer>) {

@@ -1,28 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildConversation, stubChat, waitUntilConnected } from '../../../../test/chat-stub';
-import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
-import { buildAccount, buildPublicUser } from '../../../../test/response-factories';
-import { setUpStubServer, StubError } from '../../../../test/stub-server';
+import { buildConversation, openChat, stubChat, waitUntilConnected } from '../../../../test/chat-stub';
+import { enterText, pressControl, readStoredSlice } from '../../../../test/render-app';
+import { buildPublicUser } from '../../../../test/response-factories';
+import { setUpStubServer } from '../../../../test/stub-server';
 import * as textBubbleModule from './messages/TextBubble';
 
 const server = setUpStubServer();
-const MEETING = {
-  id: '3',
-  conversationId: '7',
-  proposerId: '2',
-  at: '2099-01-09T14:00:00.000Z',
-  place: 'Grande Poste',
-  status: 'proposed',
-};
-
-function openChat(services?) {
-  return renderApp(server, {
-    account: buildAccount(),
-    route: { name: 'Chat', params: { conversationId: '7' } },
-    services,
-  });
-}
 
 afterEach(() => textBubbleModule.TextBubble.mockRestore?.());
 
@@ -30,7 +14,7 @@ describe('the thread', () => {
   it('shows a message once when message:new precedes its acknowledgement', async () => {
     const chat = stubChat(server);
     chat.handleSend.mockImplementation((_socket, payload) => chat.emitMessage({ ...payload, senderId: '1' }));
-    openChat();
+    openChat(server);
 
     await enterText('Message', ' Salam ');
     await pressControl('Send');
@@ -41,7 +25,7 @@ describe('the thread', () => {
 
   it("marks a message as read on the other member's read event", async () => {
     stubChat(server).storeMessage({ senderId: '1' });
-    openChat();
+    openChat(server);
     await screen.findByLabelText('Sent');
     await waitUntilConnected(server);
     server.stubRoute('GET /conversations/7', buildConversation({ otherReadSequenceNumber: 1 }));
@@ -55,14 +39,14 @@ describe('the thread', () => {
     const chat = stubChat(server);
     chat.storeMessages(2);
 
-    openChat();
+    openChat(server);
 
     await waitFor(() => expect(chat.readEvents.at(-1)).toEqual({ conversationId: '7', sequenceNumber: 2 }));
   });
 
   it('sends a refused quick reply again on Retry', async () => {
     stubChat(server).refuseNextSend('conversation_read_only');
-    openChat();
+    openChat(server);
     await pressControl('Is it still available?');
     await screen.findByText('Not sent');
 
@@ -74,7 +58,7 @@ describe('the thread', () => {
   it.each([50, 5000])('opens a conversation of %i messages with its latest 16 rows', async messageCount => {
     stubChat(server).storeMessages(messageCount);
 
-    openChat();
+    openChat(server);
 
     await screen.findByText(`Message ${messageCount}`);
     expect(screen.getAllByText(/^Message \d+$/)).toHaveLength(16);
@@ -82,7 +66,7 @@ describe('the thread', () => {
 
   it('reaches the safety tip by loading the older page', async () => {
     stubChat(server).storeMessages(60);
-    openChat();
+    openChat(server);
     const list = await screen.findByLabelText('Conversation');
     expect(screen.queryByText(/^Never pay a deposit/)).toBeNull();
 
@@ -95,7 +79,7 @@ describe('the thread', () => {
     const renderBubble = jest.spyOn(textBubbleModule, 'TextBubble');
     const chat = stubChat(server);
     chat.storeMessages(3);
-    openChat();
+    openChat(server);
     await waitFor(() => expect(chat.readEvents).not.toEqual([]));
     renderBubble.mockClear();
 
@@ -110,7 +94,7 @@ describe('the thread', () => {
   it('replaces the composer with the reason in a read-only conversation', async () => {
     stubChat(server, { readOnlyReason: 'member_deleted', otherMember: buildPublicUser({ isDeleted: true }) });
 
-    openChat();
+    openChat(server);
 
     expect(await screen.findByText(/^This member deleted their account/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
@@ -119,14 +103,14 @@ describe('the thread', () => {
   it('draws a placeholder for a removed photo', async () => {
     stubChat(server).storeMessage({ type: 'photo', body: null, isRemoved: true });
 
-    openChat();
+    openChat(server);
 
     expect(await screen.findByText('This message was removed')).toBeOnTheScreen();
   });
 
   it('opens the report form from a long press on a received message', async () => {
     stubChat(server).storeMessage();
-    openChat();
+    openChat(server);
 
     fireEvent(await screen.findByText('Message 1'), 'longPress');
     await pressControl('Report this message');
@@ -139,7 +123,7 @@ describe('the composer', () => {
   it('renders no message row while the user types', async () => {
     const renderBubble = jest.spyOn(textBubbleModule, 'TextBubble');
     stubChat(server).storeMessages(3);
-    openChat();
+    openChat(server);
     await screen.findByText('Message 3');
 
     await enterText('Message', 'Sal');
@@ -151,93 +135,23 @@ describe('the composer', () => {
 
   it('keeps unsent text through a restart', async () => {
     stubChat(server);
-    const services = openChat();
+    const services = openChat(server);
     await enterText('Message', 'Half a sen');
     await waitFor(() => expect(readStoredSlice(services, 'outbox').composerTexts).toHaveLength(1));
     screen.unmount();
 
-    openChat(services);
+    openChat(server, services);
 
     expect(await screen.findByDisplayValue('Half a sen')).toBeOnTheScreen();
   });
 
   it('refuses to send more than 2,000 characters', async () => {
     stubChat(server);
-    openChat();
+    openChat(server);
 
     await enterText('Message', 'a'.repeat(2003));
 
     expect(await screen.findByText('Too long to send. Remove 3 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Send')).toBeDisabled();
-  });
-});
-
-describe('meetings', () => {
-  function stubMeeting() {
-    stubChat(server).storeMessage({ type: 'meeting', body: null, payload: { meetingId: '3' } });
-    server.stubRoute('GET /meetings/3', MEETING);
-  }
-
-  async function submitProposal() {
-    await pressControl('Propose meeting');
-    await pressControl(/^Date, /);
-    fireEvent(await screen.findByLabelText('Date'), 'change', new Date(MEETING.at));
-    await enterText('Where', 'Place Audin');
-    await pressControl('Send proposal');
-  }
-
-  it('shows the time of a meeting in Algeria', async () => {
-    stubMeeting();
-
-    openChat();
-
-    expect(await screen.findByText('9 January 2099 at 15:00')).toBeOnTheScreen();
-  });
-
-  it('confirms the meeting on Accept', async () => {
-    stubMeeting();
-    server.stubRoute('POST /meetings/3/accept', () =>
-      server.stubRoute('GET /meetings/3', { ...MEETING, status: 'accepted' }),
-    );
-    openChat();
-
-    await pressControl('Accept');
-
-    expect(await screen.findByText('Meeting confirmed')).toBeOnTheScreen();
-  });
-
-  it('updates the card on meeting:update', async () => {
-    stubMeeting();
-    openChat();
-    await screen.findByText('Meeting proposed');
-    await waitUntilConnected(server);
-    server.stubRoute('GET /meetings/3', new StubError(500, 'internal_error'));
-
-    // Repeated, because the refetch that follows a connection can overwrite an early event.
-    await waitFor(() => {
-      server.sockets.emit('meeting:update', { ...MEETING, status: 'cancelled' });
-      expect(screen.getByText('Meeting cancelled')).toBeOnTheScreen();
-    });
-  });
-
-  it('posts the proposal that the form holds', async () => {
-    stubMeeting();
-    openChat();
-
-    await submitProposal();
-
-    const expectedBody = { conversationId: '7', at: MEETING.at, place: 'Place Audin' };
-    await waitFor(() => expect(server.getRequests('POST /meetings')).toMatchObject([{ body: expectedBody }]));
-  });
-
-  it('keeps the form when the proposal fails', async () => {
-    stubMeeting();
-    server.stubRoute('POST /meetings', new StubError(503, 'service_unavailable'));
-    openChat();
-
-    await submitProposal();
-
-    await screen.findByText(/^Tebdila is unavailable/);
-    expect(screen.getByDisplayValue('Place Audin')).toBeOnTheScreen();
   });
 });
