@@ -39,11 +39,7 @@ function summarizeLevels(levels: number[]): number[] {
 }
 
 export function createVoiceRecorder(
-  {
-    audioRecorder,
-    fileStorage,
-    permissions,
-  }: Pick<DeviceServices, 'audioRecorder' | 'fileStorage' | 'permissions'>,
+  { audioRecorder, crashReporter, fileStorage, permissions }: DeviceServices,
   listener: RecorderListener,
 ): VoiceRecorder {
   /** Defined from the start of a recording until its file is stored or deleted. */
@@ -95,7 +91,10 @@ export function createVoiceRecorder(
         return;
       }
       recordMessage(mode)
-        .catch(() => listener.onFailure('recordingFailed'))
+        .catch((error: unknown) => {
+          crashReporter.reportError(error);
+          listener.onFailure('recordingFailed');
+        })
         .finally(() => {
           requestStop = undefined;
           listener.onStateChange(null);

@@ -3,9 +3,8 @@ import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { stubChat } from '../../../../test/chat-stub';
-import { pressControl, renderApp } from '../../../../test/render-app';
-import { buildAccount } from '../../../../test/response-factories';
+import { openChat, stubChat } from '../../../../test/chat-stub';
+import { pressControl } from '../../../../test/render-app';
 import { setUpStubServer } from '../../../../test/stub-server';
 
 const server = setUpStubServer();
@@ -37,10 +36,7 @@ beforeEach(async () => {
   for (const mediaUrl of ['older.m4a', 'newer.m4a']) {
     chat.storeMessage({ type: 'voice', body: null, mediaUrl, durationSec: 24 });
   }
-  services = renderApp(server, {
-    account: buildAccount(),
-    route: { name: 'Chat', params: { conversationId: '7' } },
-  });
+  services = openChat(server);
   await screen.findByLabelText('Message');
 }, 60_000);
 
@@ -100,6 +96,15 @@ describe('recording', () => {
     enterBackground();
 
     await waitFor(() => expect(services.audioRecorder.cancelRecording).toHaveBeenCalledTimes(1));
+  });
+
+  it('says so when the recorder fails', async () => {
+    services.crashReporter.reportError.mockImplementation(() => {});
+    services.audioRecorder.startRecording.mockRejectedValue(new Error('Microphone is in use'));
+
+    await pressControl('Record a voice message');
+
+    expect(await screen.findByText(/^The recording failed/)).toBeOnTheScreen();
   });
 
   it('replaces the button with a hint when the microphone is denied', async () => {

@@ -20,7 +20,7 @@ interface MessageSending {
 export function useMessageSending(scope: OutboxScope): MessageSending {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { permissions } = useServices();
+  const { crashReporter, permissions } = useServices();
   const { showToast } = useToast();
 
   const sendContent = useCallback(
@@ -42,7 +42,8 @@ export function useMessageSending(scope: OutboxScope): MessageSending {
         const action = { label: t('common.openSettings'), onPress: () => permissions.openSettings() };
         showToast({ message: t('photos.cameraDenied'), tone: 'danger', action });
       }
-    } catch {
+    } catch (error) {
+      crashReporter.reportError(error);
       showToast({ message: t('photos.unreadable'), tone: 'danger' });
     }
   }
