@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToast } from '../../hooks/use-toast';
 import { MOTION, RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { Notice } from '../feedback/Notice';
 import { MarkSheetEditedContext, RegisterSheetContext } from './sheet-context';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 
@@ -52,7 +51,6 @@ function PresentedSheet({
   children,
   ...contentProps
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const insets = useSafeAreaInsets();
@@ -132,15 +130,11 @@ function PresentedSheet({
       >
         <NavigationContext value={navigation}>
           <MarkSheetEditedContext value={markEdited}>
-            <SheetContent {...contentProps} onClose={requestClose}>
-              {isConfirmingDiscard && (
-                <Notice
-                  tone="warning"
-                  icon="triangle-alert"
-                  message={t('common.discardQuestion')}
-                  action={{ label: t('common.discard'), onPress: onClose }}
-                />
-              )}
+            <SheetContent
+              {...contentProps}
+              onClose={requestClose}
+              onDiscard={isConfirmingDiscard ? onClose : undefined}
+            >
               {children}
             </SheetContent>
           </MarkSheetEditedContext>

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type LayoutChangeEvent } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
+import { Notice } from '../feedback/Notice';
 import { Column, Row } from '../layout/Stack';
 
 /** Room under the focused field for its error or hint. */
@@ -24,18 +25,32 @@ export interface SheetContentProps {
   children: ReactNode;
 }
 
+interface DiscardQuestionProps {
+  /** Set while the sheet asks whether to discard its typed text. */
+  onDiscard?: () => void;
+}
+
 export function SheetContent({
   title,
   subtitle,
   headerStart,
   headerAction,
   onClose,
+  onDiscard,
   children,
-}: SheetContentProps): ReactElement {
+}: SheetContentProps & DiscardQuestionProps): ReactElement {
   const { t } = useTranslation();
   const safeBottom = useSafeBottom();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
+
+  // Android's Back raises the question while the top of the sheet can be scrolled out of view.
+  const hasDiscardQuestion = onDiscard !== undefined;
+  useEffect(() => {
+    if (hasDiscardQuestion) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [hasDiscardQuestion]);
 
   // The library shrinks a tall sheet above the keyboard, but does not scroll to the focused input.
   function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -79,6 +94,14 @@ export function SheetContent({
             {headerAction}
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           </Row>
+          {onDiscard && (
+            <Notice
+              tone="warning"
+              icon="triangle-alert"
+              message={t('common.discardQuestion')}
+              action={{ label: t('common.discard'), onPress: onDiscard }}
+            />
+          )}
           {children}
         </Column>
       </View>
