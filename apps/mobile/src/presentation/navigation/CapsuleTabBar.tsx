@@ -45,6 +45,7 @@ function TabButton({ icon, label, isSelected, onPress, badgeCount = 0 }: TabButt
         color={color}
         isCentered
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}

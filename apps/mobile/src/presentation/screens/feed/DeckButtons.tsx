@@ -11,7 +11,7 @@ import { createStylesHook } from '../../theme/theme';
 import { CARD_SUMMARY_HEIGHT } from './DeckPhoto';
 
 export interface DeckButtonsProps {
-  /** Lays the buttons out in a row, on a card that is too short for the column. */
+  /** Lays the buttons out in a row under the summary, on a card that is too short for the column. */
   isCompact: boolean;
   canUndo: boolean;
   onUndo: () => void;
@@ -29,17 +29,18 @@ export function DeckButtons({
 }: DeckButtonsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const variant = isCompact ? 'field' : 'scrim';
   return (
     <View style={[styles.column, isCompact && styles.row]}>
       <IconButton
         icon="undo-2"
         label={t('deck.undo')}
-        variant="scrim"
+        variant={variant}
         isDisabled={!canUndo}
         onPress={onUndo}
       />
-      <IconButton icon="x" label={t('deck.hide')} variant="scrim" onPress={() => onSwipe('hide')} />
-      <IconButton icon="handshake" label={t('deck.offer')} variant="scrim" onPress={onOffer} />
+      <IconButton icon="x" label={t('deck.hide')} variant={variant} onPress={() => onSwipe('hide')} />
+      <IconButton icon="handshake" label={t('deck.offer')} variant={variant} onPress={onOffer} />
       <IconButton
         icon={<FilledIcon name="heart" size={26} />}
         label={t('deck.save')}
@@ -59,7 +60,7 @@ const useStyles = createStylesHook(colors => ({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  row: { flexDirection: 'row', bottom: CARD_SUMMARY_HEIGHT + SPACING.md },
+  row: { flexDirection: 'row', bottom: SPACING.lg },
   saveButton: {
     width: SIZES.control,
     height: SIZES.control,

@@ -19,13 +19,15 @@ import { useDistanceLabel } from '../../hooks/use-distance-label';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useServices } from '../../hooks/use-services';
 import { GRADIENTS } from '../../theme/colors';
-import { RADII, SPACING } from '../../theme/metrics';
+import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { ThemeContext, THEMES } from '../../theme/theme';
 import { DeckPhoto } from './DeckPhoto';
 
 /** The gradient reaches its dark stop above the first line of text, which keeps 4.5:1 over a white photo. */
 const SUMMARY_FADE_HEIGHT = 84;
 const SUMMARY_GRADIENT_STOPS = [0, 0.4, 1];
+/** The width that the row of buttons leaves on a compact card. */
+const COMPACT_TAGS_WIDTH = 104;
 
 interface DeckCardProps {
   listing: Pick<Listing, 'title' | 'priceDzd' | 'mode' | 'photos' | 'wilaya'> & {
@@ -34,15 +36,15 @@ interface DeckCardProps {
     status?: Listing['status'];
   };
   photoIndex?: number;
-  /** Limits the title to one smaller line. */
+  /** Limits the title to one smaller line, and leaves room for a row of buttons at the bottom. */
   isCompact?: boolean;
 }
 
-function SellerLine({ seller }: Pick<DeckCardProps['listing'], 'seller'>): ReactElement {
+function SellerLine({ listing: { seller }, isCompact }: DeckCardProps): ReactElement {
   const hasRoomForAvatar = useWindowDimensions().fontScale <= 1;
   return (
-    <Row gap="sm" style={styles.sellerLine}>
-      {hasRoomForAvatar && <Avatar member={seller} size={30} />}
+    <Row gap="sm" style={!isCompact && styles.sellerLine}>
+      {hasRoomForAvatar && <Avatar member={seller} size={isCompact ? 24 : 30} />}
       <Row gap="sm" isFlexible>
         <MemberName member={seller} />
         <Rating member={seller} />
@@ -58,10 +60,11 @@ function CardSummary({ listing, isCompact }: DeckCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatWilaya, joinParts } = useFormatters();
   const distance = useDistanceLabel(listing.geo);
+  const modeTags = <ModeTags mode={listing.mode} tone="glass" />;
   return (
     <Column gap="sm">
       <Row gap="xs">
-        <ModeTags mode={listing.mode} tone="glass" />
+        {!isCompact && modeTags}
         {listing.status === 'reserved' && (
           <ThemeContext value={THEMES.light}>
             <ListingStatusTag status="reserved" />
@@ -89,7 +92,8 @@ function CardSummary({ listing, isCompact }: DeckCardProps): ReactElement {
           <PricePill priceDzd={listing.priceDzd} />
         </Column>
       </Row>
-      <SellerLine seller={listing.seller} />
+      <SellerLine listing={listing} isCompact={isCompact} />
+      {isCompact && <View style={styles.compactTags}>{modeTags}</View>}
     </Column>
   );
 }
@@ -127,6 +131,7 @@ const styles = StyleSheet.create({
   },
   summary: { padding: SPACING.lg, paddingTop: SUMMARY_FADE_HEIGHT },
   titleLine: { alignItems: 'flex-end' },
+  compactTags: { width: COMPACT_TAGS_WIDTH, height: SIZES.control, justifyContent: 'center' },
   location: { flexShrink: 1 },
   sellerLine: { marginTop: 2, paddingTop: 10, borderTopWidth: 1, borderColor: THEMES.media.colors.glass },
 });

@@ -10,20 +10,23 @@ import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
 const EDGE_ICONS = { previous: 'chevron-left', next: 'chevron-right' } as const;
+const EDGE_BUTTON_TOP = 104;
+const EDGE_BUTTON_TOP_UNDER_BANNER = 132;
 
 interface EdgeButtonProps {
   direction: keyof typeof EDGE_ICONS;
+  top: number;
   onPress: () => void;
 }
 
-function EdgeButton({ direction, onPress }: EdgeButtonProps): ReactElement {
+function EdgeButton({ direction, top, onPress }: EdgeButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
       aria-label={t(`deck.${direction}Photo`)}
       onPress={onPress}
-      style={[styles.target, styles[direction]]}
+      style={[styles.target, styles[direction], { top }]}
     >
       <View style={[styles.tab, styles[`${direction}Tab`]]}>
         <Icon name={EDGE_ICONS[direction]} color="white" />
@@ -35,16 +38,23 @@ function EdgeButton({ direction, onPress }: EdgeButtonProps): ReactElement {
 interface PhotoControlsProps {
   photoCount: number;
   photoIndex: number;
+  hasBanner: boolean;
   onChange: (photoIndex: number) => void;
 }
 
 /** The position bars and edge buttons of a card's carousel. */
-export function PhotoControls({ photoCount, photoIndex, onChange }: PhotoControlsProps): ReactElement | null {
+export function PhotoControls({
+  photoCount,
+  photoIndex,
+  hasBanner,
+  onChange,
+}: PhotoControlsProps): ReactElement | null {
   const styles = useStyles();
   const { Gradient } = useServices().components;
   if (photoCount < 2) {
     return null;
   }
+  const top = hasBanner ? EDGE_BUTTON_TOP_UNDER_BANNER : EDGE_BUTTON_TOP;
   return (
     <>
       <Gradient colors={GRADIENTS.photoTop} direction="vertical" style={styles.bars}>
@@ -52,9 +62,11 @@ export function PhotoControls({ photoCount, photoIndex, onChange }: PhotoControl
           <View key={index} style={[styles.bar, index !== photoIndex && styles.inactiveBar]} />
         ))}
       </Gradient>
-      {photoIndex > 0 && <EdgeButton direction="previous" onPress={() => onChange(photoIndex - 1)} />}
+      {photoIndex > 0 && (
+        <EdgeButton direction="previous" top={top} onPress={() => onChange(photoIndex - 1)} />
+      )}
       {photoIndex < photoCount - 1 && (
-        <EdgeButton direction="next" onPress={() => onChange(photoIndex + 1)} />
+        <EdgeButton direction="next" top={top} onPress={() => onChange(photoIndex + 1)} />
       )}
     </>
   );
@@ -75,7 +87,7 @@ const useStyles = createStylesHook(colors => ({
   },
   bar: { flex: 1, height: 3, borderRadius: RADII.round, backgroundColor: colors.white },
   inactiveBar: { opacity: 0.4 },
-  target: { position: 'absolute', top: 104, width: 56, height: 56, justifyContent: 'center' },
+  target: { position: 'absolute', width: 56, height: 56, justifyContent: 'center' },
   previous: { start: 0, alignItems: 'flex-start' },
   next: { end: 0, alignItems: 'flex-end' },
   tab: {

@@ -105,6 +105,7 @@ export function SwipeableCard({
         <PhotoControls
           photoCount={item.photos.length}
           photoIndex={photoIndex}
+          hasBanner={'offeredListing' in item}
           onChange={setSelectedPhotoIndex}
         />
         {'offeredListing' in item && <MatchBanner match={item} onOffer={() => runUnlessDragged(onOffer)} />}
