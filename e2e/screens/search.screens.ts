@@ -3,6 +3,7 @@ import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
 import { createSampleListing } from '../support/photos';
+import { captureErrorAndLoading } from '../support/query-states';
 import { captureScreen, failRequests, stallRequests } from '../support/screens';
 
 const FAVOURITES_ROUTE = { name: 'Tabs', params: { screen: 'Favourites' } };
@@ -45,6 +46,12 @@ test('search', async ({ openPhone, server, t }) => {
   await getButton(phone, t('savedSearches.save')).click();
   await getButton(phone, t('savedSearches.saved')).waitFor();
   await captureScreen(phone, 'saved-while-loading');
+
+  await phone.unrouteAll();
+  await phone.context().setOffline(true);
+  await submitQuery('frigo');
+  await phone.getByText(t('states.offlineTitle')).waitFor();
+  await captureScreen(phone, 'search-offline');
 });
 
 test('favourites', async ({ openPhone, server, t }) => {
@@ -53,11 +60,18 @@ test('favourites', async ({ openPhone, server, t }) => {
     createUser(server),
     createUser(server),
   ]);
-  const phone = await openPhone({ user, route: FAVOURITES_ROUTE });
+  const phone = await openPhone({
+    user,
+    route: FAVOURITES_ROUTE,
+    beforeLoad: page => failRequests(page, '/favourites'),
+  });
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/favourites', 'favourites');
   await phone.getByText(t('favourites.emptyTitle')).waitFor();
   await captureScreen(phone, 'favourites-empty');
 
+  await failRequests(phone, '/saved-searches');
   await phone.getByRole('tab', { name: t('favourites.tabs.searches') }).click();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/saved-searches', 'saved-searches');
   await phone.getByText(t('savedSearches.emptyTitle')).waitFor();
   await captureScreen(phone, 'no-saved-searches');
 
