@@ -85,6 +85,14 @@ test('thread and meeting', async ({ server, openPhone, t }) => {
   await getButton(sheet, t('meeting.send')).click();
   await sheet.waitFor({ state: 'detached' });
   await captureScreen(phone, 'meeting-proposed');
+
+  await phone.route(`${server.url}/**`, request => request.abort());
+  await phone.routeWebSocket(/socket\.io/, socket => socket.close());
+  await phone.reload();
+  await phone.getByRole('tab', { name: t('tabs.inbox') }).click();
+  await phone.getByRole('button', { name: /^Sara/ }).click();
+  await getButton(phone, t('meeting.cancel')).waitFor();
+  await captureScreen(phone, 'chat-after-offline-restart');
 });
 
 test('outbox and menus', async ({ server, openPhone, t }) => {

@@ -36,6 +36,7 @@ function writeResponse(response, result) {
  */
 export function setUpStubServer() {
   let httpServer;
+  let defaultResult;
   const handlers = new Map();
   const requests = [];
 
@@ -45,6 +46,12 @@ export function setUpStubServer() {
     /** `route` is a method and a path, such as `GET /favourites`. `result` is a body, or a function of the request. */
     stubRoute: (route: string, result) => void handlers.set(route, result),
     getRequests: (route: string) => requests.filter(request => request.route === route),
+    /** Simulates a lost connection: no request gets a response, and no socket handshake completes. */
+    dropAllRequests() {
+      handlers.clear();
+      defaultResult = NO_RESPONSE;
+      server.sockets.use(() => undefined);
+    },
   };
 
   async function handleRequest(incomingRequest, response) {
@@ -60,12 +67,13 @@ export function setUpStubServer() {
     };
     requests.push(request);
 
-    const result = handlers.get(request.route) ?? new StubError(404, 'not_found');
+    const result = handlers.get(request.route) ?? defaultResult;
     writeResponse(response, typeof result === 'function' ? await result(request) : result);
   }
 
   beforeEach(async () => {
     handlers.clear();
+    defaultResult = new StubError(404, 'not_found');
     requests.length = 0;
     httpServer = createServer((request, response) =>
       handleRequest(request, response).catch(error => response.destroy(error)),

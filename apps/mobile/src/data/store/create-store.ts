@@ -10,12 +10,13 @@ import { registerDealListeners } from '../deals/deal-listeners';
 import { registerDraftsListeners } from '../drafts/drafts-listeners';
 import { registerIdentityPhotoListeners } from '../identity/identity-photo-listeners';
 import { registerNotificationListeners } from '../notifications/notification-listeners';
+import { registerOfflineCacheListeners } from '../offline-cache/offline-cache-listeners';
 import { registerOutboxListeners } from '../outbox/outbox-listeners';
 import { registerSessionListeners } from '../session/session-listeners';
 import { createSocketClient } from '../socket/socket-client';
 import { registerSocketListeners } from '../socket/socket-listeners';
 import { registerLifecycleListeners } from './lifecycle-listeners';
-import { createPersistenceEnhancer } from './persistence';
+import { createPersistence } from './persistence';
 import { rootReducer } from './root-reducer';
 import type { AppDispatch, RootState, StoreDependencies } from './store-types';
 
@@ -33,12 +34,15 @@ const LISTENER_REGISTRATIONS = [
   registerOutboxListeners,
   registerNotificationListeners,
   registerIdentityPhotoListeners,
+  registerOfflineCacheListeners,
 ];
 
 export function createAppStore(services: DeviceServices): AppStore {
+  const persistence = createPersistence(services);
   const dependencies: StoreDependencies = {
     services,
     socketClient: createSocketClient(services.config.apiUrl),
+    writeSlice: persistence.writeSlice,
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({
     extra: dependencies,
@@ -59,6 +63,6 @@ export function createAppStore(services: DeviceServices): AppStore {
       })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
-    enhancers: getDefaultEnhancers => getDefaultEnhancers().prepend(createPersistenceEnhancer(services)),
+    enhancers: getDefaultEnhancers => getDefaultEnhancers().prepend(persistence.enhancer),
   });
 }

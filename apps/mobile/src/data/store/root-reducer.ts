@@ -7,6 +7,7 @@ import { dealsSlice } from '../deals/deals-slice';
 import { draftsSlice } from '../drafts/drafts-slice';
 import { identityPhotosSlice } from '../identity/identity-photos-slice';
 import { notificationsSlice } from '../notifications/notifications-slice';
+import { offlineCacheSlice } from '../offline-cache/offline-cache-slice';
 import { outboxSlice } from '../outbox/outbox-slice';
 import { preferencesSlice } from '../preferences/preferences-slice';
 import { sessionSlice } from '../session/session-slice';
@@ -28,4 +29,5 @@ export const rootReducer = combineSlices(
   identityPhotosSlice,
   notificationsSlice,
   outboxSlice,
+  offlineCacheSlice,
 );

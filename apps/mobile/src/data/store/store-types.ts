@@ -8,6 +8,7 @@ import type { rootReducer } from './root-reducer';
 export interface StoreDependencies {
   services: DeviceServices;
   socketClient: SocketClient;
+  writeSlice: (key: string, value: unknown) => Promise<void>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

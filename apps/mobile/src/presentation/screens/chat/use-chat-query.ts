@@ -1,9 +1,12 @@
 import type { Conversation } from '@tebdila/domain/schemas/conversation';
 import type { Message } from '@tebdila/domain/schemas/message';
+import { useMemo } from 'react';
 
 import { getErrorCode } from '../../../data/api/api-error';
 import { selectListedConversation, useGetConversationQuery } from '../../../data/api/conversations-api';
 import { useGetThreadQuery } from '../../../data/api/messages-api';
+import { mergeMessages } from '../../../data/chat/thread';
+import { selectIsOffline } from '../../../data/connection/connection-slice';
 import type { QueryResult } from '../../components/feedback/QueryContent';
 import { useAppSelector } from '../../hooks/use-store';
 
@@ -15,8 +18,8 @@ export interface Chat {
 }
 
 /**
- * Loads a conversation and its thread. Offline, the chat list's copy and its last message stand in for them, so that
- * the user can still write.
+ * Loads a conversation and its thread. Offline, the chat list's copy and its last message fill in what is not loaded,
+ * so that the user can still write.
  */
 export function useChatQuery(conversationId: string): QueryResult<Chat> & { conversation?: Conversation } {
   const conversationQuery = useGetConversationQuery(conversationId);
@@ -25,10 +28,14 @@ export function useChatQuery(conversationId: string): QueryResult<Chat> & { conv
     state => conversationQuery.currentData ?? selectListedConversation(state, conversationId),
   );
 
-  let thread = threadQuery.currentData;
-  if (!thread && getErrorCode(threadQuery.error) === 'offline') {
-    thread = conversation?.lastMessage ? [conversation.lastMessage] : [];
-  }
+  // The error outlasts the offline state, until the thread has been fetched again.
+  const isOffline = useAppSelector(selectIsOffline) || getErrorCode(threadQuery.error) === 'offline';
+  const loadedThread = threadQuery.currentData;
+  const lastMessage = conversation?.lastMessage;
+  const thread = useMemo(
+    () => (isOffline ? mergeMessages(lastMessage ? [lastMessage] : [], loadedThread ?? []) : loadedThread),
+    [isOffline, lastMessage, loadedThread],
+  );
 
   return {
     conversation,

@@ -1,21 +1,29 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildConversation, buildMessage, stubChat, waitUntilConnected } from '../../../../test/chat-stub';
 import { pressControl, renderApp } from '../../../../test/render-app';
 import { expectLatestQuery } from '../../../../test/request-assertions';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer } from '../../../../test/stub-server';
+import { createTestServices } from '../../../../test/test-services';
 
 const server = setUpStubServer();
 
 describe('the inbox', () => {
-  function openInbox() {
+  beforeEach(() => {
     const secondConversation = { id: '8', otherMember: buildPublicUser({ id: '3', displayName: 'Lina' }) };
     server.stubRoute(
       'GET /conversations',
       buildPage([buildConversation(), buildConversation(secondConversation)]),
     );
-    renderApp(server, { account: buildAccount(), route: { name: 'Tabs', params: { screen: 'Inbox' } } });
+  });
+
+  function openInbox(services?) {
+    renderApp(server, {
+      account: buildAccount(),
+      route: { name: 'Tabs', params: { screen: 'Inbox' } },
+      services,
+    });
     return screen.findByText('Lina');
   }
 
@@ -33,6 +41,23 @@ describe('the inbox', () => {
     await pressControl('Is it still available?');
 
     expect(await within(screen.getByLabelText('Conversation')).findByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('shows a chat with its earlier messages after an offline restart', async () => {
+    stubChat(server).storeMessages(2);
+    const services = createTestServices();
+    await openInbox(services);
+    fireEvent.press(screen.getByText('Yacine'));
+    await waitFor(() =>
+      expect(services.keyValueStorage.values.get('tebdila.offlineCache')).toContain('Message 1'),
+    );
+    screen.unmount();
+    server.dropAllRequests();
+
+    await openInbox(services);
+    fireEvent.press(screen.getByText('Yacine'));
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
   });
 
   it('previews an unsent message', async () => {
