@@ -14,13 +14,11 @@ interface SentencePart {
 
 function truncateTitle(title: string): string {
   const characters = [...title];
-  const isTooLong = characters.length > MAX_QUOTED_TITLE_LENGTH;
-  return isTooLong
-    ? `${characters
-        .slice(0, MAX_QUOTED_TITLE_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : title;
+  if (characters.length <= MAX_QUOTED_TITLE_LENGTH) {
+    return title;
+  }
+  const prefix = characters.slice(0, MAX_QUOTED_TITLE_LENGTH - 1).join('');
+  return `${prefix.trimEnd()}…`;
 }
 
 export function formatNotificationParts(

@@ -12,6 +12,8 @@ export const SIMILAR_LISTING_RADIUS_KM = 100;
 /** The largest PostgreSQL integer. A bound above the highest valid price is not an error. */
 const MAX_PRICE_BOUND_DZD = 2_147_483_647;
 
+const DECIMAL_NUMBER = /^-?(\d+\.?\d*|\.\d+)(e-\d+)?$/;
+
 const radiusSchema = z
   .number()
   .positive()
@@ -35,18 +37,16 @@ export const priceRangeCheck = z.refine<{ min?: number | null; max?: number | nu
   { path: ['max'], error: 'Expected max to be at least min' },
 );
 
-/** A query parameter that is present without a value counts as absent. */
-function parseTextParameter(value: unknown): unknown {
-  return value === '' ? undefined : value;
-}
-
 /** Leaves anything but a decimal number as it is, for the schema to refuse. */
 function parseNumberParameter(value: unknown): unknown {
   if (typeof value !== 'string') {
     return value;
   }
   const text = normalizeTypedInput(value);
-  return /^-?(\d+\.?\d*|\.\d+)(e-\d+)?$/.test(text) ? Number(text) : parseTextParameter(text);
+  if (text === '') {
+    return undefined;
+  }
+  return DECIMAL_NUMBER.test(text) ? Number(text) : text;
 }
 
 const criteria = searchCriteriaSchema.shape;
@@ -59,8 +59,8 @@ export const areaQuerySchema = pageQuerySchema.extend({
 
 export const feedQuerySchema = areaQuerySchema
   .extend({
-    category: z.preprocess(parseTextParameter, criteria.category).optional(),
-    mode: z.preprocess(parseTextParameter, criteria.mode).optional(),
+    category: criteria.category,
+    mode: criteria.mode,
     min: z.preprocess(parseNumberParameter, criteria.min).optional(),
     max: z.preprocess(parseNumberParameter, criteria.max).optional(),
     q: criteria.q,

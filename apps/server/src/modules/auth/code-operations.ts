@@ -87,9 +87,7 @@ export async function redeemCode<Result>(
     throw new DomainError(
       'code_attempts_exceeded',
       `code has had ${MAX_CODE_ATTEMPTS} attempts; request a new one`,
-      {
-        retryAfterSec: RESEND_INTERVAL_SEC,
-      },
+      { retryAfterSec: RESEND_INTERVAL_SEC },
     );
   }
   if (row.codeHash === null || !(await verify(row.codeHash, attempt.code))) {

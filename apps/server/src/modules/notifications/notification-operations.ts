@@ -13,7 +13,7 @@ import {
   countUnreadNotifications,
   deleteNotificationsCreatedBefore,
   listNotificationsByUser,
-  markNotificationsRead,
+  updateNotificationsToRead,
 } from './notification-queries';
 import { buildNotifications } from './notification-responses';
 import { replacePushToken } from './push-token-queries';
@@ -31,12 +31,12 @@ export async function getUnreadCount(context: Context, userId: string): Promise<
   return { unreadCount: await countUnreadNotifications(context, userId) };
 }
 
-export async function readNotifications(
+export async function markNotificationsRead(
   context: Context,
   userId: string,
   ids: string[] | undefined,
 ): Promise<UnreadNotificationCount> {
-  await markNotificationsRead(context, userId, ids);
+  await updateNotificationsToRead(context, userId, ids);
   return getUnreadCount(context, userId);
 }
 

@@ -81,7 +81,7 @@ export async function countUnreadNotifications({ database }: Context, userId: st
 }
 
 /** Without `ids`, marks every notification of the user. */
-export async function markNotificationsRead(
+export async function updateNotificationsToRead(
   { database }: Context,
   userId: string,
   ids: string[] | undefined,

@@ -12,7 +12,7 @@ import type { HttpApp } from '../../http/http-app';
 import {
   getUnreadCount,
   listNotifications,
-  readNotifications,
+  markNotificationsRead,
   registerPushToken,
 } from './notification-operations';
 
@@ -49,7 +49,7 @@ export function registerNotificationRoutes(app: HttpApp, context: Context): void
         response: { 200: unreadNotificationCountSchema },
       },
     },
-    request => readNotifications(context, getViewer(request).userId, request.body?.ids),
+    request => markNotificationsRead(context, getViewer(request).userId, request.body?.ids),
   );
 
   app.put(
