@@ -49,8 +49,12 @@ describe('dates', () => {
     expect(formatDay('2027-01-07T23:00:00Z', NOW, 'en')).toBe('Today');
   });
 
-  it('uses Algerian month names with Western digits', () => {
-    expect(formatDate('2027-07-05T10:00:00Z', NOW, 'ar-DZ')).toBe('5 جويلية');
+  it.each([
+    ['ar-DZ', '5 جويلية'],
+    ['fr', '5 juillet'],
+    ['en', '5 July'],
+  ])('formats a date in %s as %j', (language, expectedText) => {
+    expect(formatDate('2027-07-05T10:00:00Z', NOW, language)).toBe(expectedText);
   });
 
   it.each([

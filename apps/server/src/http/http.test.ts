@@ -1,11 +1,12 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { createApiClient } from '../../test/api-client';
+import { createApiClient, getSuccessBody } from '../../test/api-client';
 import { setUpServer } from '../../test/server-fixture';
 import { connectSocket } from '../../test/socket-client';
 import { createUser } from '../../test/user-factory';
+import { updateUser } from '../modules/users/user-queries';
 
-const server = await setUpServer();
+const server = await setUpServer({ settings: { trustProxy: '127.0.0.1' } });
 const routes = server.routes.filter(({ method }) => method !== 'HEAD' && method !== 'OPTIONS');
 
 describe('route table', () => {
@@ -51,6 +52,30 @@ describe('error format', () => {
   });
 });
 
+describe('an unexpected database error', () => {
+  /** PostgreSQL quotes the whole failing row in the error's detail. */
+  async function violateConstraint() {
+    const user = await createUser(server, { phone: '+213551234567' });
+    await server.pool.query('ALTER TABLE users ADD CONSTRAINT injected_failure CHECK (wilaya <> 31)');
+    onTestFinished(() => server.pool.query('ALTER TABLE users DROP CONSTRAINT injected_failure'));
+    return user.patch('/me', { wilaya: 31 });
+  }
+
+  it('is answered without its cause', async () => {
+    const response = await violateConstraint();
+
+    expect(response.status).toBe(500);
+    expect(response.body).toEqual({ error: { code: 'internal_error', message: 'Unexpected server error' } });
+  });
+
+  it('is logged without the values of the row', async () => {
+    await violateConstraint();
+
+    expect(server.logLines.join()).toContain('injected_failure');
+    expect(server.logLines.join()).not.toContain('551234567');
+  });
+});
+
 describe('authentication', () => {
   it('returns 401 for an unknown token on a public route', async () => {
     const response = await createApiClient(server.url, 'unknown').get('/health');
@@ -66,6 +91,15 @@ describe('authentication', () => {
     expect(response.body.error.code).toBe('account_suspended');
   });
 
+  it('refuses the next request of a reviewer whose role is revoked', async () => {
+    const reviewer = await createUser(server, { role: 'reviewer' });
+    await getSuccessBody(reviewer.get('/reports'));
+
+    await updateUser(server.context, reviewer.id, { role: 'member' });
+
+    expect((await reviewer.get('/reports')).status).toBe(403);
+  });
+
   it('refuses a socket with an unknown token', async () => {
     await expect(connectSocket({ server, token: 'unknown' })).rejects.toMatchObject({
       data: { code: 'unauthorized' },
@@ -79,6 +113,14 @@ describe('authentication', () => {
     await server.consumeQuota('visitorRequestsPerIp', '127.0.0.1', requestCount);
 
     expect((await server.visitor.get('/support')).status).toBe(expectedStatus);
+  });
+
+  it('counts a visitor behind a trusted proxy under the forwarded address', async () => {
+    await server.consumeQuota('visitorRequestsPerIp', '127.0.0.1', 600);
+
+    const response = await fetch(`${server.url}/support`, { headers: { 'x-forwarded-for': '192.0.2.1' } });
+
+    expect(response.status).toBe(200);
   });
 });
 

@@ -182,6 +182,15 @@ describe('DELETE /me', () => {
     expect(rows).toEqual([{ lat: 37, lng: 3, wilaya: 16 }]);
   });
 
+  it("deletes the member's sold listing", async () => {
+    const { seller, buyer, listing } = await createConversationWithMembers(server);
+    await sellListing(seller, buyer, listing);
+
+    await seller.delete('/me');
+
+    expect((await buyer.get(`/listings/${listing.id}`)).status).toBe(404);
+  });
+
   it('erases what a request in flight wrote afterwards', async () => {
     const { seller } = await createConversationWithMembers(server);
     await seller.delete('/me');

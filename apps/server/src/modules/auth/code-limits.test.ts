@@ -57,6 +57,16 @@ describe('codes per number', () => {
   });
 });
 
+describe('codes per e-mail address', () => {
+  it('refuses a second code within a minute, in any case', async () => {
+    await server.visitor.post('/auth/password/request', { email: 'sara@example.com' });
+
+    const response = await server.visitor.post('/auth/password/request', { email: 'Sara@Example.com' });
+
+    expect(response.status).toBe(429);
+  });
+});
+
 describe('codes per IP address', () => {
   it('allows sixty codes an hour', async () => {
     expect(await requestCodesForDistinctNumbers(61)).toEqual([...Array(60).fill(200), 429]);

@@ -4,6 +4,7 @@ import { createApiClient, getSuccessBody } from '../../../test/api-client';
 import { uploadIdentityImage } from '../../../test/media-factory';
 import { getLastCode } from '../../../test/sent-codes';
 import { setUpServer } from '../../../test/server-fixture';
+import { connectSocket, waitForEvent } from '../../../test/socket-client';
 import { createUser } from '../../../test/user-factory';
 import { runInTransaction } from '../../database/transaction';
 import { updateUser } from '../users/user-queries';
@@ -27,7 +28,7 @@ function postRegistration(overrides = {}) {
 
 async function registerMember() {
   const { token, user } = await getSuccessBody(postRegistration());
-  return { id: user.id, ...createApiClient(server.url, token) };
+  return { id: user.id, token, server, ...createApiClient(server.url, token) };
 }
 
 function postLogin(overrides = {}) {
@@ -219,6 +220,14 @@ describe('password reset', () => {
     await resetPassword();
 
     expect((await member.get('/me')).status).toBe(401);
+  });
+
+  it('disconnects the sockets of the existing sessions', async () => {
+    const disconnection = waitForEvent(await connectSocket(await registerMember()), 'disconnect');
+
+    await resetPassword();
+
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   it('lifts the limit on password failures', async () => {

@@ -175,6 +175,16 @@ describe('POST /auth/sms/verify', () => {
     expect(response.body.error.code).toBe('code_incorrect');
   });
 
+  it('gives a new code its own five attempts', async () => {
+    const wrongCode = getWrongCode(await receiveCode());
+    await Promise.all(Array.from({ length: 5 }, () => postCode(wrongCode)));
+    await server.advanceClock({ minutes: 1 });
+
+    const response = await postCode(await receiveCode());
+
+    expect(response.status).toBe(200);
+  });
+
   it("refuses another number's code", async () => {
     const response = await postCode(await receiveCode(), '0661234567');
 

@@ -147,6 +147,15 @@ describe('DELETE /blocks/:userId', () => {
     expect(getItemIds(await buyer.get(FEED_PATH))).toEqual([listing.id]);
   });
 
+  it('lets the two members write again', async () => {
+    const { seller, buyer, conversationId } = await createConversationWithMembers(server);
+    await buyer.put(`/blocks/${seller.id}`);
+
+    await buyer.delete(`/blocks/${seller.id}`);
+
+    expect(await sendTextMessage(seller, conversationId, 'Salam')).toMatchObject({ sequenceNumber: 1 });
+  });
+
   it("does not lift the other member's block", async () => {
     const { seller, buyer } = await createConversationWithMembers(server);
     await seller.put(`/blocks/${buyer.id}`);

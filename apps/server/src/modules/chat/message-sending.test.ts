@@ -2,10 +2,10 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createConversationWithMembers, sendMessage, sendTextMessage } from '../../../test/chat-factory';
 import { createPhotoRecord } from '../../../test/listing-factory';
+import { uploadVoice } from '../../../test/media-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
 import { createUser, insertBlockRow, type TestUser } from '../../../test/user-factory';
-import { insertMedia } from '../media/media-queries';
 
 const server = await setUpServer();
 
@@ -29,7 +29,23 @@ describe('message:send', () => {
     const { id } = await sendTextMessage(buyer, conversationId, 'مازال كاين؟ "<b>" \\ 👍');
 
     expect(await event).toMatchObject({ id, senderId: buyer.id, body: 'مازال كاين؟ "<b>" \\ 👍' });
+  });
+
+  it('emits the message as the history returns it', async () => {
+    const { seller, buyer, conversationId } = await createConversationWithMembers(server);
+    const event = waitForEvent(await connectSocket(seller), 'message:new');
+
+    await sendTextMessage(buyer, conversationId, 'مازال كاين؟ "<b>" \\ 👍');
+
     expect(await listMessages(seller, conversationId)).toEqual([await event]);
+  });
+
+  it('accepts a body of 2,000 characters', async () => {
+    const { buyer, conversationId } = await createConversationWithMembers(server);
+
+    expect(await sendTextMessage(buyer, conversationId, '😀'.repeat(2000))).toMatchObject({
+      sequenceNumber: 1,
+    });
   });
 
   it('defaults to the conversation last joined', async () => {
@@ -99,19 +115,7 @@ describe('message:send', () => {
 
   it('takes the duration of a voice message from its upload', async () => {
     const { seller, buyer, conversationId } = await createConversationWithMembers(server);
-    const createdAt = server.context.clock.getNow();
-    await insertMedia(server.context, {
-      key: 'a.m4a',
-      ownerId: buyer.id,
-      kind: 'voice',
-      durationSec: 10,
-      createdAt,
-    });
-    const voice = {
-      type: 'voice' as const,
-      mediaUrl: `${server.url}/media/a.m4a`,
-      payload: { levels: [0.2, 1] },
-    };
+    const voice = { type: 'voice', mediaUrl: await uploadVoice(buyer), payload: { levels: [0.2, 1] } };
 
     await sendMessage(buyer, { ...voice, conversationId, durationSec: 99 });
 
@@ -174,22 +178,22 @@ describe.each(['join', 'message:send', 'read'])('the %s event', eventName => {
     expect(error).toMatchObject({ code: 'conversation_not_found' });
   });
 
-  it.each([null, 'text', { conversationId: 'abc' }])(
-    'leaves the socket usable after the payload %j',
-    async payload => {
-      const { buyer, conversationId } = await createConversationWithMembers(server);
-      const socket = await connectSocket(buyer);
+  it.each([null, 'text', { conversationId: 'abc' }])('is refused with the payload %j', async payload => {
+    const error = await emitAndWaitForError(await createUser(server), eventName, payload);
 
-      socket.emit(eventName, payload);
-      expect(await waitForEvent(socket, 'message:error')).toEqual({
-        clientId: null,
-        code: 'invalid_request',
-      });
+    expect(error).toEqual({ clientId: null, code: 'invalid_request' });
+  });
 
-      socket.emit('message:send', { ...TEXT_MESSAGE, conversationId });
-      expect(await waitForEvent(socket, 'message:ack')).toMatchObject({ sequenceNumber: 1 });
-    },
-  );
+  it('leaves the socket usable after a refusal', async () => {
+    const { buyer, conversationId } = await createConversationWithMembers(server);
+    const socket = await connectSocket(buyer);
+    socket.emit(eventName, null);
+    await waitForEvent(socket, 'message:error');
+
+    socket.emit('message:send', { ...TEXT_MESSAGE, conversationId });
+
+    expect(await waitForEvent(socket, 'message:ack')).toMatchObject({ sequenceNumber: 1 });
+  });
 });
 
 describe.each([

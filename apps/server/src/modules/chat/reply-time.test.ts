@@ -103,6 +103,16 @@ describe('avgReplyMinutes', () => {
     expect(await getAverageReplyMinutes(seller)).toBeNull();
   });
 
+  it('ignores a conversation that became read-only before a reply', async () => {
+    const { seller, buyer, listing, conversationId } = await createConversationWithMembers(server);
+    await storeTextMessage(buyer, conversationId);
+    await seller.delete(`/listings/${listing.id}`);
+
+    await server.advanceClock({ hours: 24 });
+
+    expect(await getAverageReplyMinutes(seller)).toBeNull();
+  });
+
   it('drops a recorded sample once its conversation is blocked', async () => {
     const { seller, listing } = await createConversationWithMembers(server);
     await createReplySample(seller, listing, 10);

@@ -69,6 +69,21 @@ describe('POST /listings', () => {
   });
 
   it.each([
+    [
+      'category',
+      'phones computers electronics appliances vehicles vehicle_parts home fashion children sport leisure tools other',
+    ],
+    ['condition', 'new like_new good fair'],
+  ])('stores every %s', async (fieldName, valueList) => {
+    const seller = await createUser(server);
+    const values = valueList.split(' ');
+
+    const listings = await Promise.all(values.map(value => createListing(seller, { [fieldName]: value })));
+
+    expect(listings.map(listing => listing[fieldName])).toEqual(values);
+  });
+
+  it.each([
     ['title_too_short', 'title', ' abcd '],
     ['title_too_short', 'title', '\u0001'.repeat(5)],
     ['title_too_long', 'title', 'a'.repeat(81)],

@@ -9,7 +9,7 @@ import {
   listNotificationTypes,
   markSuspended,
 } from '../../../test/deal-fixture';
-import { createListing } from '../../../test/listing-factory';
+import { createListing, createPhotoRecord } from '../../../test/listing-factory';
 import { setUpServer } from '../../../test/server-fixture';
 import { connectSocket, waitForEvent } from '../../../test/socket-client';
 import { createUser, insertBlockRow } from '../../../test/user-factory';
@@ -103,6 +103,20 @@ describe('a swap offer', () => {
     const offer = await createSwapOffer(buyer, listing, [item], topUpDzd);
 
     expect(offer).toMatchObject({ type: 'swap', amountDzd: null, offeredListingIds: [item.id], topUpDzd });
+  });
+
+  it('keeps the snapshot of an offered item that is edited', async () => {
+    const { buyer, listing } = await createDealFixture(server);
+    const item = await createListing(buyer, { title: 'MacBook Air', priceDzd: 120_000 });
+    const offer = await createSwapOffer(buyer, listing, [item]);
+    const changes = { title: 'Broken MacBook', priceDzd: 9000, photos: [await createPhotoRecord(buyer)] };
+    await getSuccessBody(buyer.patch(`/listings/${item.id}`, changes));
+
+    const response = await buyer.get(`/offers/${offer.id}`);
+
+    expect(response.body.offeredItems).toMatchObject([
+      { title: 'MacBook Air', priceDzd: 120_000, photo: item.photos[0] },
+    ]);
   });
 
   it.each([

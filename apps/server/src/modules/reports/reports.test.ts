@@ -126,6 +126,17 @@ describe('POST /reports/:id/resolve', () => {
   });
 
   it.each([
+    ['remove', false],
+    ['suspend', true],
+  ])("after %s, the seller's isSuspended is %s", async (action, isSuspended) => {
+    const { seller, reviewer, report } = await createListingReport();
+
+    await resolveReport(reviewer, report, action);
+
+    expect((await seller.get('/me')).body.isSuspended).toBe(isSuspended);
+  });
+
+  it.each([
     ['dismiss', 1],
     ['remove', 0],
   ])('after %s, %i other reports of the target stay open', async (action, expectedCount) => {

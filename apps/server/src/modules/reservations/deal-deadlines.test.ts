@@ -156,6 +156,30 @@ describe('a reservation', () => {
     expect(await getListing(seller, listing)).toMatchObject({ status: 'reserved' });
   });
 
+  it('sends a second reminder after an accepted offer restarts it', async () => {
+    const { seller, buyer, listing } = await createDealFixture(server);
+    const { offer } = await reserveManually(seller, buyer, listing);
+    await server.runDueJobsAfter({ hours: 60 });
+    await acceptOffer(seller, offer);
+
+    await server.runDueJobsAfter({ hours: 60 });
+
+    expect(await listNotificationTypes(seller)).toEqual([
+      'offer_received',
+      'reservation_reminder',
+      'reservation_reminder',
+    ]);
+  });
+
+  it("lets the seller accept another member's offer once overdue, before its job has run", async () => {
+    const { seller, otherBuyer, listing } = await createReservedFixture(server);
+    await server.advanceClock({ hours: 1 });
+    const otherOffer = await createCashOffer(otherBuyer, listing);
+    await server.advanceClock({ hours: 71 });
+
+    expect(await acceptOffer(seller, otherOffer)).toMatchObject({ buyerId: otherBuyer.id });
+  });
+
   it.each(['seller', 'buyer'] as const)('reminds the %s 12 hours before its lapse', async role => {
     const fixture = await createReservedFixture(server);
 

@@ -157,6 +157,12 @@ describe('POST /reservations/:id/complete', () => {
     expect(await getListing(buyer, item)).toMatchObject({ status: 'sold' });
   });
 
+  it('refuses the owner of an offered item', async () => {
+    const { buyer, path } = await createReservedSwapFixture();
+
+    expect(formatResult(await buyer.post(`${path}/complete`))).toBe('403 forbidden');
+  });
+
   it.each(['seller', 'buyer'] as const)('counts a swap as one completed deal for the %s', async role => {
     const fixture = await createReservedSwapFixture();
 

@@ -101,6 +101,13 @@ describe('POST /reviews', () => {
     expect(formatResult(await buyer.post('/reviews', review))).toBe('201');
   });
 
+  it('refuses a review of a deleted account', async () => {
+    const { seller, buyer, review } = await createSoldFixture();
+    await seller.delete('/me');
+
+    expect(formatResult(await buyer.post('/reviews', review))).toBe('409 deal_partner_unavailable');
+  });
+
   it.each([
     [0, '400 invalid_request'],
     [1, '201'],
