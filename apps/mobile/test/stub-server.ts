@@ -4,30 +4,35 @@ import { text as readText } from 'node:stream/consumers';
 
 import { Server as SocketServer } from 'socket.io';
 
-/** A handler's return value for a response with an error status. */
-export class StubError {
+/** A handler's return value that sets the status, the body text and the headers. */
+export class RawResponse {
   constructor(
     readonly status: number,
-    readonly code: string,
-    readonly options: { fields?: object; headers?: object } = {},
+    readonly bodyText: string,
+    readonly headers: object = {},
   ) {}
+}
+
+/** A handler's return value for an error of the API. */
+export class StubError extends RawResponse {
+  constructor(status: number, code: string, { fields, headers }: { fields?: object; headers?: object } = {}) {
+    super(status, JSON.stringify({ error: { code, message: 'Stub error', fields } }), headers);
+  }
 }
 
 /** A handler's return value that closes the connection without a response. */
 export const NO_RESPONSE = Symbol('NO_RESPONSE');
 
 function writeResponse(response, result) {
-  const headers = { 'content-type': 'application/json', connection: 'close' };
   if (result === NO_RESPONSE) {
     response.destroy();
-  } else if (result instanceof StubError) {
-    const error = { code: result.code, message: 'Stub error', fields: result.options.fields };
-    response
-      .writeHead(result.status, { ...headers, ...result.options.headers })
-      .end(JSON.stringify({ error }));
-  } else {
-    response.writeHead(200, headers).end(JSON.stringify(result ?? {}));
+    return;
   }
+  const { status, bodyText, headers } =
+    result instanceof RawResponse ? result : new RawResponse(200, JSON.stringify(result ?? {}));
+  response
+    .writeHead(status, { 'content-type': 'application/json', connection: 'close', ...headers })
+    .end(bodyText);
 }
 
 /**

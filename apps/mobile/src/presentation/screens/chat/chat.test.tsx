@@ -154,4 +154,31 @@ describe('the composer', () => {
     expect(await screen.findByText('Too long to send. Remove 3 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Send')).toBeDisabled();
   });
+
+  it('sends a photo from the gallery when the camera is denied', async () => {
+    const chat = stubChat(server);
+    const { permissions, photos } = openChat(server);
+    permissions.requestPermission.mockResolvedValue('blocked');
+    await pressControl('Add to the chat');
+
+    await pressControl('Take a photo');
+
+    await waitFor(() => expect(chat.messages).toMatchObject([{ type: 'photo' }]));
+    expect(photos.takePhoto).not.toHaveBeenCalled();
+  });
+});
+
+describe('the menu', () => {
+  it.each([
+    ['Report this member', 'Report this member'],
+    ['Block', 'Block Yacine?'],
+  ])('opens from "%s" the sheet "%s"', async (label, expectedTitle) => {
+    stubChat(server);
+    openChat(server);
+    await pressControl('More options');
+
+    await pressControl(label);
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
 });

@@ -5,7 +5,7 @@ import { buildFeedItem, dragCard, findListing, stubFeed } from '../../../../test
 import { buildListingDetail } from '../../../../test/listing-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { expectLatestQuery } from '../../../../test/request-assertions';
-import { buildAccount, buildPage } from '../../../../test/response-factories';
+import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
 import { setUpStubServer, StubError } from '../../../../test/stub-server';
 
 const server = setUpStubServer();
@@ -97,11 +97,25 @@ describe('cards', () => {
   it.each([
     { fields: { mode: 'swap' }, expectedText: 'Estimated value' },
     { fields: { status: 'reserved' }, expectedText: 'Reserved' },
+    { fields: { mode: 'cash' }, expectedText: 'Cash' },
+    { fields: { geo: { lat: 36.47, lng: 2.83 }, wilaya: 9 }, expectedText: '37 km · Blida' },
+    { fields: { seller: buildPublicUser({ reliability: 'high' }) }, expectedText: 'High reliability' },
     { fields: { priceDzd: 8500 }, expectedText: '8,500 DA' },
-  ])('shows "$expectedText" for $fields', async ({ fields, expectedText }) => {
+  ])('shows "$expectedText"', async ({ fields, expectedText }) => {
     openFeedWith([buildFeedItem(1, fields)]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['1200x1600', 'cover'],
+    ['1600x1200', 'contain'],
+  ])('draws a photo of %s with the resize mode %s', async (size, expectedMode) => {
+    openFeedWith([buildFeedItem(1, { photos: [`https://tebdila.example/media/1-${size}-808080.jpg`] })]);
+
+    await findListing(1);
+
+    expect(screen.UNSAFE_getAllByType(Image).at(-1).props.resizeMode).toBe(expectedMode);
   });
 
   it('leaves out the loaded cards of a blocked seller', async () => {

@@ -11,7 +11,11 @@ const server = setUpStubServer();
 
 describe('the inbox', () => {
   beforeEach(() => {
-    const secondConversation = { id: '8', otherMember: buildPublicUser({ id: '3', displayName: 'Lina' }) };
+    const secondConversation = {
+      id: '8',
+      unreadCount: 3,
+      otherMember: buildPublicUser({ id: '3', displayName: 'Lina' }),
+    };
     server.stubRoute(
       'GET /conversations',
       buildPage([buildConversation(), buildConversation(secondConversation)]),
@@ -31,6 +35,14 @@ describe('the inbox', () => {
     await openInbox();
 
     expect(screen.getAllByText('iPhone 13 128 Go')).toHaveLength(1);
+  });
+
+  it('shows the unread count of a conversation', async () => {
+    await openInbox();
+
+    expect(screen.getByRole('button', { name: /Lina/ })).toHaveAccessibilityValue({
+      text: '3 unread messages',
+    });
   });
 
   it('opens a listed chat for writing when its requests get no response', async () => {

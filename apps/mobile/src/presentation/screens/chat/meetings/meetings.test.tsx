@@ -15,15 +15,15 @@ const MEETING = {
 
 const server = setUpStubServer();
 
-function stubMeeting() {
+function stubMeeting(overrides = {}) {
   stubChat(server).storeMessage({ type: 'meeting', body: null, payload: { meetingId: '3' } });
-  server.stubRoute('GET /meetings/3', MEETING);
+  server.stubRoute('GET /meetings/3', { ...MEETING, ...overrides });
 }
 
-async function submitProposal() {
+async function submitProposal(time = MEETING.at) {
   await pressControl('Propose meeting');
   await pressControl(/^Date, /);
-  fireEvent(await screen.findByLabelText('Date'), 'change', new Date(MEETING.at));
+  fireEvent(await screen.findByLabelText('Date'), 'change', new Date(time));
   await enterText('Where', 'Place Audin');
   await pressControl('Send proposal');
 }
@@ -36,16 +36,41 @@ it('shows the time of a meeting in Algeria', async () => {
   expect(await screen.findByText('9 January 2099 at 15:00')).toBeOnTheScreen();
 });
 
-it('confirms the meeting on Accept', async () => {
+it.each([
+  { label: 'Accept', action: 'accept', status: 'accepted', expectedText: 'Meeting confirmed' },
+  { label: 'Decline', action: 'decline', status: 'declined', expectedText: 'Meeting declined' },
+])('shows "$expectedText" after $label', async ({ label, action, status, expectedText }) => {
   stubMeeting();
-  server.stubRoute('POST /meetings/3/accept', () =>
-    server.stubRoute('GET /meetings/3', { ...MEETING, status: 'accepted' }),
+  server.stubRoute(`POST /meetings/3/${action}`, () =>
+    server.stubRoute('GET /meetings/3', { ...MEETING, status }),
   );
   openChat(server);
 
-  await pressControl('Accept');
+  await pressControl(label);
 
-  expect(await screen.findByText('Meeting confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('cancels a confirmed meeting after a confirmation', async () => {
+  stubMeeting({ status: 'accepted' });
+  server.stubRoute('POST /meetings/3/cancel', () =>
+    server.stubRoute('GET /meetings/3', { ...MEETING, status: 'cancelled' }),
+  );
+  openChat(server);
+  await pressControl('Cancel meeting');
+
+  await pressControl('Yes, cancel it');
+
+  expect(await screen.findByText('Meeting cancelled')).toBeOnTheScreen();
+});
+
+it('refuses a time in the past', async () => {
+  stubMeeting();
+  openChat(server);
+
+  await submitProposal('2020-01-09T14:00:00.000Z');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Choose a time in the future.');
 });
 
 it('updates the card on meeting:update', async () => {
