@@ -48,13 +48,21 @@ describe('findDinarSuggestion', () => {
     ['٤٥٬٠٠٠', 45_000],
     ['1.200.000', 1_200_000],
     ['1000', 1000],
+    ['45 000,00', 45_000],
+    ['45000.00', 45_000],
+    ['45.000,00 DA', 45_000],
+    ['500da', 500],
+    ['٤٥٠٠٠ دج', 45_000],
   ])('suggests dinars for %j', (text, expectedDzd) => {
     expect(findDinarSuggestion(text)).toBe(expectedDzd);
   });
 
-  it.each(['999', '4.5', '4.5000', '0.125', '600000000'])('suggests nothing for %j', text => {
-    expect(findDinarSuggestion(text)).toBeUndefined();
-  });
+  it.each(['999', '45.00', '4.5', '4.5 DA', '4.5000', '0.125', '600000000'])(
+    'suggests nothing for %j',
+    text => {
+      expect(findDinarSuggestion(text)).toBeUndefined();
+    },
+  );
 });
 
 describe('formatMillionsInput', () => {

@@ -7,7 +7,10 @@ const DZD_PER_DISPLAYED_STEP = 100;
 
 const DECIMAL_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[., ]\d{3})+$/;
+const INTEGER = /^[1-9]\d*$/;
 const INTEGER_FROM_1000 = /^[1-9]\d{3,}$/;
+const ZERO_CENTIMES = /[.,]0{0,2}$/;
+const CURRENCY_SUFFIX = / ?(?:da|dzd|دج)$/i;
 
 export type PriceErrorCode =
   'price_required' | 'price_not_a_number' | 'price_too_many_decimals' | 'price_too_low' | 'price_too_high';
@@ -49,13 +52,15 @@ export function parseMillionsToDzd(text: string): ParsedPrice {
   return checkPriceRange(Number(integerDigits + decimalDigits.padEnd(MILLION_DECIMAL_COUNT, '0')));
 }
 
-/** Returns the amount when `text` looks like dinars (`45000`, `45 000`, `45,000`) and is a valid price. */
+/** Returns the amount when `text` looks like dinars (`45000`, `45,000`, `45 000,00`, `500 DA`) and is a valid price. */
 export function findDinarSuggestion(text: string): number | undefined {
   const normalizedText = normalizeAmountText(text);
-  if (!GROUPED_INTEGER.test(normalizedText) && !INTEGER_FROM_1000.test(normalizedText)) {
+  const numberText = normalizedText.replace(CURRENCY_SUFFIX, '').replace(ZERO_CENTIMES, '');
+  const ungroupedPattern = CURRENCY_SUFFIX.test(normalizedText) ? INTEGER : INTEGER_FROM_1000;
+  if (!GROUPED_INTEGER.test(numberText) && !ungroupedPattern.test(numberText)) {
     return undefined;
   }
-  const amountDzd = Number(normalizedText.replace(/\D/g, ''));
+  const amountDzd = Number(numberText.replace(/\D/g, ''));
   return checkPriceRange(amountDzd).isValid ? amountDzd : undefined;
 }
 
