@@ -42,13 +42,14 @@ function foldName(name: string): string {
   return foldText(name).replace(/[\s'’-]/g, '');
 }
 
-/** Matches `query` against the code and the names in both scripts. An empty query matches every wilaya. */
+/** Matches the digits of `query` against the code, and the rest against the names in both scripts. */
 export function searchWilayas(query: string): Wilaya[] {
   const foldedQuery = foldName(query);
-  const codePrefix = foldedQuery.replace(/^0+/, '');
+  const codePrefix = foldedQuery.replace(/\D/g, '').replace(/^0+/, '');
+  const nameQuery = foldedQuery.replace(/\d/g, '');
   return WILAYAS.filter(
     ({ code, nameAr, nameFr, nameEn }) =>
-      String(code).startsWith(codePrefix) ||
-      [nameAr, nameFr, nameEn].some(name => foldName(name).includes(foldedQuery)),
+      String(code).startsWith(codePrefix) &&
+      [nameAr, nameFr, nameEn].some(name => foldName(name).includes(nameQuery)),
   );
 }
