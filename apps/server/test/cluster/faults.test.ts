@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { sendTextMessage } from '../chat-factory';
+import { createConversationWithMembers, sendTextMessage } from '../chat-factory';
 import { createListing } from '../listing-factory';
 import { postPhoto } from '../media-factory';
 import { connectSocket, waitForEvent } from '../socket-client';
 import { createUser } from '../user-factory';
 import { startCluster } from './cluster-fixture';
-import { countStoredMessages, createChat, MESSAGE_COUNT, sendMessageLoad } from './load';
+import { countStoredMessages, MESSAGE_COUNT, sendMessageLoad } from './load';
 
 const FAULT_MODES = ['down', 'hanging'];
 const EVERY_MESSAGE_IN_ORDER = { totalCount: MESSAGE_COUNT, inOrderCount: MESSAGE_COUNT };
@@ -72,7 +72,7 @@ describe('cut database connections', () => {
 
   it('close a socket that missed an event, so that its client catches up', async () => {
     const { servers, pool } = await startCluster();
-    const { seller, buyer, conversationId } = await createChat(servers[0]);
+    const { seller, buyer, conversationId } = await createConversationWithMembers(servers[0]);
     const sellerSocket = await connectSocket({ ...seller, server: servers[1] });
     await Promise.all([
       waitForEvent(sellerSocket, 'message:new'),

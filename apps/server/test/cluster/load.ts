@@ -1,21 +1,13 @@
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
-import { createConversation } from '../chat-factory';
-import { createListing } from '../listing-factory';
-import { createUser } from '../user-factory';
+import { createConversationWithMembers } from '../chat-factory';
 
 const SENDER_COUNT = 100;
 const MESSAGES_PER_SENDER = 20;
 const RESEND_DELAY_MS = 300;
 
 export const MESSAGE_COUNT = SENDER_COUNT * MESSAGES_PER_SENDER;
-
-export async function createChat(server) {
-  const [seller, buyer] = await Promise.all([createUser(server), createUser(server)]);
-  const conversation = await createConversation(buyer, await createListing(seller));
-  return { seller, buyer, conversationId: conversation.id };
-}
 
 /** Sends as the phone's outbox does: in order, repeating a `clientId` until it is acknowledged, on any server. */
 async function sendOutbox({ buyer, conversationId }, servers, onAcknowledgement) {
@@ -53,7 +45,9 @@ async function sendOutbox({ buyer, conversationId }, servers, onAcknowledgement)
 
 /** Sends `MESSAGE_COUNT` messages, each with its position in the chat as its text. `injectFault` runs part-way. */
 export async function sendMessageLoad(servers, injectFault: () => unknown) {
-  const chats = await Promise.all(Array.from({ length: SENDER_COUNT }, () => createChat(servers[1])));
+  const chats = await Promise.all(
+    Array.from({ length: SENDER_COUNT }, () => createConversationWithMembers(servers[1])),
+  );
   let acknowledgedCount = 0;
 
   function countAcknowledgement() {

@@ -2,13 +2,13 @@ import { spawnSync } from 'node:child_process';
 
 import { describe, expect, it } from 'vitest';
 
+import { createConversationWithMembers } from '../chat-factory';
 import { createCashOffer } from '../deal-factory';
 import { createListing } from '../listing-factory';
 import { postPhoto } from '../media-factory';
 import { connectSocket, waitForEvent } from '../socket-client';
 import { createUser } from '../user-factory';
 import { startCluster } from './cluster-fixture';
-import { createChat } from './load';
 import { SERVER_ENTRY_PATH } from './server-process';
 
 describe('one process', () => {
@@ -57,7 +57,7 @@ describe('two processes', () => {
     ['a message that exceeds the NOTIFY size limit', '😀'.repeat(2000)],
   ])('deliver %s to a socket on the other process', async (_description, body) => {
     const { servers } = await startCluster();
-    const { seller, buyer, conversationId } = await createChat(servers[0]);
+    const { seller, buyer, conversationId } = await createConversationWithMembers(servers[0]);
     const receivedMessage = waitForEvent(
       await connectSocket({ ...seller, server: servers[1] }),
       'message:new',

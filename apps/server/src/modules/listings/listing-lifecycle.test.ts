@@ -77,6 +77,14 @@ describe('GET /listings/:id', () => {
   });
 });
 
+describe('the feed', () => {
+  it.each(['sold', 'archived', 'deleted'])('omits a listing once it is %s', async status => {
+    await STATUS_SETUPS[status]();
+
+    expect(getItemIds(await server.visitor.get('/listings?lat=36.75&lng=3.06'))).toEqual([]);
+  });
+});
+
 describe.each([
   ['blocked the viewer', () => insertBlockRow(seller, buyer)],
   ['is blocked by the viewer', () => insertBlockRow(buyer, seller)],
