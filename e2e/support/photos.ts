@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
@@ -61,23 +62,24 @@ const SAMPLES = {
 type SampleName = keyof typeof SAMPLES;
 
 /** Returns a JPEG: a photograph from `PHOTO_DIRECTORY` when that variable is set, otherwise a demo picture. */
-async function getPhotoPath(name: SampleName, index = 0) {
+async function readSamplePhoto(name: SampleName, index: number) {
   const { PHOTO_DIRECTORY } = process.env;
   if (PHOTO_DIRECTORY) {
     const fileNames = (await readdir(PHOTO_DIRECTORY)).filter(fileName => fileName.startsWith(`${name}-`));
-    return join(PHOTO_DIRECTORY, fileNames[index % fileNames.length]);
+    return readFile(join(PHOTO_DIRECTORY, fileNames[index % fileNames.length]));
   }
 
   const path = join(CACHE_DIRECTORY, `${name}-${index}.jpg`);
   if (!existsSync(path)) {
     // Imported on demand, because the icon set is large.
     const { renderDemoPicture } = await import('@tebdila/dev/demo/demo-pictures');
-    const temporaryPath = `${path}.${process.pid}`;
+    // Concurrent calls can render the same picture. The rename keeps a reader from seeing a partial file.
+    const temporaryPath = `${path}.${randomUUID()}`;
     await mkdir(CACHE_DIRECTORY, { recursive: true });
     await writeFile(temporaryPath, await renderDemoPicture({ ...SAMPLES[name], framingIndex: index }));
     await rename(temporaryPath, path);
   }
-  return path;
+  return readFile(path);
 }
 
 export async function uploadSamplePhoto(
@@ -86,7 +88,7 @@ export async function uploadSamplePhoto(
   { index = 0, path = '/media' } = {},
 ) {
   const body = new FormData();
-  body.append('file', new Blob([await readFile(await getPhotoPath(name, index))]), 'photo.jpg');
+  body.append('file', new Blob([await readSamplePhoto(name, index)]), 'photo.jpg');
   return (await getSuccessBody(user.post(path, body))).url;
 }
 
@@ -104,7 +106,12 @@ export async function createSampleListing(
 
 /** Presses `button`, which opens the camera or the gallery, and chooses `count` photos. */
 export async function choosePhotos(button: Locator, name: SampleName, count = 1) {
-  const paths = await Promise.all(Array.from({ length: count }, (_, index) => getPhotoPath(name, index)));
+  const buffers = await Promise.all(
+    Array.from({ length: count }, (_, index) => readSamplePhoto(name, index)),
+  );
   const [fileChooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
-  await fileChooser.setFiles(paths);
+  // Buffers and not paths: Chromium cannot read a chosen file after another worker has replaced it on disk.
+  await fileChooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${name}-${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
 }
