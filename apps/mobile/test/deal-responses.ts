@@ -74,3 +74,7 @@ export function buildReservation(role: 'buyer' | 'seller', overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildCompletedReservation(role: 'buyer' | 'seller') {
+  return buildReservation(role, { outcome: 'completed', closedAt: formatTimeFromNow(0) });
+}

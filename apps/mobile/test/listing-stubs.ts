@@ -1,15 +1,16 @@
-import { buildListing } from './response-factories';
+import { buildListingDetail } from './deal-responses';
+import { renderApp } from './render-app';
+import { buildAccount } from './response-factories';
 import { createTestServices } from './test-services';
 
-export function buildListingDetail(overrides = {}) {
-  const dealState = {
-    reservedFor: null,
-    reservationId: null,
-    waitlist: [],
-    waitlistCount: 0,
-    waitlistPosition: null,
-  };
-  return buildListing({ ...dealState, isFavourite: false, ...overrides });
+export { buildListingDetail };
+
+export const DETAIL_ROUTE = { name: 'ListingDetail', params: { listingId: '10' } };
+
+/** Opens listing 10 as user 1. `overrides` are fields of the listing. */
+export function renderListingDetail(server, overrides = {}) {
+  server.stubRoute('GET /listings/10', buildListingDetail(overrides));
+  return renderApp(server, { account: buildAccount(), route: DETAIL_ROUTE });
 }
 
 /** A valid draft of user 1, with the photos a.jpg and b.jpg. */
@@ -50,6 +51,16 @@ export function createServicesWithDrafts(...drafts: ReturnType<typeof buildDraft
     services.fileStorage.fileNames.add(photo.fileName);
   }
   return services;
+}
+
+/** Opens the listing form as user 1. */
+export function renderListingForm(server, params = {}, services = createTestServices()) {
+  return renderApp(server, { account: buildAccount(), route: { name: 'ListingForm', params }, services });
+}
+
+/** Opens the form of a stored draft. `overrides` are those of `buildDraft`. */
+export function renderDraft(server, overrides = {}) {
+  return renderListingForm(server, { draftId: 'draft-1' }, createServicesWithDrafts(buildDraft(overrides)));
 }
 
 /** Uploads succeed with `/media/<file name>`, and publishing or editing returns listing 10. */
