@@ -3,7 +3,7 @@ import type { Listing, ListingCounts, ListingStatus, OwnListing } from '@tebdila
 import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
 
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
-import { OFFER_LIST_TAG } from './deal-tags';
+import { invalidateUnlessOffline, OFFER_LIST_TAG } from './deal-tags';
 
 /** Everything that a change to one of the member's own listings can affect. */
 export const OWN_LISTING_TAGS = ['Listing', 'OwnListings', 'SwapMatches', 'Offer', 'Conversation'] as const;
@@ -37,15 +37,15 @@ export const listingsApi = baseApi.injectEndpoints({
     }),
     archiveListing: build.mutation<ListingDetail, string>({
       query: listingId => ({ method: 'POST', url: `/listings/${listingId}/archive` }),
-      invalidatesTags: OWN_LISTING_TAGS,
+      invalidatesTags: invalidateUnlessOffline(OWN_LISTING_TAGS),
     }),
     republishListing: build.mutation<ListingDetail, string>({
       query: listingId => ({ method: 'POST', url: `/listings/${listingId}/republish` }),
-      invalidatesTags: OWN_LISTING_TAGS,
+      invalidatesTags: invalidateUnlessOffline(OWN_LISTING_TAGS),
     }),
     deleteListing: build.mutation<unknown, string>({
       query: listingId => ({ method: 'DELETE', url: `/listings/${listingId}` }),
-      invalidatesTags: OWN_LISTING_TAGS,
+      invalidatesTags: invalidateUnlessOffline(OWN_LISTING_TAGS),
     }),
   }),
 });

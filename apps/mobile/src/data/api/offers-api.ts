@@ -3,7 +3,7 @@ import type { Page } from '@tebdila/domain/schemas/common';
 import type { NewOffer, Offer, OfferDirection, OfferTerms } from '@tebdila/domain/schemas/offer';
 
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
-import { DEAL_TAGS, OFFER_LIST_TAG } from './deal-tags';
+import { DEAL_TAGS, invalidateUnlessOffline, OFFER_LIST_TAG } from './deal-tags';
 
 export const offersApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -29,15 +29,15 @@ export const offersApi = baseApi.injectEndpoints({
     }),
     createOffer: build.mutation<Offer, NewOffer>({
       query: newOffer => ({ method: 'POST', url: '/offers', data: newOffer }),
-      invalidatesTags: DEAL_TAGS,
+      invalidatesTags: invalidateUnlessOffline(DEAL_TAGS),
     }),
     counterOffer: build.mutation<Offer, { offerId: string; terms: OfferTerms }>({
       query: ({ offerId, terms }) => ({ method: 'POST', url: `/offers/${offerId}/counter`, data: terms }),
-      invalidatesTags: DEAL_TAGS,
+      invalidatesTags: invalidateUnlessOffline(DEAL_TAGS),
     }),
     closeOffer: build.mutation<Offer, { offerId: string; action: Exclude<OfferAction, 'counter'> }>({
       query: ({ offerId, action }) => ({ method: 'POST', url: `/offers/${offerId}/${action}` }),
-      invalidatesTags: DEAL_TAGS,
+      invalidatesTags: invalidateUnlessOffline(DEAL_TAGS),
     }),
   }),
 });

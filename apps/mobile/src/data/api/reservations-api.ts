@@ -4,7 +4,7 @@ import type { InterestedBuyer, Reservation } from '@tebdila/domain/schemas/reser
 import type { NewReview, Review } from '@tebdila/domain/schemas/review';
 
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
-import { DEAL_TAGS, REPUTATION_TAGS } from './deal-tags';
+import { DEAL_TAGS, invalidateUnlessOffline, REPUTATION_TAGS } from './deal-tags';
 
 const reservationsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -32,7 +32,7 @@ const reservationsApi = baseApi.injectEndpoints({
         url: `/listings/${listingId}/reservations`,
         data: { buyerId },
       }),
-      invalidatesTags: DEAL_TAGS,
+      invalidatesTags: invalidateUnlessOffline(DEAL_TAGS),
     }),
     closeReservation: build.mutation<
       Reservation,
@@ -42,11 +42,11 @@ const reservationsApi = baseApi.injectEndpoints({
         method: 'POST',
         url: `/reservations/${reservationId}/${action}`,
       }),
-      invalidatesTags: [...DEAL_TAGS, ...REPUTATION_TAGS, 'SwapMatches'],
+      invalidatesTags: invalidateUnlessOffline([...DEAL_TAGS, ...REPUTATION_TAGS, 'SwapMatches']),
     }),
     createReview: build.mutation<Review, NewReview>({
       query: newReview => ({ method: 'POST', url: '/reviews', data: newReview }),
-      invalidatesTags: ['Reservation', 'Listing', ...REPUTATION_TAGS],
+      invalidatesTags: invalidateUnlessOffline(['Reservation', 'Listing', ...REPUTATION_TAGS]),
     }),
   }),
 });

@@ -2,6 +2,7 @@ import type { Page } from '@tebdila/domain/schemas/common';
 import type { OwnWaitlistEntry, WaitlistEntry, WaitlistPosition } from '@tebdila/domain/schemas/waitlist';
 
 import { baseApi, CURSOR_PAGINATION, type Cursor } from './base-api';
+import { invalidateUnlessOffline } from './deal-tags';
 
 const waitlistsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -16,14 +17,14 @@ const waitlistsApi = baseApi.injectEndpoints({
     }),
     joinWaitlist: build.mutation<WaitlistPosition, string>({
       query: listingId => ({ method: 'POST', url: `/listings/${listingId}/waitlist` }),
-      invalidatesTags: ['Waitlists', 'Listing'],
+      invalidatesTags: invalidateUnlessOffline(['Waitlists', 'Listing']),
     }),
     deleteWaitlistEntry: build.mutation<unknown, { listingId: string; userId: string }>({
       query: ({ listingId, userId }) => ({
         method: 'DELETE',
         url: `/listings/${listingId}/waitlist/${userId}`,
       }),
-      invalidatesTags: ['Waitlists', 'Listing'],
+      invalidatesTags: invalidateUnlessOffline(['Waitlists', 'Listing']),
     }),
   }),
 });
