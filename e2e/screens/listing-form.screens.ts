@@ -3,7 +3,9 @@ import { createUser } from '@tebdila/server/test/user-factory';
 import { getButton, test } from '../support/fixtures';
 import { fillItemStep, NEW_LISTING_ROUTE } from '../support/listing-form';
 import { choosePhotos, createSampleListing } from '../support/photos';
+import { captureErrorAndLoading } from '../support/query-states';
 import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { captureSheet, closeSheet } from '../support/sheets';
 
 test('publishing', async ({ server, openPhone, t }) => {
   const phone = await openPhone({ user: await createUser(server), route: NEW_LISTING_ROUTE });
@@ -29,6 +31,9 @@ test('publishing', async ({ server, openPhone, t }) => {
   await phone.getByRole('checkbox', { name: t('categories.phones') }).click();
   await priceField.focus();
   await captureScreen(phone, 'terms');
+  await getButton(phone, t('common.change')).click();
+  await captureSheet(phone, 'listing-location');
+  await closeSheet(phone);
 
   await getButton(phone, t('listingForm.preview')).click();
   await getButton(phone, t('listingForm.publish')).waitFor();
@@ -39,11 +44,12 @@ test('publishing', async ({ server, openPhone, t }) => {
   await phone.getByText(t('publishing.titles.queued')).waitFor();
   await captureScreen(phone, 'queued');
 
-  await failRequests(phone, '/listings');
+  await failRequests(phone, '/media');
   await phone.context().setOffline(false);
   await phone.getByText(t('publishing.titles.failed')).waitFor();
   await captureScreen(phone, 'failed');
 
+  await phone.unrouteAll();
   await stallRequests(phone, '/listings');
   await getButton(phone, t('common.retry')).click();
   await phone.getByText(t('publishing.titles.sending')).waitFor();
@@ -68,22 +74,14 @@ test('editing', async ({ server, openPhone, t }) => {
     blockedPermissions: ['camera'],
     beforeLoad: page => failRequests(page, `/listings/${listing.id}`),
   });
-  await phone.getByText(t('states.errorTitle')).waitFor();
-  await captureScreen(phone, 'edit-error');
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), `/listings/${listing.id}`, 'edit');
 
-  await stallRequests(phone, `/listings/${listing.id}`);
-  await getButton(phone, t('common.retry')).click();
-  await phone.getByRole('progressbar').waitFor();
-  await captureScreen(phone, 'edit-loading');
-
-  await phone.unrouteAll();
   await choosePhotos(getButton(phone, t('listingForm.camera')), 'scooter');
-  await phone.getByText(t('listingForm.cameraDenied')).waitFor();
+  await phone.getByText(t('photos.cameraDenied')).waitFor();
   await captureScreen(phone, 'camera-denied');
 
   await getButton(phone, t('photos.position', { position: 2, total: 8 })).click();
-  await getButton(phone, t('listingForm.makeCover')).hover();
-  await captureScreen(phone, 'photo-menu');
+  await captureSheet(phone, 'photo-menu');
   await getButton(phone, t('listingForm.makeCover')).click();
 
   await getButton(phone, t('common.continue')).click();
@@ -93,6 +91,37 @@ test('editing', async ({ server, openPhone, t }) => {
   await captureScreen(phone, 'price-in-dinars');
 
   await getButton(phone, t('common.close')).click();
-  await getButton(phone, t('drafts.keep')).hover();
-  await captureScreen(phone, 'exit');
+  await captureSheet(phone, 'exit');
+});
+
+test('stored drafts', async ({ server, openPhone, t }) => {
+  const user = await createUser(server);
+  const items = Array.from({ length: 20 }, (_, index) => ({
+    id: `draft-${index}`,
+    userId: user.id,
+    listingId: null,
+    status: index === 1 ? 'failed' : 'editing',
+    values: { title: index === 0 ? '' : 'Guitare acoustique', photos: [] },
+  }));
+  const phone = await openPhone({
+    user,
+    route: NEW_LISTING_ROUTE,
+    beforeLoad: page =>
+      page.addInitScript(
+        drafts => localStorage.setItem('tebdila.drafts', drafts),
+        JSON.stringify({ items, publications: [] }),
+      ),
+  });
+  await phone.getByText(t('drafts.limitTitle')).waitFor();
+  await captureScreen(phone, 'draft-limit');
+
+  await getButton(phone, t('publishing.openMyListings')).click();
+  const deleteButton = getButton(phone, t('drafts.deleteNamed', { title: t('drafts.untitled') }));
+  await deleteButton.waitFor();
+  await captureScreen(phone, 'draft-list');
+  await deleteButton.click();
+  await getButton(phone, t('drafts.delete')).click();
+  await getButton(phone, t('myListings.create')).first().click();
+  await getButton(phone, t('drafts.resume')).waitFor();
+  await captureScreen(phone, 'resume-draft');
 });

@@ -75,7 +75,11 @@ export function convertListingToValues(listing: Listing): DraftValues {
   };
 }
 
-/** Throws unless `values` have passed both steps of the form. */
+export function areValuesValid(values: DraftValues): boolean {
+  return itemStepSchema.safeParse(values).success && termsStepSchema.safeParse(values).success;
+}
+
+/** Throws unless `values` are valid. */
 export function convertValuesToInput(values: DraftValues): Omit<ListingInput, 'photos'> {
   const { location, price, ...terms } = termsStepSchema.parse(values);
   return { ...itemStepSchema.omit({ photos: true }).parse(values), ...terms, ...location, priceDzd: price };

@@ -135,6 +135,7 @@ export const draftsSlice = createSlice({
     builder
       .addCase(startApp, state => {
         state.openDraftId = null;
+        state.uploadProgress = null;
       })
       .addMatcher(isAnyOf(startApp, resumeOnlineWork), state => {
         for (const draft of state.items.filter(({ error }) => error?.isRecoverable)) {

@@ -7,14 +7,21 @@ import {
   stubPublishingRoutes,
 } from '../../../test/listing-stubs';
 import { readStoredSlice } from '../../../test/render-app';
-import { getRequestBodies } from '../../../test/request-assertions';
+import { expectRequestBodies, getRequestBodies } from '../../../test/request-assertions';
 import { buildAccount } from '../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { markOffline, retryConnection } from '../connection/connection-slice';
 import { endSession, expireSession, startSession } from '../session/session-slice';
 import { createAppStore } from '../store/create-store';
 import { stopApp } from '../store/lifecycle-slice';
-import { deleteDrafts, queueDraft, reopenDraft, saveDraft, selectOwnDrafts } from './drafts-slice';
+import {
+  deleteDrafts,
+  queueDraft,
+  reopenDraft,
+  saveDraft,
+  selectOwnDrafts,
+  selectUploadProgress,
+} from './drafts-slice';
 
 const server = setUpStubServer();
 let store;
@@ -96,6 +103,7 @@ describe('submission', () => {
     const pendingResponse = new Promise(() => undefined);
     stubOnce('POST /media', pendingResponse, isSecondPhoto);
     const services = await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
+    await expectRequestBodies(server, 'POST /media', ['a.jpg', 'b.jpg']);
     await waitFor(() => expect(readStoredSlice(services, 'drafts').items[0].uploadedUrls).not.toEqual({}));
     store.dispatch(stopApp());
 
@@ -103,6 +111,16 @@ describe('submission', () => {
 
     await waitForDraftStatuses([]);
     expect(getRequestBodies(server, 'POST /media')).toEqual(['a.jpg', 'b.jpg', 'b.jpg']);
+  });
+
+  it('clears the progress of an upload that a restart interrupted', async () => {
+    const services = createServicesWithDrafts();
+    const uploadProgress = { fileName: 'a.jpg', fraction: 0.4 };
+    services.keyValueStorage.values.set('tebdila.drafts', JSON.stringify({ items: [], uploadProgress }));
+
+    await startStore(services);
+
+    expect(selectUploadProgress(store.getState())).toBeNull();
   });
 
   it('repeats the clientId when the response is lost', async () => {
@@ -184,7 +202,7 @@ describe('ownership', () => {
     expect(selectOwnDrafts(store.getState())).toEqual([]);
   });
 
-  it('sends a draft that met a 401 once its owner signs in again', async () => {
+  it('sends a draft that was refused with 401 once its owner signs in again', async () => {
     stubOnce('POST /media', new StubError(401, 'unauthorized'));
     await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
     await waitFor(() => expect(store.getState().session.token).toBeNull());

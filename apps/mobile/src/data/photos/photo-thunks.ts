@@ -1,16 +1,25 @@
 import type { PermissionStatus } from '../../services/device-services';
 import type { AppThunk } from '../store/store-types';
 
+/** A JPEG file in `FileStorage`, which the caller deletes. */
+interface StoredPhoto {
+  fileName: string;
+  width: number;
+  height: number;
+}
+
 interface PhotoRequest {
   source: 'camera' | 'gallery';
   camera?: 'back' | 'front';
   maxCount: number;
   longEdgePx: number;
+  /** Receives each photo as soon as it is stored, even when a later one fails. */
+  onPhotoStored?: (photo: StoredPhoto) => void;
 }
 
 interface AcquiredPhotos {
-  /** JPEG files in `FileStorage`, which the caller deletes. Empty when the user cancels. */
-  photos: { fileName: string; width: number; height: number }[];
+  /** Empty when the user cancels. */
+  photos: StoredPhoto[];
   /** Undefined when `source` is the gallery. */
   cameraStatus: PermissionStatus | undefined;
 }
@@ -21,6 +30,7 @@ export function acquirePhotos({
   camera = 'back',
   maxCount,
   longEdgePx,
+  onPhotoStored,
 }: PhotoRequest): AppThunk<Promise<AcquiredPhotos>> {
   return async (_dispatch, _getState, { services }) => {
     const cameraStatus =
@@ -32,10 +42,12 @@ export function acquirePhotos({
 
     // Photos are resized one at a time, because a decoded camera photo takes tens of megabytes.
     // The pickers of older Android versions ignore maxCount.
-    const photos: AcquiredPhotos['photos'] = [];
+    const photos: StoredPhoto[] = [];
     for (const original of originals.slice(0, maxCount)) {
       const { uri, width, height } = await services.photos.resizePhoto(original, { longEdgePx });
-      photos.push({ fileName: await services.fileStorage.importFile(uri, 'jpg'), width, height });
+      const photo = { fileName: await services.fileStorage.importFile(uri, 'jpg'), width, height };
+      photos.push(photo);
+      onPhotoStored?.(photo);
     }
     return { photos, cameraStatus };
   };

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
-import { hasContent, type DraftValues } from '../../../data/drafts/draft-values';
+import { areValuesValid, hasContent, type DraftValues } from '../../../data/drafts/draft-values';
 import { deleteDrafts, queueDraft, saveDraft, type DraftContent } from '../../../data/drafts/drafts-slice';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Screen } from '../../components/layout/Screen';
@@ -33,6 +33,11 @@ export function FormSteps({ content, isSaved, seller }: FormStepsProps): ReactEl
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const isEdit = listingId !== null;
   const hasDraftContent = isSaved && hasContent(values);
+
+  // A screen that is opened above the preview can edit or delete the draft.
+  if (stepNumber === 3 && !areValuesValid(values)) {
+    setStepNumber(1);
+  }
 
   const discardDraft = useCallback(() => {
     navigation.goBack();

@@ -40,7 +40,7 @@ export function ItemStep({ notice, ...props }: StepProps & { notice: ReactNode }
           photos={photos.value}
           error={formatFieldError(errors.photos?.message)}
           onChange={photos.onChange}
-          onAdd={addedPhotos => photos.onChange([...getValues('photos'), ...addedPhotos])}
+          onAdd={photo => photos.onChange([...getValues('photos'), photo])}
           onBusyChange={setIsAddingPhotos}
         />
         <FormTextField

@@ -29,8 +29,8 @@ interface PhotosFieldProps {
   photos: DraftPhoto[];
   error: string | undefined;
   onChange: (photos: DraftPhoto[]) => void;
-  /** Apart from `onChange`, because `photos` can change while the new ones are being resized. */
-  onAdd: (photos: DraftPhoto[]) => void;
+  /** Separate from `onChange`, because `photos` can change while a new photo is being resized. */
+  onAdd: (photo: DraftPhoto) => void;
   onBusyChange: (isBusy: boolean) => void;
 }
 
@@ -45,7 +45,7 @@ export function PhotosField({
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const { permissions } = useServices();
+  const { permissions, crashReporter } = useServices();
   const { showToast } = useToast();
   const [busySource, setBusySource] = useState<PhotoSource | null>(null);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -58,14 +58,17 @@ export function PhotosField({
     try {
       // Android can end the process while the camera or the gallery is in front.
       await dispatch(persistSlice('drafts'));
-      const result = await dispatch(
-        acquirePhotos({ source, maxCount, longEdgePx: LISTING_PHOTO_LONG_EDGE_PX }),
+      const { cameraStatus } = await dispatch(
+        acquirePhotos({
+          source,
+          maxCount,
+          longEdgePx: LISTING_PHOTO_LONG_EDGE_PX,
+          onPhotoStored: ({ fileName }) => onAdd({ fileName }),
+        }),
       );
-      setIsCameraDenied(source === 'camera' && result.cameraStatus !== 'granted');
-      if (result.photos.length > 0) {
-        onAdd(result.photos.map(({ fileName }) => ({ fileName })));
-      }
-    } catch {
+      setIsCameraDenied(source === 'camera' && cameraStatus !== 'granted');
+    } catch (acquisitionError) {
+      crashReporter.reportError(acquisitionError);
       showToast({ message: t('listingForm.photoFailed'), tone: 'danger' });
     }
     setBusySource(null);
@@ -111,7 +114,7 @@ export function PhotosField({
           <Notice
             tone="warning"
             icon="camera-off"
-            message={t('listingForm.cameraDenied')}
+            message={t('photos.cameraDenied')}
             action={{ label: t('common.openSettings'), onPress: () => permissions.openSettings() }}
           />
         )}

@@ -11,7 +11,7 @@ import { Text } from '../../components/base/Text';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { Footer } from '../../components/layout/Footer';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Column, Row } from '../../components/layout/Stack';
+import { Column } from '../../components/layout/Stack';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 import { SPACING } from '../../theme/metrics';
 import { DRAFT_STATUS_APPEARANCES } from './draft-status';
@@ -40,34 +40,32 @@ export function SubmissionProgress({ draft }: { draft: Draft }): ReactElement {
         <ErrorNotice error={draft.error} />
         <UploadList draft={draft} />
       </ScrollBody>
-      <Footer>
-        <Row gap="sm">
-          {status !== 'sending' && (
-            <Button
-              label={t('common.edit')}
-              variant="tinted"
-              onPress={() => dispatch(reopenDraft(draft.id))}
-            />
-          )}
-          <Column isFlexible>
-            {status === 'failed' ? (
-              <Button
-                label={t('common.retry')}
-                icon="refresh-cw"
-                onPress={() => dispatch(queueDraft(draft.id))}
-              />
-            ) : (
-              <Button
-                label={t('common.keepBrowsing')}
-                variant={status === 'sending' ? 'tinted' : 'primary'}
-                onPress={navigation.goBack}
-              />
-            )}
-          </Column>
-        </Row>
+      <Footer style={styles.footer}>
+        {status !== 'sending' && (
+          <Button label={t('common.edit')} variant="tinted" onPress={() => dispatch(reopenDraft(draft.id))} />
+        )}
+        {status === 'failed' ? (
+          <Button
+            label={t('common.retry')}
+            icon="refresh-cw"
+            onPress={() => dispatch(queueDraft(draft.id))}
+            style={styles.mainButton}
+          />
+        ) : (
+          <Button
+            label={t('common.keepBrowsing')}
+            variant={status === 'sending' ? 'tinted' : 'primary'}
+            onPress={navigation.goBack}
+            style={styles.mainButton}
+          />
+        )}
       </Footer>
     </>
   );
 }
 
-const styles = StyleSheet.create({ summary: { alignItems: 'center', padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', padding: SPACING.lg },
+  footer: { flexDirection: 'row' },
+  mainButton: { flex: 1 },
+});

@@ -2,28 +2,40 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { DraftPhoto } from '../../../data/drafts/draft-values';
 import { selectUploadProgress, type Draft } from '../../../data/drafts/drafts-slice';
 import { IconCircle } from '../../components/base/IconCircle';
 import { Text } from '../../components/base/Text';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Stack';
 import { Thumbnail } from '../../components/listing/Thumbnail';
+import { useFormatters } from '../../hooks/use-formatters';
 import { useAppSelector } from '../../hooks/use-store';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { usePhotoUris } from './use-photo-uris';
 
+const UPLOAD_APPEARANCES = {
+  pending: { icon: 'arrow-up', tone: 'neutral' },
+  uploaded: { icon: 'check', tone: 'success' },
+  failed: { icon: 'circle-alert', tone: 'danger' },
+} as const;
+type UploadStatus = keyof typeof UPLOAD_APPEARANCES;
+
 interface UploadRowProps {
   uri: string | undefined;
-  label: string;
+  name: string;
   /** From 0 to 1. */
   fraction: number;
-  isUploaded: boolean;
+  status: UploadStatus;
 }
 
-function UploadRow({ uri, label, fraction, isUploaded }: UploadRowProps): ReactElement {
+function UploadRow({ uri, name, fraction, status }: UploadRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const percent = isUploaded ? 100 : Math.round(fraction * 100);
+  const { joinParts } = useFormatters();
+  const label = joinParts(name, status === 'failed' && t('publishing.photoNotSent'));
+  const percent = status === 'uploaded' ? 100 : Math.round(fraction * 100);
 
   return (
     <Row
@@ -37,18 +49,14 @@ function UploadRow({ uri, label, fraction, isUploaded }: UploadRowProps): ReactE
     >
       <Thumbnail url={uri} />
       <Column gap="xs" isFlexible>
-        <Text variant="small" weight="medium">
+        <Text variant="small" weight="medium" color={status === 'failed' ? 'danger' : 'text'}>
           {label}
         </Text>
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
       </Column>
-      <IconCircle
-        icon={isUploaded ? 'check' : 'arrow-up'}
-        tone={isUploaded ? 'success' : 'neutral'}
-        size={28}
-      />
+      <IconCircle {...UPLOAD_APPEARANCES[status]} size={28} />
     </Row>
   );
 }
@@ -59,6 +67,15 @@ export function UploadList({ draft }: { draft: Draft }): ReactElement {
   const { photos } = draft.values;
   const uris = usePhotoUris(photos);
   const progress = useAppSelector(selectUploadProgress);
+  const missingPhotos = photos.filter(photo => 'fileName' in photo && !draft.uploadedUrls[photo.fileName]);
+
+  function getUploadStatus(photo: DraftPhoto): UploadStatus {
+    if (!missingPhotos.includes(photo)) {
+      return 'uploaded';
+    }
+    // Photos are uploaded in order, and a submission stops at its first failure.
+    return draft.status === 'failed' && photo === missingPhotos[0] ? 'failed' : 'pending';
+  }
 
   return (
     <Card gap="md">
@@ -66,9 +83,9 @@ export function UploadList({ draft }: { draft: Draft }): ReactElement {
         <UploadRow
           key={uris[index]}
           uri={uris[index]}
-          label={t('photos.position', { position: index + 1, total: photos.length })}
+          name={t('photos.position', { position: index + 1, total: photos.length })}
           fraction={'fileName' in photo && photo.fileName === progress?.fileName ? progress.fraction : 0}
-          isUploaded={'url' in photo || photo.fileName in draft.uploadedUrls}
+          status={getUploadStatus(photo)}
         />
       ))}
     </Card>
