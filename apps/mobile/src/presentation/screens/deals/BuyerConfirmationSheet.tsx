@@ -1,5 +1,5 @@
 import { RESERVATION_TTL_HOURS } from '@tebdila/domain/limits';
-import type { Listing } from '@tebdila/domain/schemas/listing';
+import type { ListingDetail } from '@tebdila/domain/schemas/listing-detail';
 import type { PublicUser } from '@tebdila/domain/schemas/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { SIZES } from '../../theme/metrics';
 import { useSaleConsequences } from './use-sale-consequences';
 
 export interface BuyerSheetProps {
-  listing: Listing;
+  listing: ListingDetail;
   purpose: 'reserve' | 'complete';
   onClose: () => void;
 }
@@ -42,10 +42,13 @@ export function BuyerConfirmationSheet({
     ],
   };
 
-  // A sale needs a reservation first. A retry after a failed sale reuses the one that the first attempt created.
+  // A retry reuses the reservation of the first attempt. After a lost response, only `listing` has it.
+  const existingReservation =
+    listing.reservation?.buyerId === buyer.id ? listing.reservation : createdReservation;
+
   async function submitBuyer(): Promise<void> {
     const reservation =
-      createdReservation ?? (await createReservation({ listingId: listing.id, buyerId: buyer.id }).unwrap());
+      existingReservation ?? (await createReservation({ listingId: listing.id, buyerId: buyer.id }).unwrap());
     if (purpose === 'complete') {
       await closeReservation({ reservationId: reservation.id, action: 'complete' }).unwrap();
     }

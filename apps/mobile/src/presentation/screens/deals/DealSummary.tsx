@@ -8,10 +8,12 @@ interface DealSummaryProps {
   title: string;
   detail?: string;
   end?: ReactNode;
+  /** Shown under `detail`. */
+  children?: ReactNode;
 }
 
 /** The heading row of a card about a deal. */
-export function DealSummary({ start, title, detail, end }: DealSummaryProps): ReactElement {
+export function DealSummary({ start, title, detail, end, children }: DealSummaryProps): ReactElement {
   return (
     <Row gap="md">
       {start}
@@ -24,6 +26,7 @@ export function DealSummary({ start, title, detail, end }: DealSummaryProps): Re
             {detail}
           </Text>
         )}
+        {children}
       </Column>
       {end}
     </Row>

@@ -1,13 +1,15 @@
+import type { ListingSummary } from '@tebdila/domain/schemas/listing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteWaitlistEntryMutation } from '../../../data/api/waitlists-api';
 import { selectUserId } from '../../../data/session/session-slice';
+import { Thumbnail } from '../../components/listing/Thumbnail';
 import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useAppSelector } from '../../hooks/use-store';
 
 interface LeaveWaitlistSheetProps {
-  listing: { id: string; title: string };
+  listing: Pick<ListingSummary, 'id' | 'title' | 'photo'>;
   onClose: () => void;
 }
 
@@ -22,6 +24,7 @@ export function LeaveWaitlistSheet({ listing, onClose }: LeaveWaitlistSheetProps
     <ConfirmationSheet
       title={t('waitlist.leaving.title')}
       subtitle={listing.title}
+      headerStart={<Thumbnail url={listing.photo} />}
       consequences={[
         { icon: 'shield-check', text: t('waitlist.leaving.noPenalty') },
         { icon: 'users', text: t('waitlist.rejoinsLast') },

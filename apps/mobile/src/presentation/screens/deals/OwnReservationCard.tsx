@@ -13,6 +13,7 @@ import { Text } from '../../components/base/Text';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Stack';
 import { useFormatters } from '../../hooks/use-formatters';
+import { SPACING } from '../../theme/metrics';
 import { CountdownTag } from './CountdownTag';
 import { DealSummary } from './DealSummary';
 import { ReservationActionSheet, type ReservationSelection } from './ReservationActionSheet';
@@ -26,6 +27,14 @@ interface OwnReservationCardProps {
   reservation: Reservation;
 }
 
+/** A `holder` has a reservation without an accepted offer. */
+function getDealRole({ sellerId, source }: Reservation, userId: string): 'seller' | 'buyer' | 'holder' {
+  if (userId === sellerId) {
+    return 'seller';
+  }
+  return source === 'offer' ? 'buyer' : 'holder';
+}
+
 /** The open or completed deal on `listing`, for one of its two parties. */
 export function OwnReservationCard({ listing, reservation }: OwnReservationCardProps): ReactElement {
   const { t } = useTranslation();
@@ -34,8 +43,7 @@ export function OwnReservationCard({ listing, reservation }: OwnReservationCardP
   const actor = useDealActor(reservation);
   const [selection, setSelection] = useState<ReservationSelection | null>(null);
   const name = formatMemberName(reservation.otherMember);
-  const holder = actor.userId === listing.sellerId ? 'other' : 'viewer';
-  const role = actor.userId === reservation.sellerId ? 'seller' : 'buyer';
+  const reservedFor = actor.userId === listing.sellerId ? 'other' : 'viewer';
   const allowedActions = getAllowedReservationActions(reservation, actor);
   const action = CARD_ACTIONS.find(candidate => allowedActions.includes(candidate));
   const { closedAt, reservedUntil, conversationId } = reservation;
@@ -46,15 +54,16 @@ export function OwnReservationCard({ listing, reservation }: OwnReservationCardP
         <>
           <DealSummary
             start={<IconCircle icon="handshake" tone="success" />}
-            title={t(`deals.reservedFor.${holder}`, { name })}
+            title={t(`deals.reservedFor.${reservedFor}`, { name })}
             detail={t('deals.until', { deadline: formatDeadline(reservedUntil, actor.nowMs, language) })}
-          />
-          <Row gap="sm">
-            <Text variant="small" style={styles.nextStep}>
-              {t(`deals.nextSteps.${role}`, { name })}
-            </Text>
-            <CountdownTag deadline={reservedUntil} />
-          </Row>
+          >
+            <Row style={styles.countdown}>
+              <CountdownTag deadline={reservedUntil} />
+            </Row>
+          </DealSummary>
+          <Text variant="small">
+            {t(`deals.nextSteps.${getDealRole(reservation, actor.userId)}`, { name })}
+          </Text>
         </>
       ) : (
         <DealSummary
@@ -87,7 +96,7 @@ export function OwnReservationCard({ listing, reservation }: OwnReservationCardP
 }
 
 const styles = StyleSheet.create({
-  nextStep: { flex: 1 },
+  countdown: { marginTop: SPACING.xs },
   buttons: { flexWrap: 'wrap' },
   button: { flexGrow: 1 },
 });

@@ -40,7 +40,7 @@ export function SellerDealButtons({ listing }: { listing: ListingDetail }): Reac
   return (
     <>
       {listing.status === 'active' && (
-        <Row gap="sm">
+        <Row gap="sm" style={styles.row}>
           <Button
             label={t('deals.actions.reserve')}
             variant="tinted"
@@ -61,4 +61,7 @@ export function SellerDealButtons({ listing }: { listing: ListingDetail }): Reac
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
+});

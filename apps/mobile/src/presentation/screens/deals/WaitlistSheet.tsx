@@ -92,11 +92,12 @@ export function WaitlistSheet({ listingId, onClose }: WaitlistSheetProps): React
   }
 
   return (
-    <Sheet
-      title={t('waitlist.title')}
-      subtitle={t('waitlist.sellerHint', { hours: WAITLIST_RESERVATION_TTL_HOURS })}
-      onClose={onClose}
-    >
+    <Sheet title={t('waitlist.title')} onClose={onClose}>
+      <Notice
+        tone="primary"
+        icon="bell-ring"
+        message={t('waitlist.sellerHint', { hours: WAITLIST_RESERVATION_TTL_HOURS })}
+      />
       <CompactQueryContent query={query}>
         {({ items }) =>
           items.length > 0 ? (

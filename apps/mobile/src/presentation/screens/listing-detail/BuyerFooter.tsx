@@ -1,28 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { Button } from '../../components/base/Button';
+import { Button, type ButtonProps } from '../../components/base/Button';
+import { Icon } from '../../components/base/Icon';
+import { IconButton } from '../../components/base/IconButton';
 import { Footer } from '../../components/layout/Footer';
 import { useRequireSignIn } from '../../hooks/use-require-sign-in';
+import { SIZES, SPACING } from '../../theme/metrics';
+import { createStylesHook, useTheme } from '../../theme/theme';
 import { useOpenChat } from '../chat/use-open-chat';
 import { WaitlistButton } from '../deals/WaitlistButton';
 import { OfferComposerSheet } from '../offers/OfferComposerSheet';
 import type { ListingDetailProps } from './listing-detail-props';
 
-/** Renders nothing for a listing that was sold to someone else. */
-export function BuyerFooter({ listing, detail }: ListingDetailProps): ReactElement | null {
+const CHAT_ICON = 'message-circle';
+
+function ChatIconButton({ label, isLoading, onPress }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <IconButton
+      icon={
+        isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <Icon name={CHAT_ICON} color="primary" />
+        )
+      }
+      label={label}
+      isDisabled={isLoading}
+      onPress={onPress}
+      style={styles.iconButton}
+    />
+  );
+}
+
+/** Always one row. A long label wraps inside its button. */
+export function BuyerFooter({ listing, detail }: ListingDetailProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const { openChat, isOpening } = useOpenChat();
   const [isComposerOpen, setIsComposerOpen] = useState(false);
 
   const reservation = detail?.reservation;
-  if (listing.status === 'sold' && !reservation) {
-    return null;
-  }
-  const canOffer = listing.status !== 'sold' && reservation?.source !== 'offer';
-  const canWait = detail?.status === 'reserved' && !reservation;
+  const chatAction = {
+    label: t('listingDetail.chat'),
+    isLoading: isOpening,
+    // The chat of a swap belongs to its target listing, also when `listing` is an offered item.
+    onPress: () =>
+      reservation
+        ? navigation.navigate('Chat', { conversationId: reservation.conversationId })
+        : openChat(listing.id),
+  };
   const offerAction = detail?.pendingOfferId
     ? { label: t('listingDetail.viewOffer'), onPress: () => openChat(listing.id) }
     : {
@@ -30,30 +63,39 @@ export function BuyerFooter({ listing, detail }: ListingDetailProps): ReactEleme
         onPress: () => requireSignIn('offer', () => setIsComposerOpen(true)),
       };
 
+  function renderButtons(): ReactElement {
+    if (listing.status === 'sold' && !reservation) {
+      return (
+        <Button
+          label={t('listingDetail.browse')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          style={styles.wideButton}
+        />
+      );
+    }
+    if (listing.status === 'sold' || reservation?.source === 'offer') {
+      return <Button {...chatAction} icon={CHAT_ICON} style={styles.wideButton} />;
+    }
+    if (detail?.status === 'reserved' && !reservation) {
+      return (
+        <>
+          <ChatIconButton {...chatAction} />
+          <Button {...offerAction} variant="tinted" isCompact style={styles.wideButton} />
+          <WaitlistButton listing={detail} style={styles.wideButton} />
+        </>
+      );
+    }
+    return (
+      <>
+        <Button {...chatAction} icon={CHAT_ICON} variant="tinted" style={styles.chatButton} />
+        <Button {...offerAction} style={styles.wideButton} />
+      </>
+    );
+  }
+
   return (
     <Footer style={styles.footer}>
-      <Button
-        label={t('listingDetail.chat')}
-        icon={canWait ? undefined : 'message-circle'}
-        variant={canOffer ? 'tinted' : 'primary'}
-        isCompact={canWait}
-        isLoading={isOpening}
-        onPress={() => openChat(listing.id)}
-        style={styles.growing}
-      />
-      {canOffer && (
-        <Button
-          {...offerAction}
-          variant={canWait ? 'tinted' : 'primary'}
-          isCompact={canWait}
-          style={canWait ? styles.growing : styles.mainButton}
-        />
-      )}
-      {canWait && (
-        <View style={styles.growing}>
-          <WaitlistButton listing={detail} />
-        </View>
-      )}
+      {renderButtons()}
       {isComposerOpen && (
         <OfferComposerSheet listingId={listing.id} onClose={() => setIsComposerOpen(false)} />
       )}
@@ -61,8 +103,14 @@ export function BuyerFooter({ listing, detail }: ListingDetailProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap' },
-  growing: { flexGrow: 1 },
-  mainButton: { flexGrow: 8 },
-});
+const useStyles = createStylesHook(colors => ({
+  footer: { flexDirection: 'row' },
+  iconButton: {
+    alignSelf: 'center',
+    width: SIZES.control,
+    height: SIZES.control,
+    backgroundColor: colors.tint,
+  },
+  chatButton: { paddingHorizontal: SPACING.lg },
+  wideButton: { flex: 1, minHeight: SIZES.control, paddingHorizontal: SPACING.sm },
+}));

@@ -7,30 +7,13 @@ import { useGetListingQuery } from '../../../data/api/listings-api';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { Notice } from '../../components/feedback/Notice';
-import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
-import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useAppDispatch } from '../../hooks/use-store';
 import type { ScreenProps } from '../../navigation/route-types';
-import { RADII, SIZES } from '../../theme/metrics';
 import { DetailContent } from './DetailContent';
-
-function DetailSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      <SkeletonBlock aspectRatio={1.3} borderRadius={RADII.card} />
-      <Card gap="md">
-        <SkeletonBlock width={128} height={SIZES.chip} borderRadius={RADII.round} />
-        <SkeletonBlock width="80%" height={20} />
-        <SkeletonBlock height={40} />
-      </Card>
-      <SkeletonBlock height={72} borderRadius={RADII.card} />
-      <SkeletonBlock height={72} borderRadius={RADII.card} />
-    </Skeleton>
-  );
-}
+import { DetailSkeleton } from './DetailSkeleton';
 
 export function ListingDetailScreen({ route, navigation }: ScreenProps<'ListingDetail'>): ReactElement {
   const { listingId } = route.params;
@@ -61,13 +44,22 @@ export function ListingDetailScreen({ route, navigation }: ScreenProps<'ListingD
     );
   }
 
+  if (!listing && query.isError) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <ScrollBody>
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
   if (!listing) {
     return (
       <Screen background="canvas">
+        <DetailSkeleton />
         <ScreenHeader />
-        <ScrollBody>
-          {query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <DetailSkeleton />}
-        </ScrollBody>
       </Screen>
     );
   }

@@ -51,7 +51,7 @@ export function OfferActionSheet({ offer, action, onClose }: OfferActionSheetPro
   return (
     <ConfirmationSheet
       title={t(`offers.${action}.title`)}
-      subtitle={formatHeadline(offer)}
+      subtitle={t('offers.termsForItem', { terms: formatHeadline(offer), title: offer.targetItem.title })}
       headerStart={<Thumbnail url={offer.targetItem.photo} />}
       consequences={consequences[action]}
       confirmLabel={t(`offers.${action}.confirm`)}

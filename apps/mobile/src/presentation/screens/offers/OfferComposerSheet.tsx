@@ -16,7 +16,7 @@ import { useAppSelector } from '../../hooks/use-store';
 import { CompactQueryContent } from '../deals/CompactQueryContent';
 import type { Negotiation } from './offer-form-types';
 import { OfferForm } from './OfferForm';
-import { PendingOfferLink } from './PendingOfferLink';
+import { PendingOfferSummary } from './PendingOfferSummary';
 import { buildSwapItem } from './use-swap-items';
 
 interface OfferComposerSheetProps {
@@ -25,13 +25,13 @@ interface OfferComposerSheetProps {
   onClose: () => void;
 }
 
-interface NewOfferFormProps extends Pick<OfferComposerSheetProps, 'prefill'> {
+interface ComposerContentProps extends Pick<OfferComposerSheetProps, 'prefill'> {
   listing: ListingDetail;
   buyerId: string;
-  onSend: (offer: Offer) => void;
+  onOpenOffer: (offer: Offer) => void;
 }
 
-function NewOfferForm({ listing, buyerId, prefill, onSend }: NewOfferFormProps): ReactElement {
+function NewOfferForm({ listing, buyerId, prefill, onOpenOffer }: ComposerContentProps): ReactElement {
   const { t } = useTranslation();
   const [createOffer, submission] = useCreateOfferMutation();
   const offeredListingQuery = useGetListingQuery(prefill?.offeredListingId ?? skipToken);
@@ -39,7 +39,7 @@ function NewOfferForm({ listing, buyerId, prefill, onSend }: NewOfferFormProps):
   async function sendOffer(terms: OfferTerms): Promise<void> {
     const { data: offer } = await createOffer({ ...terms, listingId: listing.id });
     if (offer) {
-      onSend(offer);
+      onOpenOffer(offer);
     }
   }
 
@@ -63,6 +63,29 @@ function NewOfferForm({ listing, buyerId, prefill, onSend }: NewOfferFormProps):
         />
       )}
     </CompactQueryContent>
+  );
+}
+
+function ComposerContent(props: ComposerContentProps): ReactElement {
+  const { listing, buyerId, onOpenOffer } = props;
+  const { t } = useTranslation();
+  // A card in the deck can be older than a sale, or than the sign-in of its own seller.
+  if (listing.status === 'sold') {
+    return <Notice tone="primary" icon="handshake" message={t('listingDetail.sold')} />;
+  }
+  if (listing.sellerId === buyerId) {
+    return <Notice tone="primary" icon="user" message={t('errors.deal_on_own_listing')} />;
+  }
+  if (listing.pendingOfferId) {
+    return <PendingOfferSummary offerId={listing.pendingOfferId} onOpen={onOpenOffer} />;
+  }
+  return (
+    <>
+      {listing.status === 'reserved' && !listing.reservation && (
+        <Notice tone="primary" icon="lock" message={t('offerForm.reservedForOther')} />
+      )}
+      <NewOfferForm {...props} />
+    </>
   );
 }
 
@@ -96,18 +119,9 @@ export function OfferComposerSheet({
       onClose={onClose}
     >
       <CompactQueryContent query={query}>
-        {listing =>
-          listing.pendingOfferId ? (
-            <PendingOfferLink offerId={listing.pendingOfferId} onOpen={openOffer} />
-          ) : (
-            <>
-              {listing.status === 'reserved' && !listing.reservation && (
-                <Notice tone="warning" icon="lock" message={t('offerForm.reservedForOther')} />
-              )}
-              <NewOfferForm listing={listing} buyerId={buyerId} prefill={prefill} onSend={openOffer} />
-            </>
-          )
-        }
+        {listing => (
+          <ComposerContent listing={listing} buyerId={buyerId} prefill={prefill} onOpenOffer={openOffer} />
+        )}
       </CompactQueryContent>
     </Sheet>
   );

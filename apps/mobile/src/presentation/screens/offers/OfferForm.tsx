@@ -67,6 +67,7 @@ export function OfferForm({
     field: { value: type, onChange: selectType },
   } = useController({ control: form.control, name: 'type' });
   const swapItems = useSwapItems(negotiation.buyerId, defaultValues.items);
+  const [isTopUpEdited, setIsTopUpEdited] = useState(false);
 
   const typeOptions = OFFER_TYPES.map(value => ({
     value,
@@ -96,7 +97,15 @@ export function OfferForm({
       ) : (
         <>
           {type === 'cash' && <CashFields form={form} negotiation={negotiation} />}
-          {type === 'swap' && <SwapFields form={form} negotiation={negotiation} swapItems={swapItems} />}
+          {type === 'swap' && (
+            <SwapFields
+              form={form}
+              negotiation={negotiation}
+              swapItems={swapItems}
+              isTopUpEdited={isTopUpEdited}
+              onTopUpEdit={() => setIsTopUpEdited(true)}
+            />
+          )}
           {renderNotice()}
           <Column gap="sm">
             <Button

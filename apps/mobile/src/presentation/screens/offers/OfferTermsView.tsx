@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isBelowOneMillion, isExactInMillions } from '@tebdila/domain/money';
 import type { Offer, OfferItem } from '@tebdila/domain/schemas/offer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,15 +64,23 @@ function SwapSide({ label, items }: { label: string; items: OfferItem[] }): Reac
 
 function AmountRow({ label, amountDzd }: { label: string; amountDzd: number }): ReactElement {
   const styles = useStyles();
-  const { formatExactPrice } = useFormatters();
+  const { formatMillions, formatDinars } = useFormatters();
+  const hasDinars = isBelowOneMillion(amountDzd) || !isExactInMillions(amountDzd);
   return (
     <Row style={styles.amount}>
-      <Text variant="small" weight="medium" color="primary" style={styles.shrinking}>
+      <Text variant="small" weight="medium" color="primary" style={styles.amountLabel}>
         {label}
       </Text>
-      <Text variant="heading" color="primary" style={styles.shrinking}>
-        {formatExactPrice(amountDzd)}
-      </Text>
+      <Column style={styles.amountValue}>
+        <Text variant="heading" color="primary">
+          {formatMillions(amountDzd)}
+        </Text>
+        {hasDinars && (
+          <Text variant="caption" color="primary">
+            {formatDinars(amountDzd)}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
 }
@@ -130,12 +139,12 @@ const useStyles = createStylesHook(colors => ({
     minHeight: SIZES.touchTarget,
     flexWrap: 'wrap',
     alignContent: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.field,
     backgroundColor: colors.tint,
   },
-  shrinking: { flexShrink: 1 },
+  amountLabel: { flexShrink: 1 },
+  amountValue: { flexGrow: 1, alignItems: 'flex-end' },
 }));

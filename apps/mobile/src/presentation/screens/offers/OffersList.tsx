@@ -12,6 +12,7 @@ import { Card } from '../../components/layout/Card';
 import { PagedList } from '../../components/layout/PagedList';
 import { Column } from '../../components/layout/Stack';
 import { MODE_ICONS } from '../../components/listing/listing-icons';
+import { usePublishAction } from '../../hooks/use-publish-action';
 import { SPACING } from '../../theme/metrics';
 import { ReviewReminder } from '../reviews/ReviewReminder';
 import { ReviewSheet } from '../reviews/ReviewSheet';
@@ -26,7 +27,7 @@ function OffersEmptyState({ direction }: { direction: OfferDirection }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = {
-    received: { label: t('deals.publish'), onPress: () => navigation.navigate('ListingForm', {}) },
+    received: usePublishAction(),
     sent: {
       label: t('common.browseListings'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),

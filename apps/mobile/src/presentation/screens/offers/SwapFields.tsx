@@ -1,5 +1,5 @@
 import { buildTopUpValues, suggestTopUp, type SwapItem } from '@tebdila/domain/offer-form';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,17 +10,26 @@ import { SwapItemPicker } from './SwapItemPicker';
 import { TopUpFields } from './TopUpFields';
 import type { SwapItems } from './use-swap-items';
 
+interface SwapFieldsProps extends OfferFieldsProps {
+  swapItems: SwapItems;
+  /** The top-up follows the difference in value until the member edits it. */
+  isTopUpEdited: boolean;
+  onTopUpEdit: () => void;
+}
+
 export function SwapFields({
   form,
   negotiation,
   swapItems,
-}: OfferFieldsProps & { swapItems: SwapItems }): ReactElement {
+  isTopUpEdited,
+  onTopUpEdit,
+}: SwapFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatFieldError, formatMemberName } = useFormatters();
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
-  const [isTopUpEdited, setIsTopUpEdited] = useState(false);
+  // Read on every render, because the read is what subscribes to the error.
+  const itemsError = formatFieldError(fieldState.error?.message);
 
-  // The top-up follows the difference in value until the member sets it.
   function selectItems(selectedItems: SwapItem[]): void {
     field.onChange(selectedItems);
     if (!isTopUpEdited) {
@@ -43,12 +52,12 @@ export function SwapFields({
             items={swapItems.items}
             selectedItems={field.value}
             query={swapItems.query}
-            error={formatFieldError(fieldState.error?.message)}
+            error={itemsError}
             onChange={selectItems}
           />
         )}
       </CompactQueryContent>
-      <TopUpFields form={form} negotiation={negotiation} onEdit={() => setIsTopUpEdited(true)} />
+      <TopUpFields form={form} negotiation={negotiation} onEdit={onTopUpEdit} />
     </>
   );
 }

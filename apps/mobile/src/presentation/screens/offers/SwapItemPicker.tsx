@@ -9,6 +9,7 @@ import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
 import type { PagedQueryResult } from '../../components/layout/PagedList';
 import { LoadMoreButton } from '../deals/LoadMoreButton';
 import { SwapItemTile } from './SwapItemTile';
+import { includesItem } from './use-swap-items';
 
 interface SwapItemPickerProps {
   label: string;
@@ -29,6 +30,8 @@ export function SwapItemPicker({
   onChange,
 }: SwapItemPickerProps): ReactElement {
   const { t } = useTranslation();
+  // An item that is reserved or sold after its selection stays in view until the member deselects it.
+  const unavailableItems = selectedItems.filter(item => !includesItem(items, item));
   return (
     <FieldGroup
       label={label}
@@ -36,7 +39,7 @@ export function SwapItemPicker({
       error={error}
     >
       <HorizontalScroll isInsideMargin>
-        {items.map(item => {
+        {[...unavailableItems, ...items].map(item => {
           const otherItems = selectedItems.filter(({ listingId }) => listingId !== item.listingId);
           const isSelected = otherItems.length < selectedItems.length;
           return (
@@ -44,6 +47,7 @@ export function SwapItemPicker({
               key={item.listingId}
               item={item}
               isSelected={isSelected}
+              isUnavailable={unavailableItems.includes(item)}
               isDisabled={otherItems.length >= MAX_OFFERED_LISTINGS}
               onPress={() => onChange(isSelected ? otherItems : [...otherItems, item])}
             />

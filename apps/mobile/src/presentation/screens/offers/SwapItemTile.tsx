@@ -1,5 +1,6 @@
 import type { SwapItem } from '@tebdila/domain/offer-form';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/base/Icon';
@@ -13,24 +14,34 @@ import { createStylesHook } from '../../theme/theme';
 interface SwapItemTileProps {
   item: SwapItem;
   isSelected: boolean;
+  isUnavailable: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-export function SwapItemTile({ item, isSelected, isDisabled, onPress }: SwapItemTileProps): ReactElement {
+export function SwapItemTile({
+  item,
+  isSelected,
+  isUnavailable,
+  isDisabled,
+  onPress,
+}: SwapItemTileProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { formatPrice, joinParts } = useFormatters();
-  const price = formatPrice(item.priceDzd);
+  const detail = isUnavailable ? t('offerForm.itemUnavailable') : formatPrice(item.priceDzd);
   return (
     <Touchable
       role="checkbox"
-      aria-label={joinParts(item.title, price)}
+      aria-label={joinParts(item.title, detail)}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.tile, isDisabled && styles.disabled]}
     >
-      <View style={[styles.frame, isSelected && styles.selectedFrame]}>
+      <View
+        style={[styles.frame, isSelected && styles.selectedFrame, isUnavailable && styles.unavailableFrame]}
+      >
         <Photo url={item.photo} rendition="thumbnail" style={styles.photo} />
         <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
           {isSelected && <Icon name="check" size={14} color="white" />}
@@ -39,8 +50,8 @@ export function SwapItemTile({ item, isSelected, isDisabled, onPress }: SwapItem
       <Text variant="caption" numberOfLines={1}>
         {item.title}
       </Text>
-      <Text variant="caption" weight="bold">
-        {price}
+      <Text variant="caption" weight="bold" color={isUnavailable ? 'danger' : 'text'}>
+        {detail}
       </Text>
     </Touchable>
   );
@@ -58,6 +69,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.transparent,
   },
   selectedFrame: { borderColor: colors.primary },
+  unavailableFrame: { borderColor: colors.danger },
   photo: { height: 80, borderRadius: RADII.field - FRAME_WIDTH },
   indicator: {
     position: 'absolute',

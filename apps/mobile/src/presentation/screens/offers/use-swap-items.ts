@@ -15,16 +15,19 @@ export function buildSwapItem({ id, title, priceDzd, photos }: Listing): SwapIte
   return { listingId: id, title, priceDzd, photo: photos[0] ?? null };
 }
 
+export function includesItem(items: SwapItem[], { listingId }: SwapItem): boolean {
+  return items.some(item => item.listingId === listingId);
+}
+
 /** The buyer's active listings. `initialItems` come first, because they can be on a page that is not loaded. */
 export function useSwapItems(buyerId: string, initialItems: SwapItem[]): SwapItems {
   const query = useListMemberListingsInfiniteQuery(buyerId, { refetchOnMountOrArgChange: true });
-  const initialIds = initialItems.map(item => item.listingId);
+  const isFullyLoaded = query.currentData !== undefined && !query.hasNextPage;
   const listings = query.currentData?.pages.flatMap(page => page.items) ?? [];
-  const otherListings = listings.filter(({ id, status }) => status === 'active' && !initialIds.includes(id));
-  const items = [...initialItems, ...otherListings.map(buildSwapItem)];
-  return {
-    query,
-    items,
-    isEmpty: query.currentData !== undefined && items.length === 0 && !query.hasNextPage,
-  };
+  const activeItems = listings.filter(listing => listing.status === 'active').map(buildSwapItem);
+  const items = [
+    ...initialItems.filter(item => !isFullyLoaded || includesItem(activeItems, item)),
+    ...activeItems.filter(item => !includesItem(initialItems, item)),
+  ];
+  return { query, items, isEmpty: isFullyLoaded && items.length === 0 };
 }

@@ -5,20 +5,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetOfferQuery } from '../../../data/api/offers-api';
 import { selectUserId } from '../../../data/session/session-slice';
-import { Icon } from '../../components/base/Icon';
 import { IconCircle } from '../../components/base/IconCircle';
-import { Touchable } from '../../components/base/Touchable';
 import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
 import { useAppSelector } from '../../hooks/use-store';
 import { OfferRow } from '../offers/OfferRow';
 import { CompactQueryContent } from './CompactQueryContent';
+import { DealLinkCard } from './DealLinkCard';
 import { DealSummary } from './DealSummary';
 import { OwnReservationCard } from './OwnReservationCard';
 import { useReservedUntilLabel } from './use-reserved-until-label';
 import { WaitlistSheet } from './WaitlistSheet';
 
-interface ReservationCardProps {
+interface DealCardsProps {
   listing: ListingDetail;
 }
 
@@ -31,26 +30,24 @@ function PendingOfferCard({ offerId }: { offerId: string }): ReactElement {
   );
 }
 
-function SellerWaitlistCard({ listing }: ReservationCardProps): ReactElement {
+function SellerWaitlistCard({ listing }: DealCardsProps): ReactElement {
   const { t } = useTranslation();
   const [isListOpen, setIsListOpen] = useState(false);
-  const title = t('waitlist.count', { count: listing.waitlistCount });
   return (
-    <Card>
-      <Touchable aria-label={title} onPress={() => setIsListOpen(true)}>
-        <DealSummary
-          start={<IconCircle icon="users" tone="warning" />}
-          title={title}
-          detail={t('waitlist.seeMembers')}
-          end={<Icon name="chevron-right" color="muted" />}
-        />
-      </Touchable>
+    <>
+      <DealLinkCard
+        icon="users"
+        tone="warning"
+        title={t('waitlist.count', { count: listing.waitlistCount })}
+        detail={t('waitlist.seeMembers')}
+        onPress={() => setIsListOpen(true)}
+      />
       {isListOpen && <WaitlistSheet listingId={listing.id} onClose={() => setIsListOpen(false)} />}
-    </Card>
+    </>
   );
 }
 
-function PublicWaitlistCard({ listing }: ReservationCardProps): ReactElement {
+function PublicWaitlistCard({ listing }: DealCardsProps): ReactElement {
   const { t } = useTranslation();
   const { waitlistCount, waitlistPosition } = listing;
   return (
@@ -75,7 +72,7 @@ function PublicWaitlistCard({ listing }: ReservationCardProps): ReactElement {
 }
 
 /** The cards of a listing's detail for the viewer's reservation, the waiting list and the viewer's pending offer. */
-export function ReservationCard({ listing }: ReservationCardProps): ReactElement {
+export function DealCards({ listing }: DealCardsProps): ReactElement {
   const isSeller = useAppSelector(selectUserId) === listing.sellerId;
   const { reservation, pendingOfferId } = listing;
   return (

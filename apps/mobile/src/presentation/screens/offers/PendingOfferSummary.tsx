@@ -8,14 +8,13 @@ import { Notice } from '../../components/feedback/Notice';
 import { CompactQueryContent } from '../deals/CompactQueryContent';
 import { OfferTermsView } from './OfferTermsView';
 
-/** Replaces the composer while the buyer already has a pending offer on the listing. */
-export function PendingOfferLink({
-  offerId,
-  onOpen,
-}: {
+interface PendingOfferSummaryProps {
   offerId: string;
   onOpen: (offer: Offer) => void;
-}): ReactElement {
+}
+
+/** Replaces the composer while the buyer already has a pending offer on the listing. */
+export function PendingOfferSummary({ offerId, onOpen }: PendingOfferSummaryProps): ReactElement {
   const { t } = useTranslation();
   const query = useGetOfferQuery(offerId);
   return (
