@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOwnListingCountsQuery, useListOwnListingsInfiniteQuery } from '../../../data/api/listings-api';
-import { selectOwnDrafts } from '../../../data/drafts/drafts-slice';
+import { selectOwnDrafts, type Draft } from '../../../data/drafts/drafts-slice';
 import { IconButton } from '../../components/base/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
@@ -15,6 +15,7 @@ import { Column } from '../../components/layout/Stack';
 import { usePublishAction } from '../../hooks/use-publish-action';
 import { useAppSelector } from '../../hooks/use-store';
 import type { ScreenProps } from '../../navigation/route-types';
+import { DraftDeletionSheet } from './DraftDeletionSheet';
 import { DraftList } from './DraftList';
 import { ListingRemovalSheet } from './ListingRemovalSheet';
 import { OwnListingMenu } from './OwnListingMenu';
@@ -40,6 +41,8 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
   const drafts = useAppSelector(selectOwnDrafts);
   const publishAction = usePublishAction();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [draftToDelete, setDraftToDelete] = useState<Draft | null>(null);
+  const hasDraftList = status === 'active' && drafts.length > 0;
 
   const tabs = LISTING_STATUSES.map(value => {
     const label = t(`listingStatuses.${value}`);
@@ -59,7 +62,9 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
         <PagedList
           key={status}
           query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchCounts()]) }}
-          header={status === 'active' && drafts.length > 0 ? <DraftList drafts={drafts} /> : undefined}
+          header={
+            hasDraftList ? <DraftList drafts={drafts} onRequestDeletion={setDraftToDelete} /> : undefined
+          }
           renderItem={listing => (
             <OwnListingRow listing={listing} onOpenMenu={() => setSheet({ name: 'menu', listing })} />
           )}
@@ -92,6 +97,7 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
       {sheet && sheet.name !== 'menu' && (
         <ListingRemovalSheet listing={sheet.listing} action={sheet.name} onClose={() => setSheet(null)} />
       )}
+      {draftToDelete && <DraftDeletionSheet draft={draftToDelete} onClose={() => setDraftToDelete(null)} />}
     </Screen>
   );
 }

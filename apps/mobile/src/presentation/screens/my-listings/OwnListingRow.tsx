@@ -11,6 +11,7 @@ import { Row } from '../../components/layout/Stack';
 import { ListingStatusTag } from '../../components/listing/ListingStatusTag';
 import { useFormatters } from '../../hooks/use-formatters';
 import { SPACING } from '../../theme/metrics';
+import { CountdownTag } from '../deals/CountdownTag';
 import { ItemRow } from './ItemRow';
 
 interface OwnListingRowProps {
@@ -22,7 +23,7 @@ export function OwnListingRow({ listing, onOpenMenu }: OwnListingRowProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMillions, formatDinars } = useFormatters();
-  const { id, title, priceDzd, pendingOfferCount } = listing;
+  const { id, title, priceDzd, status, reservedUntil, pendingOfferCount } = listing;
 
   return (
     <ItemRow
@@ -47,7 +48,8 @@ export function OwnListingRow({ listing, onOpenMenu }: OwnListingRowProps): Reac
         </Text>
       </Row>
       <Row style={styles.wrappingLine}>
-        <ListingStatusTag status={listing.status} />
+        <ListingStatusTag status={status} />
+        {reservedUntil !== null && <CountdownTag deadline={reservedUntil} />}
         {pendingOfferCount > 0 && (
           <Tag tone="primary" icon="tag" label={t('myListings.offerCount', { count: pendingOfferCount })} />
         )}
