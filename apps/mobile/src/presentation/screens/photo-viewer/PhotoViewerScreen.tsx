@@ -9,17 +9,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/base/IconButton';
 import { Tag } from '../../components/base/Tag';
 import { Touchable } from '../../components/base/Touchable';
-import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import { Thumbnail } from '../../components/listing/Thumbnail';
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import type { ScreenProps } from '../../navigation/route-types';
-import { RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '../../theme/metrics';
 import { ThemeContext, THEMES } from '../../theme/theme';
 import { PhotoPager } from './PhotoPager';
 import { ProgressivePhoto } from './ProgressivePhoto';
 import { usePhotoZoom } from './use-photo-zoom';
+
+const THUMBNAIL_BORDER_WIDTH = 2;
+/** Eight thumbnails of this size fit a window that is 360 points wide. */
+const THUMBNAIL_SIZE = SIZES.touchTarget - 2 * THUMBNAIL_BORDER_WIDTH;
 
 /** Only the current photo loads its original. */
 function renderFullPhoto(url: string, isCurrent: boolean): ReactElement {
@@ -58,7 +61,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
               <PhotoPager
                 urls={urls}
                 index={index}
-                onIndexChange={setIndex}
+                onIndexChange={selectPhoto}
                 renderPhoto={renderFullPhoto}
                 isDisabled={isZoomed}
               />
@@ -77,22 +80,20 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         </Row>
 
         {total > 1 && (
-          <View style={[styles.thumbnails, { bottom: safeBottom }]}>
-            <HorizontalScroll role="tablist">
-              {urls.map((url, photoIndex) => (
-                <Touchable
-                  key={photoIndex}
-                  role="tab"
-                  aria-label={t('photos.position', { position: photoIndex + 1, total })}
-                  aria-selected={photoIndex === index}
-                  onPress={() => selectPhoto(photoIndex)}
-                  style={[styles.thumbnail, photoIndex === index && styles.selectedThumbnail]}
-                >
-                  <Thumbnail url={url} />
-                </Touchable>
-              ))}
-            </HorizontalScroll>
-          </View>
+          <Row role="tablist" style={[styles.thumbnails, { bottom: safeBottom }]}>
+            {urls.map((url, photoIndex) => (
+              <Touchable
+                key={photoIndex}
+                role="tab"
+                aria-label={t('photos.position', { position: photoIndex + 1, total })}
+                aria-selected={photoIndex === index}
+                onPress={() => selectPhoto(photoIndex)}
+                style={[styles.thumbnail, photoIndex === index && styles.selectedThumbnail]}
+              >
+                <Thumbnail url={url} size={THUMBNAIL_SIZE} />
+              </Touchable>
+            ))}
+          </Row>
         )}
       </Screen>
     </ThemeContext>
@@ -107,7 +108,11 @@ const styles = StyleSheet.create({
     end: SCREEN_MARGIN,
     justifyContent: 'space-between',
   },
-  thumbnails: { position: 'absolute', alignSelf: 'center', maxWidth: '100%' },
-  thumbnail: { borderRadius: RADII.field, borderWidth: 2, borderColor: THEMES.media.colors.transparent },
+  thumbnails: { position: 'absolute', alignSelf: 'center' },
+  thumbnail: {
+    borderRadius: RADII.field,
+    borderWidth: THUMBNAIL_BORDER_WIDTH,
+    borderColor: THEMES.media.colors.transparent,
+  },
   selectedThumbnail: { borderColor: THEMES.media.colors.white },
 });
