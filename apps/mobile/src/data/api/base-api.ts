@@ -33,6 +33,8 @@ export const baseApi = createApi({
     'Reports',
     'Blocks',
   ],
+  // By default one slow request would hold back the refetch of every other query.
+  invalidationBehavior: 'immediately',
   keepUnusedDataFor: UNUSED_DATA_TTL_SEC,
   refetchOnMountOrArgChange: STALE_AFTER_SEC,
   refetchOnReconnect: true,

@@ -54,7 +54,7 @@ function restoreEmptyQueries(): AppThunk {
       if (query && query.data === undefined && appVersion === services.config.appVersion) {
         const entry = { endpointName: query.endpointName, arg: query.originalArgs, value: data };
         // `baseApi` is typed without the endpoints that the resources inject.
-        dispatch(baseApi.util.upsertQueryEntries([entry as never]));
+        dispatch(baseApi.util.upsertQueryEntries([entry as never], { keepRequestState: true }));
       }
     }
   };

@@ -8,7 +8,7 @@ import { createTestServices } from '../../../test/test-services';
 import '../../App';
 import { baseApi } from '../api/base-api';
 import { selectThread } from '../api/messages-api';
-import { retryConnection } from '../connection/connection-slice';
+import { markOffline, retryConnection } from '../connection/connection-slice';
 import { endSession, expireSession, startSession } from '../session/session-slice';
 import { stopApp } from '../store/lifecycle-slice';
 import { OFFLINE_ENDPOINT_NAMES } from './offline-cache-listeners';
@@ -129,6 +129,16 @@ describe('after a restart', () => {
     await restartStore();
 
     expect(await requestFavouriteTitles()).toBeUndefined();
+  });
+
+  it('replaces a restored list with the response that ends the offline state', async () => {
+    await storeFavourites();
+    server.dropAllRequests();
+    await restartStore();
+    store.dispatch(markOffline());
+    server.stubRoute('GET /favourites', buildPage([buildListing({ title: 'Saved later' })]));
+
+    expect(await requestFavouriteTitles()).toEqual(['Saved later']);
   });
 
   it('replaces a restored list once the server answers', async () => {

@@ -92,6 +92,24 @@ describe('saved searches', () => {
     });
   });
 
+  it('marks a search as saved while its results are still loading', async () => {
+    server.stubRoute('GET /saved-searches', buildPage());
+    server.stubRoute('POST /saved-searches', ({ body }) =>
+      server.stubRoute(
+        'GET /saved-searches',
+        buildPage([{ ...SAVED_SEARCH, category: null, max: null, ...body }]),
+      ),
+    );
+    openSearch();
+    server.stubRoute('GET /listings', () => new Promise(() => {}));
+    await enterText('Search', 'vélo');
+
+    await pressControl('Save this search');
+
+    expect(await screen.findByRole('button', { name: 'Search saved' })).toBeOnTheScreen();
+    expect(screen.queryByText('Offline')).toBeNull();
+  });
+
   it('runs a saved search at its own location', async () => {
     openSavedSearches();
 
