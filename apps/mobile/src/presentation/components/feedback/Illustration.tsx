@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { useServices } from '../../hooks/use-services';
 import { GRADIENTS, SHADOWS } from '../../theme/colors';
@@ -8,6 +9,7 @@ import { createStylesHook } from '../../theme/theme';
 import { Icon, type IconName } from '../base/Icon';
 
 const WINDOW_HEIGHT_FRACTION = 0.25;
+const MIN_DIAMETER = 132;
 const MAX_DIAMETER = 240;
 const RING_SCALES = [1, 0.73, 0.47];
 
@@ -21,7 +23,8 @@ export interface IllustrationProps {
 export function Illustration({ icon, ringIcons }: IllustrationProps): ReactElement {
   const styles = useStyles();
   const { Gradient } = useServices().components;
-  const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const { height, fontScale } = useWindowDimensions();
+  const diameter = clamp((height * WINDOW_HEIGHT_FRACTION) / fontScale, MIN_DIAMETER, MAX_DIAMETER);
 
   return (
     <View aria-hidden style={[styles.centered, { width: diameter, height: diameter }]}>

@@ -36,7 +36,7 @@ interface DeckCardProps {
     status?: Listing['status'];
   };
   photoIndex?: number;
-  /** Limits the title to one smaller line, and leaves room for a row of buttons at the bottom. */
+  /** Reduces the title, and leaves room for a row of buttons at the bottom. */
   isCompact?: boolean;
 }
 
@@ -73,7 +73,7 @@ function CardSummary({ listing, isCompact }: DeckCardProps): ReactElement {
       </Row>
       <Row gap="sm" style={styles.titleLine}>
         <Column gap="xs" isFlexible>
-          <Text variant={isCompact ? 'label' : 'heading'} numberOfLines={isCompact ? 1 : 2}>
+          <Text variant={isCompact ? 'label' : 'heading'} numberOfLines={2}>
             {listing.title}
           </Text>
           <Row gap="xs">

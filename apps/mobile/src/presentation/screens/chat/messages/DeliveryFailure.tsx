@@ -9,6 +9,7 @@ import { Button } from '../../../components/base/Button';
 import { Text } from '../../../components/base/Text';
 import { Row } from '../../../components/layout/Stack';
 import { useAppDispatch } from '../../../hooks/use-store';
+import { SPACING } from '../../../theme/metrics';
 
 interface DeliveryFailureProps {
   message: OutboxMessage;
@@ -20,24 +21,36 @@ export function DeliveryFailure({ message, errorCode }: DeliveryFailureProps): R
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row style={styles.row}>
       <Text role="alert" variant="caption" color="danger" style={styles.reason}>
         {t(`errors.${errorCode}`)}
       </Text>
-      <Button
-        variant="link"
-        isCompact
-        label={t('common.retry')}
-        onPress={() => dispatch(retryMessage(message))}
-      />
-      <Button
-        variant="link"
-        isCompact
-        label={t('common.delete')}
-        onPress={() => dispatch(deleteOutboxMessage(message))}
-      />
+      <Row gap="sm">
+        <Button
+          variant="link"
+          isCompact
+          label={t('common.retry')}
+          onPress={() => dispatch(retryMessage(message))}
+        />
+        <Button
+          variant="link"
+          isCompact
+          label={t('common.delete')}
+          onPress={() => dispatch(deleteOutboxMessage(message))}
+        />
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { maxWidth: '100%' }, reason: { flexShrink: 1 } });
+// The buttons wrap below a long reason.
+const styles = StyleSheet.create({
+  row: {
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+  reason: { flexShrink: 1 },
+});
