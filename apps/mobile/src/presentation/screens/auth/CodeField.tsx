@@ -5,7 +5,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { getErrorCode, type ApiError } from '../../../data/api/api-error';
 import { Text } from '../../components/base/Text';
 import { FieldGroup } from '../../components/forms/FieldGroup';
 import { Row } from '../../components/layout/Stack';
@@ -13,19 +12,18 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useIsRtl } from '../../hooks/use-services';
 import { RADII } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
+import { isCodeError } from './code-errors';
 
-const CODE_ERRORS: ApiError['code'][] = ['code_incorrect', 'code_expired', 'code_attempts_exceeded'];
-
-/** True when the server refused the code itself, so that sending it again cannot succeed. */
-export function isCodeError(error: unknown): boolean {
-  return CODE_ERRORS.includes(getErrorCode(error));
-}
-
-/** A paste can be a whole SMS, and is appended to the digits that were typed before it. */
+/** A paste is appended to the digits typed before it, and can be a whole message that holds other numbers. */
 function extractCode(text: string, previousCode: string): string {
-  const digits = normalizeTypedInput(text).replace(/\D/g, '');
+  const digitGroups = normalizeTypedInput(text).split(/\D+/);
+  const digits = digitGroups.join('');
   const isPasted = digits.length > previousCode.length + 1;
-  return isPasted ? digits.slice(-CODE_LENGTH) : digits.slice(0, CODE_LENGTH);
+  if (!isPasted) {
+    return digits.slice(0, CODE_LENGTH);
+  }
+  const codeGroup = digitGroups.filter(group => group.length >= CODE_LENGTH).at(-1);
+  return (codeGroup ?? digits).slice(-CODE_LENGTH);
 }
 
 interface CodeFieldProps {
@@ -38,7 +36,7 @@ interface CodeFieldProps {
 export function CodeField({ requestError, onComplete }: CodeFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatError, formatFieldError } = useFormatters();
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const styles = useStyles();
   const isRtl = useIsRtl();
   const [isFocused, setIsFocused] = useState(false);
@@ -87,7 +85,8 @@ export function CodeField({ requestError, onComplete }: CodeFieldProps): ReactEl
           autoComplete="one-time-code"
           keyboardAppearance={colorScheme}
           autoFocus
-          caretHidden
+          // Hides the caret. `caretHidden` would also hide the Paste menu of an empty input.
+          selectionColor={colors.transparent}
           style={styles.input}
         />
       </View>

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CodeField, isCodeError } from './CodeField';
+import { isCodeError } from './code-errors';
+import { CodeField } from './CodeField';
 import { SubmitButton, type Submission } from './SubmitButton';
 
 interface CodeFormProps {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../../../data/api/api-error';
 import { Button } from '../../components/base/Button';
+import { canCodeHaveArrived } from './code-errors';
 import { EmailField } from './EmailField';
 import { SubmitButton, type Submission } from './SubmitButton';
 
@@ -41,7 +41,7 @@ export function EmailCodeRequestForm({
     <FormProvider {...form}>
       <EmailField enterKeyHint="send" onChange={submission.reset} onSubmitEditing={() => sendCode()} />
       <SubmitButton label={t('auth.sendCode')} submission={submission} onPress={sendCode} />
-      {getErrorCode(submission.error) === 'rate_limited' && (
+      {canCodeHaveArrived(submission.error) && (
         <Button label={t('auth.haveCode')} variant="tinted" onPress={enterExistingCode} />
       )}
     </FormProvider>

@@ -8,8 +8,9 @@ import { useRequestPasswordResetMutation, useResetPasswordMutation } from '../..
 import { useToast } from '../../hooks/use-toast';
 import type { ScreenProps } from '../../navigation/route-types';
 import { AuthStepScreen } from './AuthStepScreen';
+import { isCodeError } from './code-errors';
 import { CodeDestination } from './CodeDestination';
-import { CodeField, isCodeError } from './CodeField';
+import { CodeField } from './CodeField';
 import { EmailCodeRequestForm } from './EmailCodeRequestForm';
 import { PasswordField } from './PasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -18,7 +19,7 @@ import { SubmitButton } from './SubmitButton';
 function NewPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const [resetPassword, reset] = useResetPasswordMutation();
+  const [resetPassword, passwordReset] = useResetPasswordMutation();
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
     defaultValues: { email, code: '', password: '' },
@@ -37,14 +38,14 @@ function NewPasswordForm({ email }: { email: string }): ReactElement {
 
   return (
     <FormProvider {...form}>
-      <CodeField requestError={reset.error} onComplete={() => form.setFocus('password')} />
+      <CodeField requestError={passwordReset.error} onComplete={() => form.setFocus('password')} />
       <PasswordField
         label={t('auth.newPassword')}
         autoComplete="new-password"
         hint={t('fieldErrors.password_too_short')}
         onSubmitEditing={() => savePassword()}
       />
-      <SubmitButton label={t('auth.savePassword')} submission={reset} onPress={savePassword} />
+      <SubmitButton label={t('auth.savePassword')} submission={passwordReset} onPress={savePassword} />
     </FormProvider>
   );
 }

@@ -8,7 +8,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorCode } from '../../../data/api/api-error';
 import { useRequestSmsCodeMutation } from '../../../data/api/auth-api';
 import { Button } from '../../components/base/Button';
 import { Text } from '../../components/base/Text';
@@ -18,6 +17,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useIsRtl } from '../../hooks/use-services';
 import { SIZES } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
+import { canCodeHaveArrived } from './code-errors';
 import { SubmitButton } from './SubmitButton';
 
 const SAMPLE_NUMBER = isolateText('551 23 45 67');
@@ -36,7 +36,7 @@ export function PhoneSignInForm(): ReactElement {
 
   const sendCode = handleSubmit(async ({ phone }) => {
     const { error } = await requestSmsCode({ phone, language });
-    if (!error) {
+    if (!error && navigation.isFocused()) {
       navigation.navigate('SmsCode', { phone });
     }
   });
@@ -66,7 +66,7 @@ export function PhoneSignInForm(): ReactElement {
         style={styles.input}
       />
       <SubmitButton label={t('auth.sendCode')} submission={codeRequest} onPress={sendCode} />
-      {getErrorCode(codeRequest.error) === 'rate_limited' && (
+      {canCodeHaveArrived(codeRequest.error) && (
         <Button label={t('auth.haveCode')} variant="tinted" onPress={enterExistingCode} />
       )}
     </Column>

@@ -20,7 +20,8 @@ export function SmsCodeScreen({ navigation, route }: ScreenProps<'SmsCode'>): Re
 
   async function submitCode(code: string): Promise<{ error?: unknown }> {
     const result = await verifySmsCode({ phone, code });
-    if (result.data && 'registrationToken' in result.data) {
+    // `replace` acts on the top screen, which is another one if the user left during the request.
+    if (result.data && 'registrationToken' in result.data && navigation.isFocused()) {
       navigation.replace('SmsRegistration', result.data);
     }
     return result;

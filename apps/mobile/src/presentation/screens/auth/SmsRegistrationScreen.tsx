@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '../../../data/api/api-error';
 import { useRegisterWithPhoneMutation } from '../../../data/api/auth-api';
 import { selectLocation } from '../../../data/preferences/preferences-slice';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -14,7 +15,7 @@ import { AuthStepScreen } from './AuthStepScreen';
 import { LegalConsent } from './LegalConsent';
 import { SubmitButton } from './SubmitButton';
 
-export function SmsRegistrationScreen({ route }: ScreenProps<'SmsRegistration'>): ReactElement {
+export function SmsRegistrationScreen({ navigation, route }: ScreenProps<'SmsRegistration'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const location = useAppSelector(selectLocation);
@@ -26,13 +27,18 @@ export function SmsRegistrationScreen({ route }: ScreenProps<'SmsRegistration'>)
   const createAccount = form.handleSubmit(profile =>
     registerWithPhone({ ...profile, language, registrationToken: route.params.registrationToken }),
   );
+  const isTokenExpired = getErrorCode(registration.error) === 'registration_expired';
 
   return (
     <AuthStepScreen icon="party-popper" title={t('auth.welcomeTitle')} subtitle={t('auth.welcomeSubtitle')}>
       <FormProvider {...form}>
         <ProfileFormFields />
       </FormProvider>
-      <SubmitButton label={t('auth.createMyAccount')} submission={registration} onPress={createAccount} />
+      <SubmitButton
+        label={t(isTokenExpired ? 'auth.askForNewCode' : 'auth.createMyAccount')}
+        submission={registration}
+        onPress={isTokenExpired ? navigation.goBack : createAccount}
+      />
       <LegalConsent />
     </AuthStepScreen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isApiError } from '../../../data/api/api-error';
 import { Button } from '../../components/base/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
-import { isCodeError } from './CodeField';
+import { isCodeError } from './code-errors';
 import { useCountdown } from './use-countdown';
 
 /** The part of an RTK Query mutation result that a form shows. */

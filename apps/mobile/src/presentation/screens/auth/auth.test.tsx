@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
-import { expectRequestBodies } from '../../../../test/request-assertions';
+import { expectRequestBodies, waitForRequest } from '../../../../test/request-assertions';
 import { buildAccount } from '../../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
 
@@ -21,6 +21,14 @@ function advancePhoneClock(seconds) {
 
 function expectStoredSession(services, expectedSession) {
   return waitFor(() => expect(readStoredSlice(services, 'session')).toMatchObject(expectedSession));
+}
+
+/** Holds the response to `route` until the returned function is called with its body. */
+function deferResponse(route) {
+  let sendResponse;
+  const response = new Promise(resolve => (sendResponse = resolve));
+  server.stubRoute(route, () => response);
+  return sendResponse;
 }
 
 async function requestSmsCode(phone) {
@@ -54,6 +62,39 @@ describe('phone number', () => {
 
     expect(await screen.findByRole('button', { name: 'Send code' })).toBeEnabled();
   });
+
+  it.each([
+    ['a 429', new StubError(429, 'rate_limited')],
+    ['a lost response', NO_RESPONSE],
+  ])('still leads to the code screen after %s', async (_description, response) => {
+    server.stubRoute('POST /auth/sms/request', response);
+    await requestSmsCode('0551234567');
+
+    await pressControl('I already have a code');
+
+    expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+  });
+
+  it('is kept when the user returns from the code screen to change it', async () => {
+    server.stubRoute('POST /auth/sms/request', CODE_DELIVERY);
+    await requestSmsCode('0551234567');
+
+    await pressControl('Change');
+
+    expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue('0551234567');
+  });
+
+  it('does not open the code screen over a screen that was opened during the request', async () => {
+    const sendResponse = deferResponse('POST /auth/sms/request');
+    await requestSmsCode('0551234567');
+    const sendButton = await screen.findByRole('button', { name: 'Send code', busy: true });
+    await pressControl('Terms of use');
+
+    sendResponse(CODE_DELIVERY);
+
+    await waitFor(() => expect(sendButton).not.toBeBusy());
+    expect(screen.queryByLabelText('Six-digit code')).not.toBeOnTheScreen();
+  });
 });
 
 describe('SMS code', () => {
@@ -61,6 +102,8 @@ describe('SMS code', () => {
     ['Western digits', '48291', '482913'],
     ['Arabic-Indic digits', '', '٤٨٢٩١٣'],
     ['a pasted message', '', 'Your Tebdila code is 482913. Never share it.'],
+    ['a pasted e-mail with another number', '', 'Your code is 482913. The code works for 10 minutes.'],
+    ['a pasted code with a space', '', '482 913'],
     ['a paste after typed digits', '48', '48482913'],
   ])('is submitted without a press from %s', async (_description, typedText, finalText) => {
     renderApp(server, { route: CODE_ROUTE });
@@ -83,6 +126,67 @@ describe('SMS code', () => {
 
     await screen.findByText(expectedMessage);
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(expectedValue);
+  });
+
+  it('leaves the caret enabled, which the Paste menu needs', async () => {
+    renderApp(server, { route: CODE_ROUTE });
+
+    expect(await screen.findByLabelText('Six-digit code')).not.toHaveProp('caretHidden', true);
+  });
+
+  it('signs in the account of a known number', async () => {
+    server.stubRoute('POST /auth/sms/verify', SESSION);
+    const services = renderApp(server, { route: CODE_ROUTE });
+
+    await enterText('Six-digit code', '482913');
+
+    await expectStoredSession(services, { token: 'new-token' });
+  });
+
+  it('registers a new number with the chosen wilaya', async () => {
+    server.stubRoute('POST /auth/sms/verify', { registrationToken: 'registration-token' });
+    renderApp(server, { route: CODE_ROUTE });
+    await enterText('Six-digit code', '482913');
+    await enterText('Your name', 'Sara');
+    await pressControl('Wilaya · Algiers');
+    await enterText('Name or number', '31');
+    await pressControl('31 Oran', 'radio');
+
+    await pressControl('Create my account');
+
+    await expectRequestBodies(server, 'POST /auth/sms/register', [
+      { displayName: 'Sara', wilaya: 31, language: 'en', registrationToken: 'registration-token' },
+    ]);
+  });
+
+  it('does not replace the screen that the user returned to during the request', async () => {
+    server.stubRoute('POST /auth/sms/request', CODE_DELIVERY);
+    const sendResponse = deferResponse('POST /auth/sms/verify');
+    await requestSmsCode('0551234567');
+    await enterText('Six-digit code', '482913');
+    await waitForRequest(server, 'POST /auth/sms/verify');
+    await pressControl('Change');
+
+    sendResponse({ registrationToken: 'registration-token' });
+
+    // A later request completes after the deferred response has arrived.
+    await pressControl('Send code');
+    await pressControl('Change');
+    expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+  });
+
+  it('can be requested again when the registration has expired', async () => {
+    server.stubRoute('POST /auth/sms/request', CODE_DELIVERY);
+    server.stubRoute('POST /auth/sms/verify', { registrationToken: 'registration-token' });
+    server.stubRoute('POST /auth/sms/register', new StubError(400, 'registration_expired'));
+    await requestSmsCode('0551234567');
+    await enterText('Six-digit code', '482913');
+    await enterText('Your name', 'Sara');
+    await pressControl('Create my account');
+
+    await pressControl('Ask for a new code');
+
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   });
 
   it('can be requested again after one minute', async () => {
@@ -146,6 +250,28 @@ describe('e-mail', () => {
     await pressControl('Save and sign in');
 
     await expectStoredSession(services, { token: 'new-token' });
+  });
+
+  it('names a wrong password', async () => {
+    server.stubRoute('POST /auth/login', new StubError(400, 'credentials_incorrect'));
+    await openEmailForm();
+    await enterText('Password', 'a wrong password');
+
+    await pressControl('Sign in');
+
+    expect(await screen.findByText('The e-mail or the password is not right.')).toBeOnTheScreen();
+  });
+
+  it('sends the confirmation code to a corrected address', async () => {
+    renderApp(server, {
+      account: buildAccount({ email: 'sraa@example.com' }),
+      route: { name: 'ConfirmEmail' },
+    });
+    await enterText('E-mail address', 'sara@example.com');
+
+    await pressControl('Send code');
+
+    await expectRequestBodies(server, 'POST /auth/email/request', [{ email: 'sara@example.com' }]);
   });
 
   it('stores a confirmation', async () => {
