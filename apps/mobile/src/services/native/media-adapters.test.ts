@@ -84,6 +84,15 @@ describe('photos', () => {
     ]);
   });
 
+  it("deletes the picker's copy of a resized photo", async () => {
+    ImageResizer.createResizedImage.mockResolvedValue({ ...photo, uri: 'file:///cache/resized.jpg' });
+    exists.mockResolvedValue(true);
+
+    await photos.resizePhoto(photo, { longEdgePx: 1600 });
+
+    expect(unlink.mock.calls).toEqual([['file:///cache/photo.jpg']]);
+  });
+
   it('rejects when the photo cannot be decoded', async () => {
     ImageResizer.createResizedImage.mockRejectedValue(new Error('Unable to load source image'));
 

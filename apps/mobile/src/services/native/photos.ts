@@ -3,6 +3,7 @@ import { PHOTO_JPEG_QUALITY } from '@tebdila/domain/limits';
 import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
 
 import type { PhotoService, TemporaryPhoto } from '../media-services';
+import { deleteFileIfExists } from './file-storage';
 
 const JPEG_QUALITY_PERCENT = Math.round(PHOTO_JPEG_QUALITY * 100);
 /** Added to the EXIF orientation, which the resizer applies itself. */
@@ -58,6 +59,8 @@ export const photos: PhotoService = {
       SHOULD_KEEP_METADATA,
       { mode: 'contain', onlyScaleDown: true },
     );
+    // The picker leaves its full-size copy, which can be an ID photo, in the app's cache.
+    await deleteFileIfExists(decodeURI(photo.uri));
     return { uri, width, height };
   },
 };
