@@ -1,9 +1,11 @@
-import { snapToCell } from '@tebdila/domain/geo';
+import { snapToCell, type Coordinates } from '@tebdila/domain/geo';
 import { findNearestWilaya, getWilayaByCode } from '@tebdila/domain/wilayas';
 
 import type { LocationService } from '../../services/device-services';
 import type { AppThunk } from '../store/store-types';
 import { selectLocation, updatePreferences, type UserLocation } from './preferences-slice';
+
+const ALGERIA_BOUNDS = { south: 18.9, north: 37.2, west: -8.7, east: 12 };
 
 export type LocationFailure = 'denied' | 'blocked' | 'unavailable';
 
@@ -15,13 +17,19 @@ export function buildWilayaLocation(wilaya: number): UserLocation {
   return { source: 'wilaya', wilaya, lat, lng };
 }
 
+function isWithinAlgeriaBounds({ lat, lng }: Coordinates): boolean {
+  const { south, north, west, east } = ALGERIA_BOUNDS;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+/** A position abroad is unavailable too: it has no listings nearby, and no wilaya for a new one. */
 async function readDeviceLocation(locationService: LocationService): Promise<LocationResult> {
-  try {
-    const { lat, lng } = snapToCell(await locationService.getCurrentPosition());
-    return { location: { source: 'device', wilaya: findNearestWilaya({ lat, lng }).code, lat, lng } };
-  } catch {
+  const position = await locationService.getCurrentPosition().catch(() => null);
+  if (!position || !isWithinAlgeriaBounds(position)) {
     return { failure: 'unavailable' };
   }
+  const { lat, lng } = snapToCell(position);
+  return { location: { source: 'device', wilaya: findNearestWilaya({ lat, lng }).code, lat, lng } };
 }
 
 /** Asks for the permission and reads the position. It does not store the result. */

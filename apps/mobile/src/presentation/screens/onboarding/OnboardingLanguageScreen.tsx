@@ -34,7 +34,8 @@ export function OnboardingLanguageScreen({ navigation }: ScreenProps<'Onboarding
 
   return (
     <BrandScreen panelHeight={440}>
-      <Text role="heading" variant="title">
+      {/* Centred, because the layout direction follows the selected language only after Continue. */}
+      <Text role="heading" variant="title" isCentered>
         {t('onboarding.languageTitle')}
       </Text>
       <LanguageOptions

@@ -13,7 +13,15 @@ async function openLocationStep() {
   return services;
 }
 
-async function chooseArabicAndStop() {
+async function allowLocationAndUnmount() {
+  const services = await openLocationStep();
+  await pressControl('Allow location');
+  await waitFor(() => expect(readStoredSlice(services, 'preferences').location.source).toBe('device'));
+  screen.unmount();
+  return services;
+}
+
+async function chooseArabicAndUnmount() {
   const services = renderApp(server, { hasOwnPreferences: true });
   await pressControl('العربية (الدارجة)', 'radio');
   await pressControl('كمّل');
@@ -60,6 +68,34 @@ describe('location', () => {
     expect(await screen.findByText(/We could not find your position/)).toBeOnTheScreen();
   });
 
+  it('offers the wilayas for a position abroad', async () => {
+    const services = await openLocationStep();
+    services.location.getCurrentPosition.mockResolvedValue({ lat: 43.3, lng: 5.37 });
+
+    await pressControl('Allow location');
+
+    expect(await screen.findByText('Pick your wilaya')).toBeOnTheScreen();
+  });
+
+  it('opens the system settings when the permission is blocked', async () => {
+    const { permissions } = await openLocationStep();
+    permissions.requestPermission.mockResolvedValue('blocked');
+    await pressControl('Allow location');
+
+    await pressControl('Open Settings');
+
+    expect(permissions.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('follows the device at the next start', async () => {
+    const services = await allowLocationAndUnmount();
+    services.location.getCurrentPosition.mockResolvedValue({ lat: 35.7, lng: -0.63 });
+
+    renderApp(server, { services, hasOwnPreferences: true });
+
+    await waitFor(() => expect(readStoredSlice(services, 'preferences').location.wilaya).toBe(31));
+  });
+
   it('opens the tabs after a wilaya is chosen', async () => {
     await openLocationStep();
     await pressControl('Choose my wilaya');
@@ -94,8 +130,18 @@ describe('swipe hint', () => {
 });
 
 describe('layout direction', () => {
+  it('selects the Arabic wordmark on the splash of an English phone', () => {
+    const services = createTestServices();
+    services.layoutDirection.getDirection.mockReturnValue('rtl');
+    services.keyValueStorage.getItem = () => new Promise(() => undefined);
+
+    renderApp(server, { services });
+
+    expect(screen.getByText('تبديلة')).toBeOnTheScreen();
+  });
+
   it('continues at the location step after the restart into right-to-left', async () => {
-    const services = await chooseArabicAndStop();
+    const services = await chooseArabicAndUnmount();
     services.layoutDirection.getDirection.mockReturnValue('rtl');
 
     renderApp(server, { services, hasOwnPreferences: true });
@@ -104,7 +150,7 @@ describe('layout direction', () => {
   });
 
   it('does not restart again when the phone ignored the direction', async () => {
-    const services = await chooseArabicAndStop();
+    const services = await chooseArabicAndUnmount();
 
     renderApp(server, { services, hasOwnPreferences: true });
 
