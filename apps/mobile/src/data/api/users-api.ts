@@ -12,6 +12,7 @@ export const usersApi = baseApi.injectEndpoints({
       invalidatesTags: account =>
         account ? [{ type: 'User', id: account.id }, 'Verification', 'Listing'] : [],
     }),
+    deleteAccount: build.mutation<unknown, void>({ query: () => ({ method: 'DELETE', url: '/me' }) }),
     getMemberProfile: build.query<MemberProfile, string>({
       query: userId => ({ url: `/users/${userId}` }),
       providesTags: (_profile, _error, userId) => [{ type: 'User', id: userId }],
@@ -30,7 +31,9 @@ export const usersApi = baseApi.injectEndpoints({
 
 export const {
   useUpdateAccountMutation,
+  useDeleteAccountMutation,
   useGetMemberProfileQuery,
   useListMemberReviewsInfiniteQuery,
   useGetSupportContactQuery,
+  useLazyGetSupportContactQuery,
 } = usersApi;

@@ -1,3 +1,4 @@
+import { calculateCompletionRate } from '@tebdila/domain/reliability';
 import type { Account, PublicUser } from '@tebdila/domain/schemas/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,12 @@ import { Column, Row } from '../../components/layout/Stack';
 import { useFormatters } from '../../hooks/use-formatters';
 
 const MISSING_VALUE = '–';
+
+/** Rounds down, so that a rate below a level's threshold is never displayed as the threshold. */
+function convertRateToPercent(rate: number): number {
+  // Without the epsilon, 0.58 gives 57.99999999999999.
+  return Math.floor((rate + Number.EPSILON) * 100);
+}
 
 function Statistic({ label, value }: { label: string; value: string | null }): ReactElement {
   return (
@@ -27,16 +34,18 @@ export function DealStatistics({ member }: { member: PublicUser | Account }): Re
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { completedDeals, cancelledDeals, avgReplyMinutes } = member;
-  const dealCount = completedDeals + cancelledDeals;
-  // Rounded down, so that a rate below a level's threshold is never displayed as the threshold.
-  const percent = Math.floor((100 * completedDeals) / dealCount);
+  const completionRate = calculateCompletionRate(member);
 
   return (
     <Row gap="xs" style={styles.row}>
-      <Statistic label={t('profile.deals')} value={String(dealCount)} />
+      <Statistic label={t('profile.deals')} value={String(completedDeals + cancelledDeals)} />
       <Statistic
         label={t('profile.completed')}
-        value={dealCount === 0 ? null : t('profile.percent', { percent })}
+        value={
+          completionRate === null
+            ? null
+            : t('profile.percent', { percent: convertRateToPercent(completionRate) })
+        }
       />
       <Statistic
         label={t('profile.replyTime')}

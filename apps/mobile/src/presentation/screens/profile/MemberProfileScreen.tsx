@@ -18,9 +18,12 @@ import { Column } from '../../components/layout/Stack';
 import { useAppSelector } from '../../hooks/use-store';
 import type { ScreenProps } from '../../navigation/route-types';
 import { RADII, SCREEN_MARGIN, SIZES } from '../../theme/metrics';
+import { BlockSheet } from '../safety/BlockSheet';
+import { MemberListings } from './MemberListings';
 import { MemberMenu } from './MemberMenu';
-import { MemberListings, MemberReviews } from './MemberProfileLists';
+import { MemberReviews } from './MemberReviews';
 import { ProfileHeader } from './ProfileHeader';
+import { ReliabilitySheet } from './ReliabilitySheet';
 import { StarHistogram } from './StarHistogram';
 
 type ProfileTab = 'listings' | 'reviews';
@@ -46,25 +49,47 @@ interface ProfileContentProps {
 
 function ProfileContent({ profile, initialTab, isBlocked }: ProfileContentProps): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState(initialTab);
+  const [selectedTab, setSelectedTab] = useState(initialTab);
+  // The sheets are outside the header, because the list mounts its header again when its rows arrive.
+  const [openSheet, setOpenSheet] = useState<'reliability' | 'unblock' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const tab = isBlocked ? 'reviews' : selectedTab;
   const MemberList = tab === 'listings' ? MemberListings : MemberReviews;
 
   const header = (
     <Column gap="md">
-      <ProfileHeader member={profile} onRatingPress={() => setTab('reviews')} />
-      {isBlocked && <Notice tone="warning" icon="ban" message={t('profile.blocked')} />}
-      <SegmentedControl
-        options={[
-          { value: 'listings', label: t('profile.listings') },
-          { value: 'reviews', label: t('profile.reviews') },
-        ]}
-        value={tab}
-        onChange={setTab}
+      <ProfileHeader
+        member={profile}
+        onRatingPress={() => setSelectedTab('reviews')}
+        onReliabilityPress={() => setOpenSheet('reliability')}
       />
+      {isBlocked ? (
+        <Notice
+          tone="warning"
+          icon="ban"
+          message={t('profile.blocked')}
+          action={{ label: t('block.unblock'), onPress: () => setOpenSheet('unblock') }}
+        />
+      ) : (
+        <SegmentedControl
+          options={[
+            { value: 'listings', label: t('profile.listings') },
+            { value: 'reviews', label: t('profile.reviews') },
+          ]}
+          value={tab}
+          onChange={setSelectedTab}
+        />
+      )}
       {tab === 'reviews' && profile.ratingCount > 0 && <StarHistogram profile={profile} />}
     </Column>
   );
-  return <MemberList userId={profile.id} header={header} />;
+  return (
+    <>
+      <MemberList userId={profile.id} header={header} />
+      {openSheet === 'reliability' && <ReliabilitySheet member={profile} onClose={closeSheet} />}
+      {openSheet === 'unblock' && <BlockSheet member={profile} onClose={closeSheet} />}
+    </>
+  );
 }
 
 export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberProfile'>): ReactElement {

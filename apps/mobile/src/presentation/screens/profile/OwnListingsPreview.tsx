@@ -45,9 +45,10 @@ function PreviewTiles(): ReactElement {
   const reservedPages = useListOwnListingsInfiniteQuery('reserved').currentData?.pages ?? [];
 
   if (currentData) {
-    const listings = [...reservedPages, ...currentData.pages]
-      .flatMap(page => page.items)
-      .slice(0, TILE_COUNT);
+    // After a change of status, a listing is in both lists until the second one has been refetched.
+    const items = [...reservedPages, ...currentData.pages].flatMap(page => page.items);
+    const listingsById = new Map(items.map(listing => [listing.id, listing]));
+    const listings = [...listingsById.values()].slice(0, TILE_COUNT);
     return (
       <View style={styles.tiles}>
         {listings.map(listing => (

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { Account } from '@tebdila/domain/schemas/user';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { SignOutRow } from '../settings/SignOutRow';
 import { useContactSupport } from '../settings/use-contact-support';
 import { OwnListingsPreview } from './OwnListingsPreview';
 import { ProfileHeader } from './ProfileHeader';
+import { ReliabilitySheet } from './ReliabilitySheet';
 
 function VisitorProfile(): ReactElement {
   const { t } = useTranslation();
@@ -80,6 +81,7 @@ function AccountProfile({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const [isReliabilityOpen, setIsReliabilityOpen] = useState(false);
 
   // The reply time, the role and a suspension change without an event.
   useFocusEffect(useCallback(() => void dispatch(baseApi.util.invalidateTags(['Account'])), [dispatch]));
@@ -91,7 +93,11 @@ function AccountProfile({ account }: { account: Account }): ReactElement {
   return (
     <ScrollBody>
       <View>
-        <ProfileHeader member={account} onRatingPress={openReviews} />
+        <ProfileHeader
+          member={account}
+          onRatingPress={openReviews}
+          onReliabilityPress={() => setIsReliabilityOpen(true)}
+        />
         {!account.isSuspended && (
           <IconButton
             icon="pencil"
@@ -125,15 +131,18 @@ function AccountProfile({ account }: { account: Account }): ReactElement {
           value={String(account.ratingCount)}
           onPress={openReviews}
         />
-        <ListRow
-          icon="badge-check"
-          label={t('profile.verifyIdentity')}
-          value={t(`profile.verificationStatuses.${account.verified}`)}
-          onPress={() => navigation.navigate('VerifyIdentity')}
-        />
+        {!account.isSuspended && (
+          <ListRow
+            icon="badge-check"
+            label={t('profile.verifyIdentity')}
+            value={t(`profile.verificationStatuses.${account.verified}`)}
+            onPress={() => navigation.navigate('VerifyIdentity')}
+          />
+        )}
         <LanguageRow />
         <SignOutRow />
       </ListCard>
+      {isReliabilityOpen && <ReliabilitySheet member={account} onClose={() => setIsReliabilityOpen(false)} />}
     </ScrollBody>
   );
 }

@@ -1,6 +1,6 @@
 import type { Account, PublicUser } from '@tebdila/domain/schemas/user';
 import { formatTimePattern } from '@tebdila/locales/date-formats';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilledIcon } from '../../components/base/FilledIcon';
@@ -15,18 +15,21 @@ import { RADII, SIZES, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { DealStatistics } from './DealStatistics';
 import { ProfileAvatar } from './ProfileAvatar';
-import { ReliabilitySheet } from './ReliabilitySheet';
 
 interface ProfileHeaderProps {
   member: PublicUser | Account;
   onRatingPress: () => void;
+  onReliabilityPress: () => void;
 }
 
-export function ProfileHeader({ member, onRatingPress }: ProfileHeaderProps): ReactElement {
+export function ProfileHeader({
+  member,
+  onRatingPress,
+  onReliabilityPress,
+}: ProfileHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { language, formatWilaya, joinParts } = useFormatters();
   const styles = useStyles();
-  const [isReliabilityOpen, setIsReliabilityOpen] = useState(false);
   const joinDate = formatTimePattern(member.createdAt, 'MMMM YYYY', language);
   const ratingLabel =
     member.ratingCount === 0
@@ -56,7 +59,7 @@ export function ProfileHeader({ member, onRatingPress }: ProfileHeaderProps): Re
         </Touchable>
         <Touchable
           aria-label={t(`member.reliability.${member.reliability}`)}
-          onPress={() => setIsReliabilityOpen(true)}
+          onPress={() => onReliabilityPress()}
           style={styles.tagTarget}
         >
           <ReliabilityTag level={member.reliability} />
@@ -65,7 +68,6 @@ export function ProfileHeader({ member, onRatingPress }: ProfileHeaderProps): Re
       <Card style={styles.statistics}>
         <DealStatistics member={member} />
       </Card>
-      {isReliabilityOpen && <ReliabilitySheet member={member} onClose={() => setIsReliabilityOpen(false)} />}
     </Column>
   );
 }

@@ -24,18 +24,18 @@ export function ReviewCard({ review, now, onAuthorPress }: ReviewCardProps): Rea
   const { author, comment } = review;
   return (
     <Card gap="sm">
-      <Row gap="sm">
-        <Touchable disabled={author.isDeleted} onPress={() => onAuthorPress()} style={styles.author}>
-          <Avatar member={author} />
-          <Column isFlexible>
-            <MemberName member={author} />
+      <Touchable disabled={author.isDeleted} onPress={() => onAuthorPress()} style={styles.author}>
+        <Avatar member={author} />
+        <Column isFlexible>
+          <MemberName member={author} />
+          <Row gap="sm">
+            <StarRow rating={review.stars} />
             <Text variant="caption" color="muted">
               {formatTimeAgo(review.createdAt, now, language)}
             </Text>
-          </Column>
-        </Touchable>
-        <StarRow rating={review.stars} />
-      </Row>
+          </Row>
+        </Column>
+      </Touchable>
       {comment ? <Text>{comment}</Text> : null}
     </Card>
   );
@@ -43,7 +43,6 @@ export function ReviewCard({ review, now, onAuthorPress }: ReviewCardProps): Rea
 
 const styles = StyleSheet.create({
   author: {
-    flex: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

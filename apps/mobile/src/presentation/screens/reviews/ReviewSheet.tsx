@@ -55,7 +55,7 @@ function ReviewForm({ reservation, onClose }: ReviewSheetProps): ReactElement {
     const { data: review } = await createReview({ ...values, listingId });
     if (review) {
       onClose();
-      showToast({ tone: 'success', message: t('review.published') });
+      showToast({ message: t('review.published') });
     }
   });
 

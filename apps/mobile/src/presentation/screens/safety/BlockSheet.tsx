@@ -1,5 +1,5 @@
 import type { PublicUser } from '@tebdila/domain/schemas/user';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetBlockMutation } from '../../../data/api/blocks-api';
@@ -9,6 +9,7 @@ import { ConfirmationSheet } from '../../components/sheets/ConfirmationSheet';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useAppSelector } from '../../hooks/use-store';
 import { useToast } from '../../hooks/use-toast';
+import { SIZES } from '../../theme/metrics';
 
 interface BlockSheetProps {
   member: Pick<PublicUser, 'id' | 'displayName' | 'isDeleted'>;
@@ -23,15 +24,20 @@ export function BlockSheet({ member, isKnownBlocked = false, onClose }: BlockShe
   const { showToast } = useToast();
   const name = useFormatters().formatMemberName(member);
   const blockedIds = useAppSelector(selectAccount)?.blockedIds ?? [];
-  const isBlocked = isKnownBlocked || blockedIds.includes(member.id);
+  // Fixed at opening. After a lost response, the refetched account would turn a retry into the opposite action.
+  const [isBlocked] = useState(isKnownBlocked || blockedIds.includes(member.id));
   const [setBlock] = useSetBlockMutation();
 
   async function toggleBlock(): Promise<void> {
     await setBlock({ userId: member.id, isBlocked: !isBlocked }).unwrap();
-    showToast({ message: t(isBlocked ? 'block.unblocked' : 'block.done', { name }), tone: 'success' });
+    showToast({ message: t(isBlocked ? 'block.unblocked' : 'block.done', { name }) });
   }
 
-  const sharedProps = { headerStart: <Avatar member={member} size={44} />, onConfirm: toggleBlock, onClose };
+  const sharedProps = {
+    headerStart: <Avatar member={member} size={SIZES.touchTarget} />,
+    onConfirm: toggleBlock,
+    onClose,
+  };
   if (isBlocked) {
     return (
       <ConfirmationSheet

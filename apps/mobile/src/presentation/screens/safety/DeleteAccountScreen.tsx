@@ -2,7 +2,7 @@ import { DELETION_EFFECT_NAMES } from '@tebdila/locales/legal-texts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteAccountMutation } from '../../../data/api/account-deletion-api';
+import { useDeleteAccountMutation } from '../../../data/api/users-api';
 import { endSession } from '../../../data/session/session-slice';
 import { Button } from '../../components/base/Button';
 import { Text } from '../../components/base/Text';
@@ -35,7 +35,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     await deleteAccount().unwrap();
     navigation.popToTop();
     dispatch(endSession());
-    showToast({ message: t('accountDeletion.done'), tone: 'success' });
+    showToast({ message: t('accountDeletion.done') });
   }
 
   return (

@@ -38,7 +38,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
             </Column>
           ))}
         </Column>
-        <Button label={t('web.contact')} icon="mail" variant="tinted" onPress={contactSupport} />
+        <Button label={t('settings.contact')} icon="mail" variant="tinted" onPress={contactSupport} />
       </ScrollBody>
     </Screen>
   );

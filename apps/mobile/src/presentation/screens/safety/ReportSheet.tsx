@@ -26,7 +26,7 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
 
   async function sendReport(values: ReasonFormValues): Promise<void> {
     await createReport({ targetType, targetId, ...values }).unwrap();
-    showToast({ message: t('report.sent'), tone: 'success' });
+    showToast({ message: t('report.sent') });
     onClose();
   }
 

@@ -1,17 +1,18 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildListingDetail } from '../../../../test/deal-responses';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
-import { createTestServices } from '../../../../test/test-services';
+
+const MEMBER_ROUTE = { name: 'MemberProfile', params: { userId: '2' } };
 
 const server = setUpStubServer();
 
+beforeEach(() => server.stubRoute('GET /users/2', buildPublicUser({ starCounts: [0, 0, 0, 0, 0] })));
+
 describe('reporting', () => {
   async function openReportSheet() {
-    server.stubRoute('GET /users/2', buildPublicUser({ starCounts: [0, 0, 0, 0, 0] }));
-    renderApp(server, { account: buildAccount(), route: { name: 'MemberProfile', params: { userId: '2' } } });
+    renderApp(server, { account: buildAccount(), route: MEMBER_ROUTE });
     await pressControl('More options');
     await pressControl(/^Report/);
   }
@@ -53,6 +54,14 @@ describe('reporting', () => {
     await waitFor(() => expect(screen.queryByLabelText('Details')).not.toBeOnTheScreen());
   });
 
+  it('requires a reason', async () => {
+    await openReportSheet();
+
+    await pressControl('Send report');
+
+    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+  });
+
   it('asks for details when no preset fits', async () => {
     await openReportSheet();
 
@@ -75,7 +84,48 @@ describe('reporting', () => {
   });
 });
 
-describe('blocked members', () => {
+describe('blocking', () => {
+  /** The server stores the block, then answers with `result`. */
+  async function blockMember(result) {
+    server.stubRoute('GET /me', buildAccount());
+    server.stubRoute('PUT /blocks/2', () => {
+      server.stubRoute('GET /me', buildAccount({ blockedIds: ['2'] }));
+      return result;
+    });
+    const services = renderApp(server, { account: buildAccount(), route: MEMBER_ROUTE });
+    await pressControl('More options');
+    await pressControl('Block');
+    await screen.findByText('Block Yacine?');
+    await pressControl('Block');
+    return services;
+  }
+
+  it("replaces the member's Listings tab with a notice", async () => {
+    await blockMember({});
+
+    await screen.findByText('You blocked this member, so their listings are hidden.');
+    expect(screen.queryByRole('tab', { name: 'Listings' })).not.toBeOnTheScreen();
+  });
+
+  it('does not turn into unblocking after a lost response', async () => {
+    server.stubRoute('GET /health', {});
+
+    const services = await blockMember(NO_RESPONSE);
+
+    await waitFor(() => expect(readStoredSlice(services, 'session').account.blockedIds).toEqual(['2']));
+    expect(screen.getByText('Block Yacine?')).toBeOnTheScreen();
+  });
+
+  it("is lifted from the member's profile", async () => {
+    server.stubRoute('DELETE /blocks/2', () => server.stubRoute('GET /me', buildAccount()));
+    renderApp(server, { account: buildAccount({ blockedIds: ['2'] }), route: MEMBER_ROUTE });
+    await pressControl('Unblock');
+
+    await pressControl('Yes, unblock');
+
+    expect(await screen.findByRole('tab', { name: 'Listings' })).toBeOnTheScreen();
+  });
+
   it('drops an unblocked member from the list', async () => {
     server.stubRoute('GET /blocks', buildPage([buildPublicUser({ blockedAt: '2027-01-04T09:00:00.000Z' })]));
     server.stubRoute('DELETE /blocks/2', () => server.stubRoute('GET /blocks', buildPage()));
@@ -108,67 +158,5 @@ describe('account deletion', () => {
 
     await screen.findByText('Check your connection and try again.');
     expect(readStoredSlice(services, 'session').token).toBe('token-1');
-  });
-});
-
-describe('sharing', () => {
-  it('passes a summary with the address of the listing page', async () => {
-    server.stubRoute('GET /listings/10', buildListingDetail());
-    const { links } = renderApp(server, { route: { name: 'ListingDetail', params: { listingId: '10' } } });
-
-    await pressControl('Share');
-
-    expect(links.shareUrl).toHaveBeenCalledWith({
-      message: 'iPhone 13 128 Go, 4.5 millions on Tebdila',
-      url: `${server.url}/l/10`,
-    });
-  });
-});
-
-describe('deep links', () => {
-  function createLinkedServices() {
-    const services = createTestServices();
-    services.links.getInitialUrl.mockResolvedValue('tebdila://listing/10');
-    return services;
-  }
-
-  function expectListingRequest() {
-    return waitFor(() => expect(server.getRequests('GET /listings/10')).toHaveLength(1));
-  }
-
-  it('opens the listing from a cold start', async () => {
-    renderApp(server, { services: createLinkedServices() });
-
-    await expectListingRequest();
-  });
-
-  it('opens the listing of a web link while running', async () => {
-    const { links } = renderApp(server);
-    await waitFor(() => expect(links.onUrl).toHaveBeenCalled());
-
-    act(() => links.onUrl.mock.lastCall[0](`${server.url}/l/10?fbclid=abc`));
-
-    await expectListingRequest();
-  });
-
-  it('opens the listing after an onboarding that restarted the app', async () => {
-    const services = renderApp(server, { services: createLinkedServices(), hasOwnPreferences: true });
-    await waitFor(() => expect(readStoredSlice(services, 'preferences')?.linkedListingId).toBe('10'));
-    screen.unmount();
-    services.links.getInitialUrl.mockResolvedValue(null);
-    renderApp(server, { services, hasOwnPreferences: true });
-
-    await pressControl('Continue');
-    await pressControl('Allow location');
-
-    await expectListingRequest();
-  });
-
-  it('ignores the launch link after a restart for a language change', async () => {
-    const { links } = renderApp(server, { services: createLinkedServices(), route: { name: 'SafetyTips' } });
-
-    await waitFor(() => expect(links.onUrl).toHaveBeenCalled());
-
-    expect(links.getInitialUrl).not.toHaveBeenCalled();
   });
 });

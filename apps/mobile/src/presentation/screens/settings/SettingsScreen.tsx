@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <ThemeRow />
           <ClearHidesRow />
         </Section>
-        {account && (
+        {account && !account.isSuspended && (
           <Section title={t('settings.alertsTitle')}>
             <AlertSwitchRow alert="swapMatches" isEnabled={account.alerts.swapMatches} />
             <AlertSwitchRow alert="savedSearches" isEnabled={account.alerts.savedSearches} />

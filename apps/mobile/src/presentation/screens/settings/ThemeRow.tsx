@@ -6,6 +6,7 @@ import {
   updatePreferences,
   type ThemePreference,
 } from '../../../data/preferences/preferences-slice';
+import { Icon } from '../../components/base/Icon';
 import { RadioCard } from '../../components/forms/RadioCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { Column } from '../../components/layout/Stack';
@@ -13,6 +14,7 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/use-store';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
+const THEME_ICONS = { system: 'smartphone', light: 'sun', dark: 'moon' } as const;
 
 export function ThemeRow(): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +42,7 @@ export function ThemeRow(): ReactElement {
               <RadioCard
                 key={theme}
                 label={t(`settings.themes.${theme}`)}
+                startAdornment={<Icon name={THEME_ICONS[theme]} />}
                 isSelected={theme === currentTheme}
                 onPress={() => applyTheme(theme)}
               />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { usersApi } from '../../../data/api/users-api';
+import { useLazyGetSupportContactQuery } from '../../../data/api/users-api';
 import { useServices } from '../../hooks/use-services';
 import { useToast } from '../../hooks/use-toast';
 
@@ -9,7 +9,7 @@ export function useContactSupport(): () => Promise<void> {
   const { t } = useTranslation();
   const { links } = useServices();
   const { showToast, showError } = useToast();
-  const [fetchSupportContact] = usersApi.useLazyGetSupportContactQuery();
+  const [fetchSupportContact] = useLazyGetSupportContactQuery();
 
   return async () => {
     const { data: contact, error } = await fetchSupportContact(undefined, true);
