@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../test/response-factories';
+import { startStore } from '../../../test/start-store';
 import { setUpStubServer } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';
 import { verificationsApi } from '../api/verifications-api';
 import { endSession, expireSession, startSession } from '../session/session-slice';
-import { createAppStore } from '../store/create-store';
 import { stopApp } from '../store/lifecycle-slice';
 import { takeIdentityPhoto } from './identity-photo-thunks';
 
@@ -20,9 +20,7 @@ function expectStoredFiles(expectedFileNames) {
 
 beforeEach(async () => {
   services = createTestServices();
-  services.config.apiUrl = server.url;
-  store = createAppStore(services);
-  await waitFor(() => expect(store.getState().lifecycle.isStarted).toBe(true));
+  store = await startStore(server, services);
   store.dispatch(startSession({ token: 'token-1', user: buildAccount() }));
   await store.dispatch(takeIdentityPhoto('front'));
   await expectStoredFiles(['file-1.jpg']);

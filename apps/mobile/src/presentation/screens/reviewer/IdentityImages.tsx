@@ -44,7 +44,7 @@ export function IdentityImages({ verification }: { verification: Verification })
     const hasFailed = !uri && !isFetching;
     return (
       <Touchable
-        aria-label={hasFailed ? t('common.retry') : t('reviewer.zoomImage', { image: label })}
+        aria-label={t(hasFailed ? 'reviewer.reloadImage' : 'reviewer.zoomImage', { image: label })}
         disabled={!uri && isFetching}
         onPress={() => (hasFailed ? refetch() : openViewer(type))}
         style={styles.image}

@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/use-toast';
 
 export type ReportDecision = ReportAction | 'liftSuspension';
 
-type SheetContent = Omit<ComponentProps<typeof ConfirmationSheet>, 'onConfirm' | 'onClose'>;
+type DecisionProps = Omit<ComponentProps<typeof ConfirmationSheet>, 'onConfirm' | 'onClose'>;
 
 interface ReportDecisionSheetProps {
   report: ReportDetail;
@@ -34,12 +34,12 @@ export function ReportDecisionSheet({
         ? liftSuspension(reportedUser.id)
         : resolveReport({ reportId: id, action: decision });
     await request.unwrap();
-    showToast({ message: t('reviewer.decisionSaved'), tone: 'success' });
+    showToast({ message: t('reviewer.decisionSaved') });
   }
 
-  const removal: Consequence[] =
+  const removalConsequences: Consequence[] =
     targetType === 'user' ? [] : [{ icon: 'trash-2', text: t(`reviewer.removal.${targetType}`) }];
-  const contents: Record<ReportDecision, SheetContent> = {
+  const propsByDecision: Record<ReportDecision, DecisionProps> = {
     dismiss: {
       title: t('reviewer.dismissTitle'),
       consequences: [{ icon: 'flag-off', text: t('reviewer.dismissConsequence') }],
@@ -47,7 +47,7 @@ export function ReportDecisionSheet({
     },
     remove: {
       title: t('reviewer.removeTitle'),
-      consequences: removal,
+      consequences: removalConsequences,
       confirmLabel: t('reviewer.removeConfirm'),
       confirmVariant: 'danger',
     },
@@ -56,7 +56,7 @@ export function ReportDecisionSheet({
       consequences: [
         { icon: 'ban', text: t('reviewer.suspendReadOnly') },
         { icon: 'eye-off', text: t('reviewer.suspendListings') },
-        ...removal,
+        ...removalConsequences,
       ],
       confirmLabel: t('reviewer.suspendConfirm'),
       confirmVariant: 'danger',
@@ -68,5 +68,5 @@ export function ReportDecisionSheet({
     },
   };
 
-  return <ConfirmationSheet {...contents[decision]} onConfirm={confirmDecision} onClose={onClose} />;
+  return <ConfirmationSheet {...propsByDecision[decision]} onConfirm={confirmDecision} onClose={onClose} />;
 }

@@ -15,7 +15,7 @@ export function ReportedPhotos({ urls }: { urls: string[] }): ReactElement {
       {urls.map((url, index) => (
         <Touchable
           key={index}
-          aria-label={t('web.photo', { number: index + 1, total: urls.length })}
+          aria-label={t('photos.position', { position: index + 1, total: urls.length })}
           onPress={() => navigation.navigate('PhotoViewer', { urls, initialIndex: index })}
         >
           <Thumbnail url={url} size={68} />

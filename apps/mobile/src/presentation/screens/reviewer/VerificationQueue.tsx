@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useListPendingVerificationsInfiniteQuery } from '../../../data/api/verifications-api';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
+import { ApprovalSheet } from './ApprovalSheet';
 import { QueueSkeleton } from './QueueSkeleton';
+import { RejectionSheet } from './RejectionSheet';
 import { VerificationCard } from './VerificationCard';
-import { ApprovalSheet, RejectionSheet } from './VerificationSheets';
 
 export function VerificationQueue(): ReactElement {
   const { t } = useTranslation();

@@ -6,14 +6,13 @@ import { useGetOwnVerificationQuery } from '../../../data/api/verifications-api'
 import { selectHasIdentityPhotos } from '../../../data/identity/identity-photos-slice';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { RowsSkeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useAppSelector } from '../../hooks/use-store';
 import { IdentityPhotosForm } from './IdentityPhotosForm';
 import { VerificationConsent } from './VerificationConsent';
 import { VerificationOutcome } from './VerificationOutcome';
+import { VerificationSkeleton } from './VerificationSkeleton';
 
 function VerificationSteps({ verification }: OwnVerification): ReactElement {
   const [isTakingPhotos, setIsTakingPhotos] = useState(false);
@@ -31,17 +30,12 @@ function VerificationSteps({ verification }: OwnVerification): ReactElement {
 export function VerifyIdentityScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useGetOwnVerificationQuery(undefined, { refetchOnMountOrArgChange: true });
-  const skeleton = (
-    <ScrollBody>
-      <RowsSkeleton rowCount={4} />
-    </ScrollBody>
-  );
 
   return (
     <Screen>
       <ScreenHeader title={t('verification.title')} />
       <OfflineBanner />
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={<VerificationSkeleton />}>
         {/* A new submission changes the key, which closes the photo form. */}
         {({ verification }) => <VerificationSteps key={verification?.id} verification={verification} />}
       </QueryContent>

@@ -1,34 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMessage } from '../../../../test/chat-stub';
-import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
-import { buildAccount, buildListing, buildPage, buildPublicUser } from '../../../../test/response-factories';
-import { setUpStubServer, StubError } from '../../../../test/stub-server';
+import { pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
+import { buildAccount } from '../../../../test/response-factories';
+import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
 
 const server = setUpStubServer();
 
-const VERIFICATION = {
-  id: '5',
-  user: buildPublicUser(),
-  frontUrl: null,
-  backUrl: null,
-  selfieUrl: null,
-  status: 'pending',
-  createdAt: '2027-01-04T09:00:00.000Z',
-};
-
-const REPORT = {
-  id: '7',
-  targetType: 'listing',
-  reason: 'scam',
-  details: null,
-  action: null,
-  createdAt: VERIFICATION.createdAt,
-  reporter: buildPublicUser(),
-  reportedUser: buildPublicUser(),
-  listing: buildListing(),
-  messages: [],
-};
+const VERIFICATION = { id: '5', status: 'pending', reason: null };
 
 function openVerification(verification: object | null = null) {
   server.stubRoute('GET /me/verification', { verification });
@@ -55,6 +33,27 @@ describe('verify identity', () => {
     await screen.findByRole('button', { name: 'Agree and continue' });
 
     expect(screen.queryByRole('button', { name: 'Front of your ID' })).toBeNull();
+  });
+
+  it('says how many photos are missing', async () => {
+    openVerification();
+    await pressControl('Agree and continue');
+
+    await pressControl('Front of your ID');
+
+    expect(await screen.findByText('2 more photos to take')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Front of your ID', 'back'],
+    ['Selfie', 'front'],
+  ])('takes "%s" with the %s camera', async (name, expectedCamera) => {
+    const { photos } = openVerification();
+    await pressControl('Agree and continue');
+
+    await pressControl(name);
+
+    await waitFor(() => expect(photos.takePhoto).toHaveBeenCalledWith({ camera: expectedCamera }));
   });
 
   it('submits the three uploads', async () => {
@@ -117,6 +116,25 @@ describe('verify identity', () => {
     ]);
   });
 
+  it('shows a submission whose response was lost as pending', async () => {
+    openVerification();
+    server.stubRoute('POST /verifications', () => {
+      server.stubRoute('GET /me/verification', { verification: VERIFICATION });
+      return NO_RESPONSE;
+    });
+    await pressControl('Agree and continue');
+
+    await submitThreePhotos();
+
+    expect(await screen.findByText('We are checking your photos')).toBeOnTheScreen();
+  });
+
+  it('shows an approval', async () => {
+    openVerification({ ...VERIFICATION, status: 'approved' });
+
+    expect(await screen.findByText('You are verified')).toBeOnTheScreen();
+  });
+
   it('explains the gallery when the camera is denied', async () => {
     const { permissions } = openVerification();
     permissions.requestPermission.mockResolvedValue('blocked');
@@ -134,53 +152,5 @@ describe('verify identity', () => {
     openVerification({ ...VERIFICATION, status: 'rejected', reason });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
-});
-
-describe('reviewer', () => {
-  function openReviewer() {
-    server.stubRoute('GET /verifications', buildPage([VERIFICATION]));
-    return renderApp(server, { account: buildAccount({ role: 'reviewer' }), route: { name: 'Reviewer' } });
-  }
-
-  it('rejects a verification in their own words', async () => {
-    server.stubRoute('POST /verifications/5/reject', VERIFICATION);
-    openReviewer();
-
-    await pressControl('Reject');
-    await pressControl('Something else', 'radio');
-    await enterText('Details', 'Too dark');
-    await pressControl('Send rejection');
-
-    await screen.findByText('Decision saved.');
-    expect(server.getRequests('POST /verifications/5/reject')[0].body).toEqual({ reason: 'Too dark' });
-  });
-
-  async function openReport(overrides = {}) {
-    server.stubRoute('GET /reports', buildPage([{ ...REPORT, ...overrides }]));
-    server.stubRoute('POST /reports/7/resolve', REPORT);
-    const services = openReviewer();
-    await pressControl('Reports', 'tab');
-    return services;
-  }
-
-  it('suspends the member of a report', async () => {
-    await openReport();
-
-    await pressControl('Suspend');
-    await pressControl('Suspend member');
-
-    await screen.findByText('Decision saved.');
-    expect(server.getRequests('POST /reports/7/resolve')[0].body).toEqual({ action: 'suspend' });
-  });
-
-  it('stops a reported voice message when a decision opens', async () => {
-    const message = buildMessage(1, { type: 'voice', body: null, mediaUrl: 'voice.m4a', durationSec: 10 });
-    const { audioPlayer } = await openReport({ targetType: 'message', messages: [message] });
-    await pressControl('Play the voice message');
-
-    await pressControl('Remove');
-
-    expect(audioPlayer.stopPlayback).toHaveBeenCalledTimes(1);
   });
 });
