@@ -20,7 +20,7 @@ const notificationsApi = baseApi.injectEndpoints({
     }),
     markNotificationsRead: build.mutation<UnreadNotificationCount, NotificationSelection>({
       query: data => ({ method: 'POST', url: '/notifications/read', data }),
-      invalidatesTags: ['Notifications'],
+      invalidatesTags: (_result, error) => (error ? [] : ['Notifications']),
     }),
   }),
 });

@@ -15,7 +15,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { NOTIFICATION_APPEARANCES } from './notification-appearances';
 
-const PICTURE_SIZE = 48;
+export const PICTURE_SIZE = 48;
 const TYPE_ICON_SIZE = 24;
 
 function NotificationPicture({ notification }: { notification: Notification }): ReactElement {

@@ -22,6 +22,7 @@ import { useToast } from '../../hooks/use-toast';
 import type { ScreenProps } from '../../navigation/route-types';
 import { SPACING } from '../../theme/metrics';
 import { NotificationCard } from './NotificationCard';
+import { NotificationsSkeleton } from './NotificationsSkeleton';
 import { useOpenNotification } from './use-open-notification';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
@@ -74,6 +75,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       <PagedList
         query={query}
         gap={SPACING.xs}
+        skeleton={<NotificationsSkeleton />}
         renderItem={renderNotification}
         emptyState={
           <EmptyState

@@ -8,7 +8,7 @@ import {
   buildPage,
   buildPublicUser,
 } from '../../../../test/response-factories';
-import { setUpStubServer } from '../../../../test/stub-server';
+import { NO_RESPONSE, setUpStubServer } from '../../../../test/stub-server';
 
 const OFFER_TEXT = 'Yacine made an offer on iPhone 13 128 Go.';
 const OFFER_NOTIFICATION = {
@@ -130,6 +130,7 @@ describe('list', () => {
     ['waitlist_turn', '5', 'GET /conversations/5/messages'],
     ['price_drop', null, 'GET /listings/10'],
     ['review_received', '5', 'GET /users/1'],
+    ['verification_rejected', null, 'GET /me/verification'],
   ])('opens the screen of %s', async (type, conversationId, expectedRoute) => {
     server.stubRoute('GET /notifications', buildPage([{ ...OFFER_NOTIFICATION, type, conversationId }]));
     renderApp(server, { account: buildAccount(), route: { name: 'Notifications' } });
@@ -139,6 +140,19 @@ describe('list', () => {
     await waitForRequest(server, expectedRoute);
   });
 
+  it('puts the notifications of one day under one heading', async () => {
+    const createdAt = '2025-03-04T09:00:00.000Z';
+    server.stubRoute(
+      'GET /notifications',
+      buildPage(['7', '8'].map(id => ({ ...OFFER_NOTIFICATION, id, createdAt }))),
+    );
+
+    renderApp(server, { account: buildAccount(), route: { name: 'Notifications' } });
+
+    await waitFor(() => expect(screen.getAllByLabelText(/^Unread/)).toHaveLength(2));
+    expect(screen.getAllByText(/4 March 2025/)).toHaveLength(1);
+  });
+
   it('marks everything as read', async () => {
     server.stubRoute('GET /notifications/unread-count', { unreadCount: 3 });
     renderApp(server, { account: buildAccount(), route: { name: 'Notifications' } });
@@ -146,5 +160,19 @@ describe('list', () => {
     await pressControl('Mark all as read');
 
     expect((await waitForRequest(server, 'POST /notifications/read')).body).toEqual({});
+  });
+
+  it('is not refetched when marking fails', async () => {
+    // A socket connection would refetch the list too.
+    server.sockets.use((_socket, refuseConnection) => refuseConnection(new Error('Unavailable')));
+    server.stubRoute('GET /notifications', buildPage([OFFER_NOTIFICATION]));
+    server.stubRoute('GET /notifications/unread-count', { unreadCount: 1 });
+    server.stubRoute('POST /notifications/read', NO_RESPONSE);
+    renderApp(server, { account: buildAccount(), route: { name: 'Notifications' } });
+
+    await pressControl('Mark all as read');
+
+    await waitForRequest(server, 'GET /health');
+    expect(server.getRequests('GET /notifications')).toHaveLength(1);
   });
 });
