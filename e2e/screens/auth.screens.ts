@@ -30,7 +30,13 @@ test('sign-in by SMS', async ({ openPhone, server, t }) => {
   await phone.getByText(t('errors.code_incorrect')).waitFor();
   await captureScreen(phone, 'code-incorrect');
 
+  await phone.context().setOffline(true);
   await codeField.fill(await waitForCode(server.smsGateway));
+  await phone.getByText(t('errors.offline')).waitFor();
+  await captureScreen(phone, 'code-offline');
+
+  await phone.context().setOffline(false);
+  await getButton(phone, t('common.continue')).click();
   await phone.getByRole('textbox', { name: t('profile.displayName') }).fill('Yacine');
   await stallRequests(phone, '/auth/sms/register');
   await getButton(phone, t('auth.createMyAccount')).click();
@@ -65,11 +71,16 @@ test('sign-in by e-mail', async ({ openPhone, t }) => {
 
 test('e-mail confirmation', async ({ openPhone, server, t }) => {
   const user = await createUser(server, { displayName: 'Sara', phone: null, email: 'sara@example.com' });
-  const phone = await openPhone({ user, route: { name: 'ConfirmEmail' } });
+  const phone = await openPhone({ user, route: { name: 'Tabs', params: { screen: 'Profile' } } });
+  await getButton(phone, t('profile.confirmEmail')).click();
   await getButton(phone, t('auth.sendCode')).waitFor();
   await captureScreen(phone, 'confirm-email');
 
   await getButton(phone, t('auth.sendCode')).click();
   await phone.getByRole('textbox', { name: t('auth.code') }).waitFor();
   await captureScreen(phone, 'confirm-email-code');
+
+  await phone.getByRole('textbox', { name: t('auth.code') }).fill(await waitForCode(server.mailer));
+  await phone.getByText(t('auth.emailConfirmed')).waitFor();
+  await captureScreen(phone, 'confirm-email-done');
 });

@@ -3,9 +3,9 @@ import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
 import { createSampleListing } from '../support/photos';
-import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { captureErrorAndLoading } from '../support/query-states';
+import { captureScreen, failRequests } from '../support/screens';
 
-const ROUTE = { name: 'Notifications' };
 const LONGEST_TITLE = 'Canapé trois places en velours vert, pieds en bois massif, très peu servi, Alger';
 
 test('notifications', async ({ openPhone, server, t }) => {
@@ -18,14 +18,10 @@ test('notifications', async ({ openPhone, server, t }) => {
 
   const phone = await openPhone({
     user,
-    route: ROUTE,
+    route: { name: 'Notifications' },
     beforeLoad: page => failRequests(page, '/notifications'),
   });
-  await getButton(phone, t('common.retry')).waitFor();
-  await captureScreen(phone, 'notifications-error');
-
-  await phone.unrouteAll();
-  await getButton(phone, t('common.retry')).click();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), '/notifications', 'notifications');
   await phone.getByText(t('notifications.emptyTitle')).waitFor();
   await captureScreen(phone, 'notifications-empty');
 
@@ -46,15 +42,12 @@ test('notifications', async ({ openPhone, server, t }) => {
   await notifyUser(user, { type: 'offer_countered', actorId: sara.id, listingId: phoneListing.id });
   await getButton(phone, t('notifications.dismiss')).waitFor();
   await captureScreen(phone, 'notification-banner');
-});
 
-test('notifications loading', async ({ openPhone, server }) => {
-  const user = await createUser(server);
-  const phone = await openPhone({
-    user,
-    route: ROUTE,
-    beforeLoad: page => stallRequests(page, '/notifications'),
-  });
-  await phone.getByRole('progressbar').waitFor();
-  await captureScreen(phone, 'notifications-loading');
+  await getButton(phone, t('notifications.dismiss')).click();
+  await phone.getByRole('button', { name: t('notifications.title') }).click();
+  await phone.getByRole('button', { name: phoneListing.title }).nth(1).waitFor();
+  await phone.context().setOffline(true);
+  await getButton(phone, t('notifications.markAllRead')).click();
+  await phone.getByText(t('errors.offline')).first().waitFor();
+  await captureScreen(phone, 'notifications-offline');
 });

@@ -1,11 +1,13 @@
-import { expect } from '@playwright/test';
 import { reserveListing, sellListing } from '@tebdila/server/test/deal-factory';
 import { createListing } from '@tebdila/server/test/listing-factory';
 import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
+import { fillListingForm } from '../support/listing-form';
 import { createSampleListing } from '../support/photos';
-import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { captureErrorAndLoading } from '../support/query-states';
+import { captureScreen, failRequests } from '../support/screens';
+import { captureSheet, closeSheet } from '../support/sheets';
 
 const PROFILE_TAB = { name: 'Tabs', params: { screen: 'Profile' } };
 const LONGEST_NAME = 'Mohamed Abderrahmane Ait Ali Benmokhtari';
@@ -33,36 +35,42 @@ async function createEstablishedSeller(server) {
   return seller;
 }
 
-async function captureSheet(phone, t, buttonName, screenName) {
+async function captureSheetOfButton(phone, buttonName, screenName) {
   await getButton(phone, buttonName).click();
-  await expect(getButton(phone.getByRole('dialog'), t('common.close'))).toBeInViewport();
-  await captureScreen(phone, screenName);
-  await getButton(phone.getByRole('dialog'), t('common.close')).click();
-  await phone.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureSheet(phone, screenName);
+  await closeSheet(phone);
 }
 
 test('own profile', async ({ openPhone, server, t }) => {
   const phone = await openPhone({ user: await createEstablishedSeller(server), route: PROFILE_TAB });
-  await phone.getByRole('button', { name: 'iPhone' }).waitFor();
+  await phone.getByText(t('listingStatuses.reserved')).waitFor();
   await captureScreen(phone, 'own-profile');
-  await captureSheet(phone, t, t('member.reliability.high'), 'reliability');
-  await captureSheet(phone, t, t('settings.language'), 'language-sheet');
-  await captureSheet(phone, t, t('settings.signOut'), 'sign-out');
+  await captureSheetOfButton(phone, t('member.reliability.high'), 'reliability');
+  await captureSheetOfButton(phone, t('settings.language'), 'language-sheet');
+  await captureSheetOfButton(phone, t('settings.signOut'), 'sign-out');
 
   await getButton(phone, t('settings.title')).click();
   await phone.getByText('support@tebdila.example').waitFor();
   await captureScreen(phone, 'settings');
-  await captureSheet(phone, t, t('settings.theme'), 'theme');
-  await captureSheet(phone, t, t('settings.hiddenListings'), 'clear-hides');
+  await captureSheetOfButton(phone, t('settings.theme'), 'theme');
+  await captureSheetOfButton(phone, t('settings.hiddenListings'), 'clear-hides');
   await phone.getByRole('switch', { name: t('settings.alerts.priceDrops') }).click();
   await phone.getByText('1.0.0').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings-end');
 
   await getButton(phone, t('profile.edit')).click();
+  await phone.getByRole('textbox', { name: t('profile.displayName') }).fill('Yacine ✓');
+  await getButton(phone, t('common.save')).click();
+  await phone.getByText(t('fieldErrors.name_imitates_badge')).waitFor();
+  await captureScreen(phone, 'edit-profile-invalid');
+
   await phone.getByRole('textbox', { name: t('profile.displayName') }).fill('Yacine B.');
   await captureScreen(phone, 'edit-profile');
-  await captureSheet(phone, t, t('common.save'), 'rename-warning');
-  await captureSheet(phone, t, t('common.back'), 'discard-changes');
+  await phone.getByRole('button', { name: t('wilaya.label') }).click();
+  await captureSheet(phone, 'edit-profile-wilaya');
+  await closeSheet(phone);
+  await captureSheetOfButton(phone, t('common.save'), 'rename-warning');
+  await captureSheetOfButton(phone, t('common.back'), 'discard-changes');
 });
 
 test('own profile states', async ({ openPhone, server, t }) => {
@@ -75,7 +83,12 @@ test('own profile states', async ({ openPhone, server, t }) => {
     email: 'a@example.com',
     role: 'reviewer',
   });
-  const reviewerPhone = await openPhone({ user: reviewer, route: PROFILE_TAB });
+  const reviewerPhone = await openPhone({
+    user: reviewer,
+    route: PROFILE_TAB,
+    beforeLoad: page => failRequests(page, '/me/listings'),
+  });
+  await captureErrorAndLoading(getButton(reviewerPhone, t('common.retry')), '/me/listings', 'own-profile');
   await getButton(reviewerPhone, t('profile.sellSomething')).waitFor();
   await captureScreen(reviewerPhone, 'new-reviewer');
 
@@ -92,6 +105,27 @@ test('own profile states', async ({ openPhone, server, t }) => {
   await captureScreen(suspendedPhone, 'suspended-form');
 });
 
+test('own profile with a failed draft', async ({ openPhone, server, t }) => {
+  const user = await createUser(server);
+  await createSampleListing(user, 'sofa');
+  const phone = await openPhone({ user, route: PROFILE_TAB });
+  await getButton(phone, t('profile.sellSomething')).click();
+  await fillListingForm(phone, t);
+  await failRequests(phone, '/media');
+  await getButton(phone, t('listingForm.publish')).click();
+  await phone.getByText(t('publishing.titles.failed')).waitFor();
+  await getButton(phone, t('common.close')).click();
+  await getButton(phone, t('common.view')).waitFor();
+  await captureScreen(phone, 'own-profile-failed-draft');
+  await captureSheetOfButton(phone, t('settings.signOut'), 'sign-out-with-draft');
+
+  await getButton(phone, t('profile.edit')).click();
+  await phone.context().setOffline(true);
+  await getButton(phone, t('common.save')).click();
+  await phone.getByText(t('errors.offline')).waitFor();
+  await captureScreen(phone, 'edit-profile-offline');
+});
+
 test('member profile', async ({ openPhone, server, t }) => {
   const seller = await createEstablishedSeller(server);
   const phone = await openPhone({
@@ -99,14 +133,10 @@ test('member profile', async ({ openPhone, server, t }) => {
     route: { name: 'MemberProfile', params: { userId: seller.id } },
     beforeLoad: page => failRequests(page, `/users/${seller.id}`),
   });
-  await getButton(phone, t('common.retry')).waitFor();
-  await captureScreen(phone, 'member-error');
-
-  await phone.unrouteAll();
-  await getButton(phone, t('common.retry')).click();
+  await captureErrorAndLoading(getButton(phone, t('common.retry')), `/users/${seller.id}`, 'member');
   await phone.getByRole('button', { name: 'iPhone' }).first().waitFor();
   await captureScreen(phone, 'member-listings');
-  await captureSheet(phone, t, t('common.moreOptions'), 'member-menu');
+  await captureSheetOfButton(phone, t('common.moreOptions'), 'member-menu');
 
   await phone.getByRole('tab', { name: t('profile.reviews') }).click();
   await phone.getByText(REVIEWS[1].comment).scrollIntoViewIfNeeded();
@@ -121,10 +151,10 @@ test('member profile', async ({ openPhone, server, t }) => {
   await captureScreen(phone, 'member-no-reviews');
 
   await getButton(phone, t('common.back')).click();
-  const { body: reviews } = await seller.get(`/users/${seller.id}/reviews`);
-  await stallRequests(phone, `/users/${reviews.items[1].authorId}`);
+  await phone.context().setOffline(true);
   await phone.getByRole('button', { name: LONGEST_NAME }).click();
-  await captureScreen(phone, 'member-loading');
+  await phone.getByText(t('states.offlineTitle')).waitFor();
+  await captureScreen(phone, 'member-offline');
 
   const visitorPhone = await openPhone({ route: { name: 'MemberProfile', params: { userId: '999' } } });
   await visitorPhone.getByText(t('errors.user_not_found')).waitFor();

@@ -11,7 +11,7 @@ import { captureSheet, closeSheet } from '../support/sheets';
 
 const ROUTE = { name: 'Reviewer' };
 
-test('reviewer-verifications', async ({ server, openPhone, t }) => {
+test('verification queue', async ({ server, openPhone, t }) => {
   const member = await createUser(server, { displayName: 'Mohamed El Amine Benabderrahmane Cherif' });
   const [frontUrl, backUrl, selfieUrl] = await Promise.all(
     ['laptop', 'camera', 'guitar'].map(name =>
@@ -29,6 +29,11 @@ test('reviewer-verifications', async ({ server, openPhone, t }) => {
   await phone.locator('img[src^="data:image/jpeg"]').nth(2).waitFor({ state: 'attached' });
   await captureScreen(phone, 'verification-queue');
 
+  await getButton(phone, t('reviewer.zoomImage', { image: t('reviewer.images.back') })).click();
+  await getButton(phone, t('photos.zoomIn')).waitFor();
+  await captureScreen(phone, 'identity-image');
+
+  await getButton(phone, t('common.close')).click();
   await getButton(phone, t('reviewer.reject')).click();
   await phone.getByRole('radio', { name: t('report.reasons.other') }).click();
   await captureScreen(phone, 'verification-rejection');
@@ -43,7 +48,7 @@ test('reviewer-verifications', async ({ server, openPhone, t }) => {
   await captureScreen(phone, 'verification-queue-empty');
 });
 
-test('reviewer-reports', async ({ server, openPhone, t }) => {
+test('report queue', async ({ server, openPhone, t }) => {
   const [seller, buyer] = await Promise.all([
     createUser(server),
     createUser(server, { displayName: 'Sara' }),
@@ -67,6 +72,7 @@ test('reviewer-reports', async ({ server, openPhone, t }) => {
     mediaUrl: await uploadVoice(seller),
     durationSec: 10,
   });
+  await createReport(seller, 'user', buyer, { reason: 'impersonation' });
   await createReport(buyer, 'message', message);
   await createReport(buyer, 'listing', listing, {
     reason: 'misleading',
@@ -77,10 +83,19 @@ test('reviewer-reports', async ({ server, openPhone, t }) => {
   await failRequests(phone, '/reports');
   await phone.getByRole('tab', { name: t('reviewer.reports') }).click();
   await captureErrorAndLoading(getButton(phone, t('common.retry')), '/reports', 'report-queue');
-  await getButton(phone, t('reviewer.actions.remove')).first().waitFor();
+  await phone.getByText(t('report.reasons.impersonation')).waitFor();
+  await captureScreen(phone, 'reported-profile');
+
+  await getButton(phone, t('reviewer.actions.dismiss')).first().click();
+  await captureSheet(phone, 'dismissal');
+
+  await getButton(phone, t('reviewer.dismissConfirm')).click();
+  await phone.getByText(t('report.reasons.impersonation')).waitFor({ state: 'hidden' });
   await captureScreen(phone, 'reported-message');
 
   await getButton(phone, t('reviewer.actions.remove')).first().click();
+  await captureSheet(phone, 'removal');
+
   await getButton(phone, t('reviewer.removeConfirm')).click();
   await phone.getByText(t('reviewer.reportedMessage')).waitFor({ state: 'hidden' });
   await captureScreen(phone, 'reported-listing');

@@ -8,10 +8,10 @@ import { createUser } from '@tebdila/server/test/user-factory';
 
 import { getButton, test } from '../support/fixtures';
 import { captureErrorAndLoading } from '../support/query-states';
-import { captureScreen, failRequests } from '../support/screens';
-import { captureSheet, closeSheet } from '../support/sheets';
+import { captureScreen, failRequests, stallRequests } from '../support/screens';
+import { captureSheet } from '../support/sheets';
 
-test('safety-settings', async ({ server, openPhone, t }) => {
+test('blocked members', async ({ server, openPhone, t }) => {
   const user = await createUser(server);
   const blockedMember = await createUser(server, { displayName: 'Mohamed El Amine Benabderrahmane' });
   await user.put(`/blocks/${blockedMember.id}`);
@@ -31,12 +31,9 @@ test('safety-settings', async ({ server, openPhone, t }) => {
   await getButton(phone, t('block.confirmUnblock')).click();
   await phone.getByText(t('block.emptyTitle')).waitFor();
   await captureScreen(phone, 'blocked-members-empty');
-
-  await getButton(phone, t('safetyTips.title')).click();
-  await captureScreen(phone, 'safety-tips');
 });
 
-test('account-deletion', async ({ server, openPhone, t }) => {
+test('account deletion', async ({ server, openPhone, t }) => {
   const phone = await openPhone({ user: await createUser(server), route: { name: 'DeleteAccount' } });
   await getButton(phone, t('accountDeletion.delete')).waitFor();
   await captureScreen(phone, 'account-deletion');
@@ -46,15 +43,30 @@ test('account-deletion', async ({ server, openPhone, t }) => {
   await getButton(phone, t('accountDeletion.confirm')).click();
   await phone.getByRole('dialog').getByText(t('errors.offline')).waitFor();
   await captureScreen(phone, 'account-deletion-offline');
+
+  await phone.context().setOffline(false);
+  await getButton(phone, t('accountDeletion.confirm')).click();
+  await phone.getByText(t('accountDeletion.done')).waitFor();
+  await captureScreen(phone, 'account-deletion-done');
 });
 
-test('legal', async ({ openPhone, t }) => {
-  const phone = await openPhone({ route: { name: 'Legal', params: { page: 'terms' } } });
-  await phone.getByText(t('legal.summaries.terms')).waitFor();
-  await captureScreen(phone, 'terms');
+test("a visitor's settings", async ({ openPhone, t }) => {
+  const phone = await openPhone({ route: { name: 'Settings' } });
+  await phone.getByText('support@tebdila.example').waitFor();
+  await captureScreen(phone, 'settings-signed-out');
+
+  for (const page of ['terms', 'privacy']) {
+    await getButton(phone, t(`settings.${page}`)).click();
+    await phone.getByText(t(`legal.summaries.${page}`)).waitFor();
+    await captureScreen(phone, `legal-${page}`);
+    await getButton(phone, t('common.back')).click();
+  }
+  await getButton(phone, t('settings.safetyTips')).click();
+  await phone.getByText(t('safetyTips.bannerTitle')).waitFor();
+  await captureScreen(phone, 'safety-tips');
 });
 
-test('report-and-block', async ({ server, openPhone, t }) => {
+test('member menu', async ({ server, openPhone, t }) => {
   const [user, member] = await Promise.all([createUser(server), createUser(server)]);
   const phone = await openPhone({ user, route: { name: 'MemberProfile', params: { userId: member.id } } });
   await getButton(phone, t('common.moreOptions')).click();
@@ -63,14 +75,28 @@ test('report-and-block', async ({ server, openPhone, t }) => {
   await phone.getByText(t('fieldErrors.reason_required')).waitFor();
   await captureScreen(phone, 'report-without-reason');
 
-  await closeSheet(phone);
+  await phone.getByRole('radio', { name: t('report.reasons.scam') }).click();
+  await phone.getByRole('textbox').fill('Il demande des arrhes par BaridiMob.');
+  await stallRequests(phone, '/reports');
+  await getButton(phone, t('report.send')).click();
+  await captureScreen(phone, 'report-submitting');
+
+  await phone.unrouteAll();
+  await phone.getByRole('dialog').waitFor({ state: 'detached' });
+  await captureScreen(phone, 'report-sent');
+
   await getButton(phone, t('common.moreOptions')).click();
   await phone.getByRole('button', { name: t('block.confirm') }).click();
   await getButton(phone, t('common.cancel')).waitFor();
   await captureSheet(phone, 'block');
+
+  await getButton(phone, t('block.confirm')).click();
+  await phone.getByText(t('profile.blocked')).waitFor();
+  await phone.getByText(t('profile.noReviewsMessage')).waitFor();
+  await captureScreen(phone, 'member-blocked');
 });
 
-test('chat-with-deleted-member', async ({ server, openPhone, t }) => {
+test('chat with a deleted member', async ({ server, openPhone, t }) => {
   const { seller, buyer, listing, conversationId } = await createConversationWithMembers(server);
   await createCashOffer(buyer, listing);
   await sendTextMessage(seller, conversationId, 'Salam');

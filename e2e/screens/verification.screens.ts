@@ -40,7 +40,7 @@ test('verification', async ({ server, openPhone, t }) => {
   await captureScreen(phone, 'verification-approved');
 });
 
-test('verification-camera-denied', async ({ server, openPhone, t }) => {
+test('verification without a camera', async ({ server, openPhone, t }) => {
   const phone = await openPhone({
     user: await createUser(server),
     route: ROUTE,
@@ -49,9 +49,18 @@ test('verification-camera-denied', async ({ server, openPhone, t }) => {
   });
   await captureErrorAndLoading(getButton(phone, t('common.retry')), '/me/verification', 'verification');
   await getButton(phone, t('verification.agree')).click();
-  for (const type of ['front', 'back', 'selfie']) {
-    await takeIdentityPhoto(phone, t(`verification.images.${type}`));
-  }
+  await takeIdentityPhoto(phone, t('verification.images.front'));
+  await captureScreen(phone, 'verification-camera-denied');
+
+  await takeIdentityPhoto(phone, t('verification.images.back'));
+  await takeIdentityPhoto(phone, t('verification.images.selfie'));
+  await phone.context().setOffline(true);
+  await getButton(phone, t('verification.submit')).click();
+  await phone.getByText(t('errors.offline')).waitFor();
+  await captureScreen(phone, 'verification-offline');
+
+  await phone.context().setOffline(false);
+  await phone.getByText(t('common.offline'), { exact: true }).last().waitFor({ state: 'hidden' });
   await stallRequests(phone, '/media');
   await getButton(phone, t('verification.submit')).click();
   await captureScreen(phone, 'verification-submitting');
