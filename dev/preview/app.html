@@ -15,6 +15,11 @@
         margin: 0;
         overflow: clip;
       }
+      /* A browser scrolls a hidden overflow to reveal a control, which shifts an open sheet. A phone never does. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
+
       /* A multiline TextInput grows with its text on a phone. */
       textarea {
         field-sizing: content;
