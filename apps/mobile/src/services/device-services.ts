@@ -30,8 +30,11 @@ export interface PermissionService {
 }
 
 export interface LocationService {
-  /** Rejects on timeout or when location is switched off. The caller requests the `location` permission first. */
-  getCurrentPosition(): Promise<Coordinates>;
+  /**
+   * Rejects on timeout or when location is switched off. With `canPrompt`, Android first offers to switch it on.
+   * The caller requests the `location` permission first.
+   */
+  getCurrentPosition(options: { canPrompt: boolean }): Promise<Coordinates>;
 }
 
 export interface PushMessage {

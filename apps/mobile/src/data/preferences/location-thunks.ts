@@ -23,8 +23,11 @@ function isWithinAlgeriaBounds({ lat, lng }: Coordinates): boolean {
 }
 
 /** A position abroad is unavailable too: it has no listings nearby, and no wilaya for a new one. */
-async function readDeviceLocation(locationService: LocationService): Promise<LocationResult> {
-  const position = await locationService.getCurrentPosition().catch(() => null);
+async function readDeviceLocation(
+  locationService: LocationService,
+  options: { canPrompt: boolean },
+): Promise<LocationResult> {
+  const position = await locationService.getCurrentPosition(options).catch(() => null);
   if (!position || !isWithinAlgeriaBounds(position)) {
     return { failure: 'unavailable' };
   }
@@ -36,7 +39,9 @@ async function readDeviceLocation(locationService: LocationService): Promise<Loc
 export function requestDeviceLocation(): AppThunk<Promise<LocationResult>> {
   return async (_dispatch, _getState, { services }) => {
     const status = await services.permissions.requestPermission('location');
-    return status === 'granted' ? readDeviceLocation(services.location) : { failure: status };
+    return status === 'granted'
+      ? readDeviceLocation(services.location, { canPrompt: true })
+      : { failure: status };
   };
 }
 
@@ -47,7 +52,7 @@ export function refreshDeviceLocation(): AppThunk<Promise<void>> {
     if (!isFollowingDevice() || (await services.permissions.checkPermission('location')) !== 'granted') {
       return;
     }
-    const { location } = await readDeviceLocation(services.location);
+    const { location } = await readDeviceLocation(services.location, { canPrompt: false });
     if (location && isFollowingDevice()) {
       dispatch(updatePreferences({ location }));
     }

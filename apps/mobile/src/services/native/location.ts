@@ -15,12 +15,12 @@ const POSITION_OPTIONS: GeoOptions = {
 };
 
 export const location: LocationService = {
-  getCurrentPosition: () =>
+  getCurrentPosition: ({ canPrompt }) =>
     new Promise((resolve, reject) => {
       Geolocation.getCurrentPosition(
         ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
         ({ code, message }) => reject(new Error(`Geolocation failed with code ${code}: ${message}`)),
-        POSITION_OPTIONS,
+        { ...POSITION_OPTIONS, showLocationDialog: canPrompt },
       );
     }),
 };

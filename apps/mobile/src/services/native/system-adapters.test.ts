@@ -85,12 +85,18 @@ describe('permissions', () => {
 });
 
 describe('location', () => {
+  it.each([true, false])('passes canPrompt %p as showLocationDialog', canPrompt => {
+    void location.getCurrentPosition({ canPrompt });
+
+    expect(Geolocation.getCurrentPosition.mock.lastCall[2].showLocationDialog).toBe(canPrompt);
+  });
+
   it('returns the coordinates', async () => {
     Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
       onSuccess({ coords: { latitude: 36.75, longitude: 3.06 } }),
     );
 
-    expect(await location.getCurrentPosition()).toEqual({ lat: 36.75, lng: 3.06 });
+    expect(await location.getCurrentPosition({ canPrompt: true })).toEqual({ lat: 36.75, lng: 3.06 });
   });
 
   it.each([
@@ -100,7 +106,9 @@ describe('location', () => {
   ])('rejects on error %d: %s', async (code, message) => {
     Geolocation.getCurrentPosition.mockImplementation((_onSuccess, onError) => onError({ code, message }));
 
-    await expect(location.getCurrentPosition()).rejects.toThrow(`code ${code}: ${message}`);
+    await expect(location.getCurrentPosition({ canPrompt: true })).rejects.toThrow(
+      `code ${code}: ${message}`,
+    );
   });
 });
 

@@ -96,6 +96,16 @@ describe('location', () => {
     await waitFor(() => expect(readStoredSlice(services, 'preferences').location.wilaya).toBe(31));
   });
 
+  it('does not ask to switch location on at the next start', async () => {
+    const services = await allowLocationAndUnmount();
+
+    renderApp(server, { services, hasOwnPreferences: true });
+
+    await waitFor(() =>
+      expect(services.location.getCurrentPosition).toHaveBeenLastCalledWith({ canPrompt: false }),
+    );
+  });
+
   it('opens the tabs after a wilaya is chosen', async () => {
     await openLocationStep();
     await pressControl('Choose my wilaya');
