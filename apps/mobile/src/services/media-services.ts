@@ -10,7 +10,7 @@ export interface PhotoService {
   pickPhotos(options: { maxCount: number }): Promise<TemporaryPhoto[]>;
   /** Resolves with null when the user cancels. The caller requests the `camera` permission first. */
   takePhoto(options: { camera: 'back' | 'front' }): Promise<TemporaryPhoto | null>;
-  /** Encodes `photo` as an upright JPEG at `PHOTO_JPEG_QUALITY`. Never enlarges it. */
+  /** Encodes `photo` as an upright JPEG at `PHOTO_JPEG_QUALITY`, and deletes its temporary file. Never enlarges it. */
   resizePhoto(photo: TemporaryPhoto, options: { longEdgePx: number }): Promise<TemporaryPhoto>;
 }
 

@@ -9,6 +9,7 @@ import { Text } from '../components/base/Text';
 import { Touchable } from '../components/base/Touchable';
 import { useSafeBottom } from '../hooks/use-bottom-inset';
 import { usePublishAction } from '../hooks/use-publish-action';
+import { useToastClearance } from '../hooks/use-toast-clearance';
 import { useUnreadMessageCount } from '../screens/inbox/use-unread-message-count';
 import { SHADOWS } from '../theme/colors';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
@@ -60,6 +61,7 @@ export function CapsuleTabBar({ state, navigation }: BottomTabBarProps): ReactEl
   const { onPress: openListingForm } = usePublishAction();
   const safeBottom = useSafeBottom();
   const unreadCount = useUnreadMessageCount();
+  useToastClearance(safeBottom + SIZES.tabBar);
 
   function getTabProps(name: keyof TabParamList): Pick<TabButtonProps, 'isSelected' | 'onPress'> {
     return {

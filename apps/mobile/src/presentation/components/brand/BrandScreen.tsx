@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
@@ -32,10 +32,18 @@ export function BrandScreen({ panelHeight, onBack, children }: BrandScreenProps)
   const insets = useSafeAreaInsets();
   const safeBottom = useSafeBottom();
   const headerHeight = Math.max(insets.top + MIN_HEADER_HEIGHT, useWindowDimensions().height - panelHeight);
+  const panelTop = headerHeight - RADII.deckCard;
+  const [isPanelUnderStatusBar, setIsPanelUnderStatusBar] = useState(false);
 
   return (
     <Screen isUnderStatusBar>
-      <ScrollBody bounces={false} contentContainerStyle={styles.content}>
+      <ScrollBody
+        bounces={false}
+        onScroll={event =>
+          setIsPanelUnderStatusBar(event.nativeEvent.contentOffset.y > panelTop - insets.top)
+        }
+        contentContainerStyle={styles.content}
+      >
         <Gradient
           colors={GRADIENTS.brand}
           direction="diagonal"
@@ -59,6 +67,8 @@ export function BrandScreen({ panelHeight, onBack, children }: BrandScreenProps)
           {children}
         </Column>
       </ScrollBody>
+      {/* The status bar's text is white, and the keyboard can scroll the white panel under it. */}
+      {isPanelUnderStatusBar && <View style={[styles.statusBar, { height: insets.top }]} />}
     </Screen>
   );
 }
@@ -67,6 +77,7 @@ const useStyles = createStylesHook(colors => ({
   content: { gap: 0, paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0 },
   header: { justifyContent: 'center', paddingHorizontal: SCREEN_MARGIN, paddingBottom: RADII.deckCard },
   back: { position: 'absolute', start: SCREEN_MARGIN, backgroundColor: colors.glass },
+  statusBar: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: colors.brand },
   panel: {
     flexGrow: 1,
     marginTop: -RADII.deckCard,

@@ -18,7 +18,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const safeBottom = useSafeBottom();
   const [toast, setToast] = useState<Toast | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottom = Math.max(footerHeight, safeBottom + SIZES.tabBar) + SPACING.lg;
+  const bottom = Math.max(footerHeight, safeBottom) + SPACING.md;
 
   const controls = useMemo<ToastControls>(
     () => ({

@@ -1,10 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSafeBottom } from '../../hooks/use-bottom-inset';
 import { useServices } from '../../hooks/use-services';
-import { useToast } from '../../hooks/use-toast';
+import { useToastClearance } from '../../hooks/use-toast-clearance';
 import { SHADOWS } from '../../theme/colors';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
@@ -15,15 +14,8 @@ export function Footer({ style, ...props }: StackProps): ReactElement {
   const styles = useStyles();
   const { KeyboardStickyView } = useServices().components;
   const safeBottom = useSafeBottom();
-  const { setFooterHeight } = useToast();
   const [height, setHeight] = useState(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      setFooterHeight(height);
-      return () => setFooterHeight(0);
-    }, [height, setFooterHeight]),
-  );
+  useToastClearance(height);
 
   return (
     <KeyboardStickyView bottomInset={safeBottom - SPACING.md}>

@@ -1,5 +1,5 @@
 import { getWilayaName, searchWilayas } from '@tebdila/domain/wilayas';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -12,6 +12,8 @@ import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { TextField } from '../forms/TextField';
 import { Column } from '../layout/Stack';
+
+const ROW_HEIGHT = 56;
 
 interface WilayaRowProps {
   code: number;
@@ -60,6 +62,12 @@ export function WilayaList({ value, onChange, onSearchFocus }: WilayaListProps):
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const wilayas = searchWilayas(query);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToSelectedRow(): void {
+    const precedingIndex = wilayas.findIndex(({ code }) => code === value) - 1;
+    scrollRef.current?.scrollTo({ y: Math.max(0, precedingIndex) * ROW_HEIGHT, animated: false });
+  }
 
   return (
     <Column gap="sm" isFlexible>
@@ -74,7 +82,9 @@ export function WilayaList({ value, onChange, onSearchFocus }: WilayaListProps):
         startAdornment={<Icon name="search" color="muted" />}
       />
       <ScrollView
+        ref={scrollRef}
         role="radiogroup"
+        onContentSizeChange={scrollToSelectedRow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
@@ -94,7 +104,7 @@ export function WilayaList({ value, onChange, onSearchFocus }: WilayaListProps):
 
 const useStyles = createStylesHook(colors => ({
   row: {
-    minHeight: 56,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

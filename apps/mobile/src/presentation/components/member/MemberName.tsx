@@ -48,9 +48,15 @@ interface MemberNameProps {
 /** A member's name, with the trust badge once their identity is approved. */
 export function MemberName({ member, variant = 'label' }: MemberNameProps): ReactElement {
   const { formatMemberName } = useFormatters();
+  const isProfileTitle = variant === 'title';
   return (
     <Row gap="xs" style={styles.shrinking}>
-      <Text variant={variant} numberOfLines={1} style={styles.shrinking}>
+      <Text
+        variant={variant}
+        numberOfLines={isProfileTitle ? 2 : 1}
+        isCentered={isProfileTitle}
+        style={styles.shrinking}
+      >
         {formatMemberName(member)}
       </Text>
       {member.verified === 'approved' && <TrustBadge />}

@@ -1,14 +1,23 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '../../components/layout/Stack';
+import { useSafeBottom } from '../../hooks/use-bottom-inset';
+import { useToastClearance } from '../../hooks/use-toast-clearance';
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
 /** The bar under the thread. */
 export function ChatFooter({ children }: PropsWithChildren): ReactElement {
+  const [height, setHeight] = useState(0);
+  useToastClearance(height + useSafeBottom());
+
   return (
-    <Column gap="sm" style={useStyles().footer}>
+    <Column
+      gap="sm"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={useStyles().footer}
+    >
       {children}
     </Column>
   );
