@@ -49,7 +49,7 @@ export function DetailContent({
         scrollEventThrottle={32}
         onScroll={event => setIsPastPhoto(event.nativeEvent.contentOffset.y > visiblePhotoHeight)}
       >
-        <DetailPhotos urls={photos} height={photoHeight} toolbarHeight={toolbarHeight} />
+        <DetailPhotos urls={photos} height={photoHeight} />
         <Column gap="md" style={[styles.cards, { paddingBottom: insets.bottom + SPACING.lg }]}>
           <SummaryCard listing={listing} />
           {notice}

@@ -5,24 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tag } from '../../components/base/Tag';
 import { Touchable } from '../../components/base/Touchable';
-import { useServices } from '../../hooks/use-services';
-import { GRADIENTS } from '../../theme/colors';
 import { SCREEN_MARGIN, SIZES } from '../../theme/metrics';
 import { PhotoPager } from '../photo-viewer/PhotoPager';
 import { ProgressivePhoto } from '../photo-viewer/ProgressivePhoto';
 import { CARD_OVERLAP } from './detail-layout';
 
-interface DetailPhotosProps {
-  urls: string[];
-  height: number;
-  /** The photo is darkened under the toolbar, so that the status bar stays readable. */
-  toolbarHeight: number;
-}
-
-export function DetailPhotos({ urls, height, toolbarHeight }: DetailPhotosProps): ReactElement {
+export function DetailPhotos({ urls, height }: { urls: string[]; height: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { Gradient } = useServices().components;
   const [selectedIndex, setSelectedIndex] = useState(0);
   const total = urls.length;
   // An edit can remove the photo that was showing.
@@ -48,11 +38,6 @@ export function DetailPhotos({ urls, height, toolbarHeight }: DetailPhotosProps)
         renderPhoto={renderCardPhoto}
         onPress={openViewer}
       />
-      <Gradient
-        colors={GRADIENTS.photoTop}
-        direction="vertical"
-        style={[styles.topGradient, { height: toolbarHeight }]}
-      />
       <Touchable aria-label={t('photos.openFullScreen')} onPress={openViewer} style={styles.counter}>
         <Tag
           tone="scrim"
@@ -65,7 +50,6 @@ export function DetailPhotos({ urls, height, toolbarHeight }: DetailPhotosProps)
 }
 
 const styles = StyleSheet.create({
-  topGradient: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
   counter: {
     position: 'absolute',
     end: SCREEN_MARGIN,

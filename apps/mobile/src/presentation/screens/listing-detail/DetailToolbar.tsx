@@ -8,7 +8,8 @@ import { IconButton } from '../../components/base/IconButton';
 import { Text } from '../../components/base/Text';
 import { FadeInView } from '../../components/feedback/FadeInView';
 import { Column, Row } from '../../components/layout/Stack';
-import { SHADOWS } from '../../theme/colors';
+import { useServices } from '../../hooks/use-services';
+import { GRADIENTS, SHADOWS } from '../../theme/colors';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import { FavouriteButton } from '../listing-grid/FavouriteButton';
@@ -26,6 +27,7 @@ export function DetailToolbar({ listing, isOwner, isOpaque }: DetailToolbarProps
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { Gradient } = useServices().components;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { colorScheme } = useTheme();
@@ -34,6 +36,8 @@ export function DetailToolbar({ listing, isOwner, isOpaque }: DetailToolbarProps
 
   return (
     <Row gap="sm" style={[styles.toolbar, { paddingTop: insets.top + SPACING.sm }]}>
+      {/* Keeps the white status bar readable while a white photo scrolls under it. */}
+      <Gradient colors={GRADIENTS.photoTop} direction="vertical" style={styles.gradient} />
       {isOpaque && <FadeInView style={styles.background} />}
       {isOpaque && isFocused && colorScheme === 'light' && <StatusBar barStyle="dark-content" />}
       <IconButton
@@ -76,5 +80,6 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
+  gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   background: { position: 'absolute', inset: 0, backgroundColor: colors.card, boxShadow: SHADOWS.card },
 }));
