@@ -50,9 +50,10 @@ test('publishing', async ({ server, openPhone, t }) => {
   await captureScreen(phone, 'failed');
 
   await phone.unrouteAll();
-  await stallRequests(phone, '/listings');
-  await getButton(phone, t('common.retry')).click();
-  await phone.getByText(t('publishing.titles.sending')).waitFor();
+  await stallRequests(phone, '/media');
+  const mediaUrl = `${server.url}/media`;
+  await phone.route(mediaUrl, route => route.continue(), { times: 1 });
+  await Promise.all([phone.waitForResponse(mediaUrl), getButton(phone, t('common.retry')).click()]);
   await captureScreen(phone, 'sending');
 
   await phone.unrouteAll();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { DraftPhoto } from '../../../data/drafts/draft-values';
 import { selectUploadProgress, type Draft } from '../../../data/drafts/drafts-slice';
@@ -12,8 +12,10 @@ import { Thumbnail } from '../../components/listing/Thumbnail';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useAppSelector } from '../../hooks/use-store';
 import { RADII } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
+import { createStylesHook, useTheme } from '../../theme/theme';
 import { usePhotoUris } from './use-photo-uris';
+
+const INDICATOR_SIZE = 28;
 
 const UPLOAD_APPEARANCES = {
   pending: { icon: 'arrow-up', tone: 'neutral' },
@@ -25,17 +27,18 @@ type UploadStatus = keyof typeof UPLOAD_APPEARANCES;
 interface UploadRowProps {
   uri: string | undefined;
   name: string;
-  /** From 0 to 1. */
-  fraction: number;
+  /** From 0 to 1 while the photo is being uploaded. */
+  fraction: number | undefined;
   status: UploadStatus;
 }
 
 function UploadRow({ uri, name, fraction, status }: UploadRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { joinParts } = useFormatters();
   const label = joinParts(name, status === 'failed' && t('publishing.photoNotSent'));
-  const percent = status === 'uploaded' ? 100 : Math.round(fraction * 100);
+  const percent = status === 'uploaded' ? 100 : Math.round((fraction ?? 0) * 100);
 
   return (
     <Row
@@ -56,7 +59,11 @@ function UploadRow({ uri, name, fraction, status }: UploadRowProps): ReactElemen
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
       </Column>
-      <IconCircle {...UPLOAD_APPEARANCES[status]} size={28} />
+      {fraction === undefined ? (
+        <IconCircle {...UPLOAD_APPEARANCES[status]} size={INDICATOR_SIZE} />
+      ) : (
+        <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
+      )}
     </Row>
   );
 }
@@ -84,7 +91,9 @@ export function UploadList({ draft }: { draft: Draft }): ReactElement {
           key={uris[index]}
           uri={uris[index]}
           name={t('photos.position', { position: index + 1, total: photos.length })}
-          fraction={'fileName' in photo && photo.fileName === progress?.fileName ? progress.fraction : 0}
+          fraction={
+            'fileName' in photo && photo.fileName === progress?.fileName ? progress.fraction : undefined
+          }
           status={getUploadStatus(photo)}
         />
       ))}
@@ -93,6 +102,7 @@ export function UploadList({ draft }: { draft: Draft }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
+  spinner: { width: INDICATOR_SIZE },
   track: { height: 6, overflow: 'hidden', borderRadius: RADII.round, backgroundColor: colors.skeleton },
   bar: { flex: 1, borderRadius: RADII.round, backgroundColor: colors.primary },
 }));
