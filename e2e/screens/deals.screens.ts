@@ -153,6 +153,12 @@ test('negotiation, sale and review', async ({ server, openPhone, t }) => {
   await stallRequests(phone, '/reviews');
   await getButton(phone, t('review.submit')).click();
   await captureSheet(phone, 'review-submitting');
+
+  await phone.unrouteAll();
+  await phone.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.getByText(listing.title).filter({ visible: true }).first().click();
+  await phone.getByText(t('deals.completedWith', { name: 'Sara' })).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'sold-as-seller');
 });
 
 test('offers list', async ({ server, openPhone, t }) => {
@@ -178,6 +184,11 @@ test('offers list', async ({ server, openPhone, t }) => {
   await phone.getByRole('link', { name: LONGEST_TITLE }).first().click();
   await phone.getByText(t('offers.kinds.cash'), { exact: true }).waitFor();
   await captureScreen(phone, 'highest-cash-offer-on-reserved-listing');
+
+  await getButton(phone, t('common.back')).click();
+  await phone.context().setOffline(true);
+  await phone.getByText(t('common.offline')).filter({ visible: true }).waitFor();
+  await captureScreen(phone, 'offers-offline');
 });
 
 test('reservation as the seller', async ({ server, openPhone, t }) => {
