@@ -1,11 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { buildListingDetail } from '../../../test/deal-responses';
+import { startStore } from '../../../test/start-store';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';
 import { listingsApi } from '../api/listings-api';
 import { offersApi } from '../api/offers-api';
-import { createAppStore } from '../store/create-store';
 import { stopApp } from '../store/lifecycle-slice';
 
 const { getListing } = listingsApi.endpoints;
@@ -14,10 +12,7 @@ const server = setUpStubServer();
 let store;
 
 beforeEach(async () => {
-  const services = createTestServices();
-  services.config.apiUrl = server.url;
-  store = createAppStore(services);
-  await waitFor(() => expect(store.getState().lifecycle.isStarted).toBe(true));
+  store = await startStore(server, createTestServices());
   server.stubRoute('GET /listings/10', buildListingDetail());
   await store.dispatch(getListing.initiate('10', { subscribe: false }));
 });

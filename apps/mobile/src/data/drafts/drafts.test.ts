@@ -9,10 +9,10 @@ import {
 import { readStoredSlice } from '../../../test/render-app';
 import { expectRequestBodies, getRequestBodies } from '../../../test/request-assertions';
 import { buildAccount } from '../../../test/response-factories';
+import { startStore } from '../../../test/start-store';
 import { NO_RESPONSE, setUpStubServer, StubError } from '../../../test/stub-server';
 import { markOffline, retryConnection } from '../connection/connection-slice';
 import { endSession, expireSession, startSession } from '../session/session-slice';
-import { createAppStore } from '../store/create-store';
 import { stopApp } from '../store/lifecycle-slice';
 import {
   deleteDrafts,
@@ -29,14 +29,12 @@ let store;
 beforeEach(() => stubPublishingRoutes(server));
 afterEach(() => void store.dispatch(stopApp()));
 
-async function startStore(services = createServicesWithDrafts(buildDraft())) {
+async function startSignedInStore(services = createServicesWithDrafts(buildDraft())) {
   services.keyValueStorage.values.set(
     'tebdila.session',
     JSON.stringify({ token: 'token-1', account: buildAccount() }),
   );
-  services.config.apiUrl = server.url;
-  store = createAppStore(services);
-  await waitFor(() => expect(store.getState().lifecycle.isStarted).toBe(true));
+  store = await startStore(server, services);
   return services;
 }
 
@@ -63,7 +61,7 @@ const isSecondPhoto = request => request.body === 'b.jpg';
 
 describe('submission', () => {
   it('publishes the uploaded photos in order, with the draft id as clientId', async () => {
-    await startStore();
+    await startSignedInStore();
 
     store.dispatch(queueDraft('draft-1'));
 
@@ -74,7 +72,7 @@ describe('submission', () => {
   });
 
   it('sends the drafts that were queued offline on reconnection, oldest first', async () => {
-    await startStore(createServicesWithDrafts(buildDraft({ id: 'draft-2' }), buildDraft()));
+    await startSignedInStore(createServicesWithDrafts(buildDraft({ id: 'draft-2' }), buildDraft()));
     store.dispatch(markOffline());
     store.dispatch(queueDraft('draft-2'));
     store.dispatch(queueDraft('draft-1'));
@@ -90,7 +88,7 @@ describe('submission', () => {
 
   it('uploads only the missing photo on a retry', async () => {
     stubOnce('POST /media', new StubError(503, 'service_unavailable'), isSecondPhoto);
-    await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
+    await startSignedInStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
     await waitForDraftStatuses(['failed']);
 
     store.dispatch(queueDraft('draft-1'));
@@ -102,12 +100,12 @@ describe('submission', () => {
   it('resumes at the missing photo after a restart', async () => {
     const pendingResponse = new Promise(() => undefined);
     stubOnce('POST /media', pendingResponse, isSecondPhoto);
-    const services = await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
+    const services = await startSignedInStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
     await expectRequestBodies(server, 'POST /media', ['a.jpg', 'b.jpg']);
     await waitFor(() => expect(readStoredSlice(services, 'drafts').items[0].uploadedUrls).not.toEqual({}));
     store.dispatch(stopApp());
 
-    await startStore(services);
+    await startSignedInStore(services);
 
     await waitForDraftStatuses([]);
     expect(getRequestBodies(server, 'POST /media')).toEqual(['a.jpg', 'b.jpg', 'b.jpg']);
@@ -118,7 +116,7 @@ describe('submission', () => {
     const uploadProgress = { fileName: 'a.jpg', fraction: 0.4 };
     services.keyValueStorage.values.set('tebdila.drafts', JSON.stringify({ items: [], uploadProgress }));
 
-    await startStore(services);
+    await startSignedInStore(services);
 
     expect(selectUploadProgress(store.getState())).toBeNull();
   });
@@ -126,7 +124,7 @@ describe('submission', () => {
   it('repeats the clientId when the response is lost', async () => {
     stubOnce('POST /listings', NO_RESPONSE);
 
-    await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
+    await startSignedInStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
 
     await waitForDraftStatuses([]);
     expect(getRequestBodies(server, 'POST /listings').map(body => body.clientId)).toEqual([
@@ -136,7 +134,7 @@ describe('submission', () => {
   });
 
   it('applies an edit that was made while the first request was in flight', async () => {
-    await startStore();
+    await startSignedInStore();
     server.stubRoute('POST /listings', () => {
       stubPublishingRoutes(server);
       store.dispatch(reopenDraft('draft-1'));
@@ -155,7 +153,7 @@ describe('submission', () => {
     stubOnce('POST /listings', new StubError(400, 'media_not_owned'));
     const uploadedUrls = { 'a.jpg': '/media/old-a.jpg', 'b.jpg': '/media/old-b.jpg' };
 
-    await startStore(createServicesWithDrafts(buildDraft({ status: 'queued', uploadedUrls })));
+    await startSignedInStore(createServicesWithDrafts(buildDraft({ status: 'queued', uploadedUrls })));
 
     await waitForDraftStatuses([]);
     expect(getRequestBodies(server, 'POST /listings')[1].photos).toEqual(['/media/a.jpg', '/media/b.jpg']);
@@ -164,14 +162,14 @@ describe('submission', () => {
   it('fails without another attempt when the server refuses new uploads', async () => {
     server.stubRoute('POST /listings', new StubError(400, 'media_not_owned'));
 
-    await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
+    await startSignedInStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
 
     await waitForDraftStatuses(['failed']);
     expect(server.getRequests('POST /listings')).toHaveLength(1);
   });
 
   it('fails when the file of a photo is missing', async () => {
-    const services = await startStore();
+    const services = await startSignedInStore();
     services.fileStorage.fileNames.delete('a.jpg');
 
     store.dispatch(queueDraft('draft-1'));
@@ -185,7 +183,7 @@ describe('submission', () => {
       buildDraft({ id: 'draft-2', status: 'failed', error: { code: 'photo_corrupt', isRecoverable: false } }),
     );
 
-    await startStore(services);
+    await startSignedInStore(services);
 
     await waitForDraftStatuses(['failed']);
     expect(getRequestBodies(server, 'POST /listings')).toMatchObject([{ clientId: 'draft-1' }]);
@@ -194,7 +192,7 @@ describe('submission', () => {
 
 describe('ownership', () => {
   it('hides a draft from the next member after a session expires', async () => {
-    await startStore();
+    await startSignedInStore();
     store.dispatch(expireSession());
 
     store.dispatch(startSession({ token: 'token-2', user: buildAccount({ id: '2' }) }));
@@ -204,7 +202,7 @@ describe('ownership', () => {
 
   it('sends a draft that was refused with 401 once its owner signs in again', async () => {
     stubOnce('POST /media', new StubError(401, 'unauthorized'));
-    await startStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
+    await startSignedInStore(createServicesWithDrafts(buildDraft({ status: 'queued' })));
     await waitFor(() => expect(store.getState().session.token).toBeNull());
 
     store.dispatch(startSession({ token: 'new-token', user: buildAccount() }));
@@ -214,7 +212,9 @@ describe('ownership', () => {
   });
 
   it("erases only the member's own drafts on sign-out", async () => {
-    await startStore(createServicesWithDrafts(buildDraft(), buildDraft({ id: 'draft-2', userId: '2' })));
+    await startSignedInStore(
+      createServicesWithDrafts(buildDraft(), buildDraft({ id: 'draft-2', userId: '2' })),
+    );
 
     store.dispatch(endSession());
 
@@ -229,7 +229,7 @@ describe('files', () => {
     ['signing out', endSession(), []],
     ['removing a photo', saveDraft(buildDraft({ values: { photos: [{ fileName: 'b.jpg' }] } })), ['b.jpg']],
   ])('deletes those that %s leaves unused', async (_description, action, expectedFileNames) => {
-    const { fileStorage } = await startStore();
+    const { fileStorage } = await startSignedInStore();
 
     store.dispatch(action);
 
@@ -240,7 +240,7 @@ describe('files', () => {
     const services = createServicesWithDrafts(buildDraft());
     services.fileStorage.fileNames.add('unused.jpg');
 
-    await startStore(services);
+    await startSignedInStore(services);
 
     await waitFor(() => expect([...services.fileStorage.fileNames]).toEqual(['a.jpg', 'b.jpg']));
   });
