@@ -12,6 +12,7 @@ import * as deals from './migrations/0007-deals';
 import * as moderation from './migrations/0008-moderation';
 import * as matching from './migrations/0009-matching';
 import * as notifications from './migrations/0010-notifications';
+import * as textSearch from './migrations/0011-text-search';
 
 const MIGRATIONS: Record<string, Migration> = {
   '0001-platform': platform,
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0008-moderation': moderation,
   '0009-matching': matching,
   '0010-notifications': notifications,
+  '0011-text-search': textSearch,
 };
 
 /** Applies the pending migrations of the job queue and of the product. Safe when several processes start at once. */

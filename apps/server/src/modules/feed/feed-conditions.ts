@@ -23,7 +23,15 @@ export function buildDistanceExpression(origin: Coordinates): RawBuilder<number>
   return sql`calculate_distance_km(${origin.lat}, ${origin.lng}, lat, lng)`;
 }
 
-function joinConditions(conditions: Condition[]): Condition {
+/**
+ * A parameter whose value the planner cannot read. PostgreSQL plans a prepared statement again on every run when
+ * the values, such as a rare word or a single band, make it look cheaper than its generic plan.
+ */
+export function buildOpaqueParameter(value: unknown, sqlType: string): RawBuilder<unknown> {
+  return sql`(SELECT ${value}::${sql.raw(sqlType)})`;
+}
+
+export function joinConditions(conditions: Condition[]): Condition {
   return sql`${sql.join(conditions, sql` AND `)}`;
 }
 
@@ -53,21 +61,39 @@ function formatTsquery(textQuery: TextQuery): string {
     .join(' & ');
 }
 
-/** Every criterion of `search` except its area and its cursor. */
-export function buildListingCondition(search: FeedSearch, now: Date): Condition {
-  const { category, mode, min, max, textQuery, viewerId, includeSaved } = search;
+export function buildPriceCondition({ min, max }: FeedSearch): Condition {
+  if (min === undefined && max === undefined) {
+    return sql`true`;
+  }
+  return sql`price_dzd BETWEEN ${min ?? MIN_PRICE_DZD} AND ${max ?? MAX_PRICE_DZD}`;
+}
+
+/** The price range widened to whole buckets, which is the form that the text index can check. */
+export function buildPriceBucketCondition({
+  min = MIN_PRICE_DZD,
+  max = MAX_PRICE_DZD,
+}: FeedSearch): Condition {
+  const buckets = sql`ARRAY(SELECT generate_series(get_price_bucket(${min}), get_price_bucket(${max})))`;
+  return sql`ARRAY[get_price_bucket(price_dzd)] && ${buckets}`;
+}
+
+export function buildTextAndCategoryCondition({ textQuery, category }: FeedSearch): Condition {
   const conditions: Condition[] = [IS_SHOWN_IN_FEED];
-  if (mode) {
-    conditions.push(sql`mode = ANY(${[mode, 'both']})`);
-  }
-  if (min !== undefined || max !== undefined) {
-    conditions.push(sql`price_dzd BETWEEN ${min ?? MIN_PRICE_DZD} AND ${max ?? MAX_PRICE_DZD}`);
-  }
   if (category) {
     conditions.push(sql`category = ${category}`);
   }
   if (textQuery) {
-    conditions.push(sql`search_terms @@ ${formatTsquery(textQuery)}::tsquery`);
+    conditions.push(sql`search_terms @@ ${buildOpaqueParameter(formatTsquery(textQuery), 'tsquery')}`);
+  }
+  return joinConditions(conditions);
+}
+
+/** Every criterion of `search` except its area and its cursor. */
+export function buildListingCondition(search: FeedSearch, now: Date): Condition {
+  const { mode, viewerId, includeSaved } = search;
+  const conditions = [buildPriceCondition(search), buildTextAndCategoryCondition(search)];
+  if (mode) {
+    conditions.push(sql`mode = ANY(${[mode, 'both']})`);
   }
   if (viewerId !== null) {
     conditions.push(buildViewerCondition(viewerId, { now, includeSaved }));

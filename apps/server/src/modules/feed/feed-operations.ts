@@ -11,17 +11,17 @@ import { parseTextQuery } from '@tebdila/domain/search/text-query';
 import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { buildPage, cursorNumberSchema, parseCursorParts } from '../../database/cursors';
+import { buildPage, cursorNumberSchema, cursorTimeSchema, parseCursorParts } from '../../database/cursors';
 import { getListingDetail } from '../listings/listing-read-operations';
 import { findNearestListings } from './feed-queries';
 import { loadFeedItems } from './feed-responses';
 import { buildSearchArea, type FeedPosition, type FeedSearch } from './feed-search';
 
-const cursorPartsSchema = z.tuple([cursorNumberSchema, z.string().regex(/^\d{1,14}$/), idSchema]);
+const cursorPartsSchema = z.tuple([cursorNumberSchema, cursorTimeSchema, idSchema]);
 
 function parseFeedCursor(cursor: string): FeedPosition {
-  const [distanceKm, timestamp, id] = parseCursorParts(cursor, cursorPartsSchema);
-  return { distanceKm, createdAt: new Date(Number(timestamp)), id };
+  const [distanceKm, createdAt, id] = parseCursorParts(cursor, cursorPartsSchema);
+  return { distanceKm, createdAt, id };
 }
 
 export function buildFeedSearch(viewerId: string | null, query: FeedQuery): FeedSearch {

@@ -35,24 +35,32 @@ const listingArbitrary = fc.record({
   title: wordArbitrary,
   category: categoryArbitrary,
   mode: fc.constantFrom(...LISTING_MODES),
-  priceDzd: fc.constantFrom(1000, 5000, 20_000, 90_000),
+  priceDzd: fc.constantFrom(4999, 5000, 5001, 20_000, 90_000),
   status: fc.constantFrom('active', 'active', 'active', 'archived', 'deleted'),
   createdAt: fc.constantFrom(new Date('2099-01-01'), new Date('2099-06-01')),
 });
 
-const criteriaArbitrary = fc
-  .tuple(
-    fc.oneof({ arbitrary: positionArbitrary, weight: 7 }, { arbitrary: fc.constant(PARIS), weight: 1 }),
-    fc.constantFrom({ radius: 5 }, { radius: 25 }, { radius: 100 }, {}, {}),
-    fc.oneof(
-      fc.constant({}),
-      fc.record({ mode: fc.constantFrom(...LISTING_MODES) }),
-      fc.record({ min: fc.constant(5000) }),
-      fc.record({ category: categoryArbitrary, mode: fc.constant('swap'), max: fc.constant(20_000) }),
-      fc.record({ q: wordArbitrary, category: categoryArbitrary }, { requiredKeys: ['q'] }),
-    ),
-  )
-  .map(([origin, radius, filters]) => ({ ...origin, ...radius, ...filters }));
+const textFilterArbitrary = fc.oneof(
+  fc.record({ q: wordArbitrary, category: categoryArbitrary }, { requiredKeys: ['q'] }),
+  fc.record({ q: wordArbitrary, min: fc.constant(5000), max: fc.constantFrom(5000, 90_000) }),
+);
+const otherFilterArbitrary = fc.oneof(
+  fc.constant({}),
+  fc.record({ mode: fc.constantFrom(...LISTING_MODES) }),
+  fc.record({ min: fc.constant(5000) }),
+  fc.record({ category: categoryArbitrary, mode: fc.constant('swap'), max: fc.constant(20_000) }),
+);
+
+function generateCriteria(filterArbitrary: fc.Arbitrary<object>, numRuns: number) {
+  const criteriaArbitrary = fc
+    .tuple(
+      fc.oneof({ arbitrary: positionArbitrary, weight: 7 }, { arbitrary: fc.constant(PARIS), weight: 1 }),
+      fc.constantFrom({ radius: 5 }, { radius: 25 }, { radius: 100 }, {}, {}),
+      filterArbitrary,
+    )
+    .map(([origin, radius, filters]) => ({ ...origin, ...radius, ...filters }));
+  return fc.sample(criteriaArbitrary, { seed: 2, numRuns, unbiased: true });
+}
 
 function searchByBruteForce(rows: ListingRow[], criteria: SearchCriteria) {
   const { radius = Infinity, category, mode, min = 0, max = Infinity, q } = criteria;
@@ -73,14 +81,20 @@ function searchByBruteForce(rows: ListingRow[], criteria: SearchCriteria) {
 }
 
 describe('order and paging of GET /listings', () => {
-  it('equals a brute-force search on seeded random data', async () => {
+  // A word counts as frequent when it is in enough of the listings whose id is a multiple of 128.
+  it.each([
+    { kind: 'no word', filterArbitrary: otherFilterArbitrary, searchCount: 50, idStep: 1 },
+    { kind: 'a rare word', filterArbitrary: textFilterArbitrary, searchCount: 25, idStep: 1 },
+    { kind: 'a frequent word', filterArbitrary: textFilterArbitrary, searchCount: 25, idStep: 128 },
+  ])('equals a brute-force search with $kind', async ({ filterArbitrary, searchCount, idStep }) => {
     const [seller, viewer] = await Promise.all([createUser(server), createUser(server)]);
+    const listings = fc.sample(listingArbitrary, { seed: 1, numRuns: 400, unbiased: true });
     const rows = await insertListingRows(
       seller,
-      fc.sample(listingArbitrary, { seed: 1, numRuns: 400, unbiased: true }),
+      listings.map((listing, index) => ({ ...listing, id: String((index + 1) * idStep) })),
     );
 
-    for (const criteria of fc.sample(criteriaArbitrary, { seed: 2, numRuns: 80, unbiased: true })) {
+    for (const criteria of generateCriteria(filterArbitrary, searchCount)) {
       const query = Object.entries(criteria)
         .map(entry => entry.join('='))
         .join('&');

@@ -118,6 +118,22 @@ describe('text search in GET /listings', () => {
     },
   );
 
+  it.each([
+    ['min=0&max=100', 100],
+    ['min=999&max=999', 999],
+    ['min=1000&max=1000', 1000],
+    ['min=500000000', 500_000_000],
+    ['min=400000000&max=2147483647', 500_000_000],
+  ])('finds with the selective range "%s" a listing at %i DZD', async (range, priceDzd) => {
+    // The id 128 puts a listing outside the range into the sample.
+    await insertListingRows(await createUser(server), [
+      { id: '1', priceDzd },
+      { id: '128', priceDzd: 45_000 },
+    ]);
+
+    expect(getItemIds(await server.visitor.get(`${FEED_PATH}&q=iphone&${range}`))).toEqual(['1']);
+  });
+
   it('finds a listing by its edited title', async () => {
     const { seller, listing } = await createListingAndViewer();
     await seller.patch(`/listings/${listing.id}`, { title: 'Samsung Galaxy S21' });
