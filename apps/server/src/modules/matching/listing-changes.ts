@@ -28,7 +28,8 @@ export async function handleListingChange(
   if (isOfferTypeAllowed(listing.mode, 'swap')) {
     await enqueueJob(transaction, listingMatchAlertsJob, { listingId });
   }
-  if (previousListing && listing.priceDzd < previousListing.priceDzd) {
+  // The price of a republished listing can have dropped while it was archived.
+  if (previousListing && (listing.priceDzd < previousListing.priceDzd || !isShownInFeed(previousListing))) {
     await enqueueJob(transaction, priceDropAlertsJob, { listingId });
   }
 

@@ -65,7 +65,18 @@ describe('price drop alerts', () => {
     expect(await listAlertedListingIds(buyer, 'price_drop')).toEqual([]);
   });
 
-  it('tags the favourite', async () => {
+  it('sends one when a listing is republished at a lower price', async () => {
+    const { seller, buyer, listing, changePrice } = await createFavourite();
+    await seller.post(`/listings/${listing.id}/archive`);
+    await changePrice(40_000);
+
+    await seller.post(`/listings/${listing.id}/republish`);
+    await server.runDueJobs();
+
+    expect(await listAlertedListingIds(buyer, 'price_drop')).toEqual([listing.id]);
+  });
+
+  it('sets hasPriceDropped on the favourite', async () => {
     const { buyer, changePrice } = await createFavourite();
 
     await changePrice(40_000);

@@ -1,4 +1,3 @@
-import { DomainError } from '@tebdila/domain/errors';
 import { PAGE_SIZE } from '@tebdila/domain/limits';
 import { idSchema, type Page } from '@tebdila/domain/schemas/common';
 import type { SwapMatch, SwapMatchQuery } from '@tebdila/domain/schemas/swap-match';
@@ -16,6 +15,7 @@ import { createLookup } from '../../database/lookup';
 import { buildViewerCondition } from '../feed/feed-conditions';
 import { loadFeedItems } from '../feed/feed-responses';
 import { buildSearchArea } from '../feed/feed-search';
+import { assertIsSeller } from '../listings/listing-access';
 import { getListingById } from '../listings/listing-queries';
 import { loadListingSummaries } from '../listings/listing-responses';
 import { listOwnSwapItems } from './swap-item-queries';
@@ -27,13 +27,6 @@ const cursorPartsSchema = z.tuple([cursorIntegerSchema, cursorIntegerSchema, cur
 function parseSwapCursor(cursor: string): SwapPosition {
   const [tierIndex, priceGapDzd, distanceKm, id] = parseCursorParts(cursor, cursorPartsSchema);
   return { tierIndex, priceGapDzd, distanceKm, id };
-}
-
-async function assertListingOwner(context: Context, userId: string, listingId: string): Promise<void> {
-  const { sellerId } = await getListingById(context, listingId);
-  if (sellerId !== userId) {
-    throw new DomainError('forbidden', `User ${userId} is not the seller of listing ${listingId}`);
-  }
 }
 
 async function loadSwapMatches(context: Context, viewerId: string, pairs: SwapPair[]): Promise<SwapMatch[]> {
@@ -67,7 +60,7 @@ export async function listSwapMatches(
 ): Promise<Page<SwapMatch>> {
   const after = query.cursor ? parseSwapCursor(query.cursor) : undefined;
   if (query.listingId !== undefined) {
-    await assertListingOwner(context, viewerId, query.listingId);
+    assertIsSeller(await getListingById(context, query.listingId), viewerId);
   }
   const ownItems = await listOwnSwapItems(context, viewerId, query.listingId);
   if (ownItems.length === 0) {

@@ -98,6 +98,16 @@ describe('GET /swap-matches', () => {
     expect(getItemIds(await viewer.get(MATCHES_PATH))).toEqual([bicycle.id]);
   });
 
+  it('returns 400 for a malformed cursor', async () => {
+    const viewer = await createUser(server);
+
+    const response = await viewer.get(`${MATCHES_PATH}&cursor=0_1.5_0_1`);
+
+    expect(response.status).toBe(400);
+  });
+});
+
+describe('keyword refresh', () => {
   it('recomputes keywords that an earlier synonym table stored', async () => {
     const { viewer, bicycle } = await createMatch();
     await server.pool.query(`UPDATE listings SET wish_keywords = '{ايفون}' WHERE id = $1`, [bicycle.id]);
@@ -108,14 +118,6 @@ describe('GET /swap-matches', () => {
 
     expect(getItemIds(await viewer.get(MATCHES_PATH))).toEqual([bicycle.id]);
   });
-
-  it('returns 400 for a malformed cursor', async () => {
-    const viewer = await createUser(server);
-
-    const response = await viewer.get(`${MATCHES_PATH}&cursor=0_1.5_0_1`);
-
-    expect(response.status).toBe(400);
-  });
 });
 
 describe('swap match alerts', () => {
@@ -125,10 +127,15 @@ describe('swap match alerts', () => {
     expect(await listAlertedListingIds(seller, 'swap_match')).toEqual([]);
   });
 
-  it('tells each side of a mutual match about the other listing', async () => {
-    const { viewer, seller, bicycle, phone } = await createMatch(MUTUAL_WISH);
+  it('tells the publisher about the listing of a mutual match', async () => {
+    const { viewer, bicycle } = await createMatch(MUTUAL_WISH);
 
     expect(await runJobsAndListAlerts(viewer)).toEqual([bicycle.id]);
+  });
+
+  it('tells the other side of a mutual match about the published listing', async () => {
+    const { seller, phone } = await createMatch(MUTUAL_WISH);
+
     expect(await runJobsAndListAlerts(seller)).toEqual([phone.id]);
   });
 
@@ -149,38 +156,57 @@ describe('swap match alerts', () => {
     expect(await runJobsAndListAlerts(viewer)).toEqual([]);
   });
 
-  it('tells only the member whose favourite makes a match mutual', async () => {
-    const { viewer, seller, bicycle } = await createMatch();
+  it('tells the member whose favourite makes a match mutual', async () => {
+    const { viewer, bicycle } = await createMatch();
     await server.runDueJobs();
 
     await viewer.put(`/favourites/${bicycle.id}`);
 
     expect(await runJobsAndListAlerts(viewer)).toEqual([bicycle.id]);
+  });
+
+  it('sends none to the seller when a favourite makes a match mutual', async () => {
+    const { viewer, seller, bicycle } = await createMatch();
+    await server.runDueJobs();
+
+    await viewer.put(`/favourites/${bicycle.id}`);
+
     expect(await runJobsAndListAlerts(seller)).toEqual([]);
   });
 
-  it('skips only the member who turned the alert off', async () => {
-    const { viewer, seller, phone } = await createMatch(MUTUAL_WISH);
+  it('sends none to a member who turned the alert off', async () => {
+    const { viewer } = await createMatch(MUTUAL_WISH);
     await viewer.patch('/me', { alerts: { swapMatches: false } });
 
     expect(await runJobsAndListAlerts(viewer)).toEqual([]);
+  });
+
+  it('tells the other side although the publisher turned the alert off', async () => {
+    const { viewer, seller, phone } = await createMatch(MUTUAL_WISH);
+    await viewer.patch('/me', { alerts: { swapMatches: false } });
+
     expect(await runJobsAndListAlerts(seller)).toEqual([phone.id]);
   });
 
-  it('skips only the member who hid the other listing', async () => {
-    const { viewer, seller, bicycle, phone } = await createMatch(MUTUAL_WISH);
+  it('sends none about a listing that the member hid', async () => {
+    const { viewer, bicycle } = await createMatch(MUTUAL_WISH);
     await viewer.put(`/hides/${bicycle.id}`);
 
     expect(await runJobsAndListAlerts(viewer)).toEqual([]);
+  });
+
+  it('tells the other side although the publisher hid their listing', async () => {
+    const { viewer, seller, bicycle, phone } = await createMatch(MUTUAL_WISH);
+    await viewer.put(`/hides/${bicycle.id}`);
+
     expect(await runJobsAndListAlerts(seller)).toEqual([phone.id]);
   });
 
-  it('sends none across a block', async () => {
-    const { viewer, seller } = await createMatch(MUTUAL_WISH);
-    await insertBlockRow(seller, viewer);
+  it.each(['viewer', 'seller'] as const)('sends none to the %s across a block', async role => {
+    const match = await createMatch(MUTUAL_WISH);
+    await insertBlockRow(match.seller, match.viewer);
 
-    expect(await runJobsAndListAlerts(viewer)).toEqual([]);
-    expect(await runJobsAndListAlerts(seller)).toEqual([]);
+    expect(await runJobsAndListAlerts(match[role])).toEqual([]);
   });
 
   it('tells the publisher about the three best matches only', async () => {
