@@ -3,13 +3,17 @@ import { matchesTextQuery } from '@tebdila/domain/search/text-query';
 
 import { addDuration } from '../../clock';
 import type { Context } from '../../context';
-import type { SavedSearchAlerts } from '../../database/generated-types';
 import { runInTransaction } from '../../database/transaction';
 import { enqueueJobs } from '../../jobs/job-queue';
 import { findFeedListing } from '../feed/feed-item-queries';
 import { createNotifications } from '../notifications/create-notification';
 import { savedSearchAlertJob } from './saved-search-jobs';
-import { listSearchesForListing, lockSavedSearches, recordSavedSearchAlerts } from './saved-search-queries';
+import {
+  listSearchesForListing,
+  lockSavedSearches,
+  recordSavedSearchAlerts,
+  type MatchScope,
+} from './saved-search-queries';
 
 const BATCH_SIZE = 500;
 
@@ -49,19 +53,16 @@ function sendAlerts(context: Context, listingId: string, savedSearchIds: string[
   });
 }
 
-export function sendSavedSearchAlert(context: Context, alert: SavedSearchAlerts): Promise<void> {
-  return sendAlerts(context, alert.listingId, [alert.savedSearchId]);
-}
-
+/** Also sends a deferred alert, whose listing must be matched again because it can have been edited since. */
 export async function matchSavedSearches(
   context: Context,
-  { listingId, previousPriceDzd }: { listingId: string; previousPriceDzd?: number },
+  { listingId, ...scope }: MatchScope & { listingId: string },
 ): Promise<void> {
   const listing = await findFeedListing(context, listingId);
   if (!listing) {
     return;
   }
-  const searchIds = (await listSearchesForListing(context, listing, previousPriceDzd))
+  const searchIds = (await listSearchesForListing(context, listing, scope))
     .filter(({ query }) => query === null || matchesTextQuery(listing.title, query))
     .map(search => search.id);
   for (let start = 0; start < searchIds.length; start += BATCH_SIZE) {

@@ -10,9 +10,12 @@ import { buildRecipientCondition } from '../matching/alert-queries';
 
 export type SavedSearchRow = Selectable<SavedSearches>;
 
-/** Serialises the requests of one user, so that two at once cannot exceed the limit or store a duplicate. */
-export async function lockSavedSearchesOfUser({ database }: Transaction, userId: string): Promise<void> {
-  await database.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+/** Narrows the searches that a listing is matched against. */
+export interface MatchScope {
+  /** Omits the searches whose price range includes this price: they had the listing as a result before. */
+  previousPriceDzd?: number;
+  /** Omits every other search. */
+  savedSearchId?: string;
 }
 
 export function listSavedSearchesByUser({ database }: Context, userId: string): Promise<SavedSearchRow[]> {
@@ -69,14 +72,14 @@ function buildPriceCondition(priceDzd: number): Condition {
 
 /**
  * Returns the searches for which `listing` may be a new result. The caller checks their text query: the index key
- * only narrows them down. A search whose price range includes `previousPriceDzd` had this result before.
+ * only narrows them down.
  */
 export function listSearchesForListing(
   context: Context,
   listing: ListingRow,
-  previousPriceDzd: number | undefined,
+  { previousPriceDzd, savedSearchId }: MatchScope,
 ): Promise<Pick<SavedSearchRow, 'id' | 'query'>[]> {
-  const query = context.database
+  let query = context.database
     .selectFrom('savedSearches')
     .select(['id', 'query'])
     .where(
@@ -92,10 +95,13 @@ export function listSearchesForListing(
       `,
     )
     .where(buildOwnerCondition(context, listing));
-  if (previousPriceDzd === undefined) {
-    return query.execute();
+  if (previousPriceDzd !== undefined) {
+    query = query.where(builder => builder.not(buildPriceCondition(previousPriceDzd)));
   }
-  return query.where(builder => builder.not(buildPriceCondition(previousPriceDzd))).execute();
+  if (savedSearchId !== undefined) {
+    query = query.where('id', '=', savedSearchId);
+  }
+  return query.execute();
 }
 
 /**

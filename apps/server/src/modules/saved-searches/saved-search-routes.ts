@@ -4,7 +4,8 @@ import { newSavedSearchSchema, savedSearchSchema } from '@tebdila/domain/schemas
 import type { Context } from '../../context';
 import { getViewer } from '../../http/authentication';
 import type { HttpApp } from '../../http/http-app';
-import { createSavedSearch, listSavedSearches, removeSavedSearch } from './saved-search-operations';
+import { createSavedSearch, listSavedSearches } from './saved-search-operations';
+import { deleteSavedSearch } from './saved-search-queries';
 
 export function registerSavedSearchRoutes(app: HttpApp, context: Context): void {
   app.get(
@@ -46,7 +47,7 @@ export function registerSavedSearchRoutes(app: HttpApp, context: Context): void 
       },
     },
     async (request, reply) => {
-      await removeSavedSearch(context, getViewer(request).userId, request.params.id);
+      await deleteSavedSearch(context, { id: request.params.id, userId: getViewer(request).userId });
       return reply.code(204).send(null);
     },
   );

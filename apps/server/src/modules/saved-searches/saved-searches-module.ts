@@ -1,6 +1,6 @@
 import { createJobHandler } from '../../jobs/job-queue';
 import type { FeatureModule } from '../feature-module';
-import { matchSavedSearches, sendSavedSearchAlert } from './saved-search-alerts';
+import { matchSavedSearches } from './saved-search-alerts';
 import { savedSearchAlertJob, savedSearchMatchingJob } from './saved-search-jobs';
 import { registerSavedSearchRoutes } from './saved-search-routes';
 
@@ -8,6 +8,6 @@ export const savedSearchesModule: FeatureModule = {
   registerRoutes: registerSavedSearchRoutes,
   jobHandlers: [
     createJobHandler(savedSearchMatchingJob, matchSavedSearches),
-    createJobHandler(savedSearchAlertJob, sendSavedSearchAlert),
+    createJobHandler(savedSearchAlertJob, matchSavedSearches),
   ],
 };
