@@ -80,7 +80,9 @@ export class DemoClient {
       forceNew: true,
     });
     socket.emit(eventName, payload);
-    await new Promise((resolve, reject) => socket.on(responseEventName, resolve).on('message:error', reject));
+    await new Promise((resolve, reject) =>
+      socket.on(responseEventName, resolve).on('message:error', reject).on('connect_error', reject),
+    );
     socket.close();
   }
 }
