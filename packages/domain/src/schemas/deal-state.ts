@@ -9,6 +9,7 @@ export const dealStateSchema = z.object({
   reservationId: idSchema.nullable().describe('Null for everyone but the seller and the holder'),
   reservation: reservationSchema.optional().describe('Absent for everyone but the seller and the holder'),
   pendingOfferId: idSchema.optional().describe('The pending offer in which the viewer is the buyer'),
+  pendingOfferCount: z.int().optional().describe('Absent for everyone but the seller'),
   waitlist: z.array(idSchema).describe('User ids in order. Empty for everyone but the seller'),
   waitlistCount: z.int(),
   waitlistPosition: z.int().nullable().describe("The viewer's position, from 1"),

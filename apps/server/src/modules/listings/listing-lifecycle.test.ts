@@ -303,6 +303,21 @@ describe("a seller's lists", () => {
     expect(body.items.map(item => item.pendingOfferCount)).toEqual([0, 1]);
   });
 
+  it.each([
+    { role: 'seller', expectedCount: 1 },
+    { role: 'buyer', expectedCount: undefined },
+  ])(
+    'returns to the $role a detail with pendingOfferCount $expectedCount',
+    async ({ role, expectedCount }) => {
+      const viewer = { seller, buyer }[role];
+      await createCashOffer(buyer, listing);
+
+      const { body } = await viewer.get(`/listings/${listing.id}`);
+
+      expect(body.pendingOfferCount).toBe(expectedCount);
+    },
+  );
+
   it('counts the listings of each status', async () => {
     await Promise.all([
       createListing(seller),

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { ListingRow } from '../listings/listing-queries';
 import { findPendingOffer } from '../offers/offer-queries';
 import { listWaitlistEntries } from '../waitlist/waitlist-queries';
+import { listSellerDealStates } from './deal-queries';
 import { findReservationOfParty } from './reservation-queries';
 import { buildReservation } from './reservation-responses';
 
@@ -26,9 +27,10 @@ export async function loadDealState(
   listing: ListingRow,
   viewerId: string | null,
 ): Promise<DealState> {
+  const isSeller = viewerId === listing.sellerId;
   const entries = listing.status === 'reserved' ? await listWaitlistEntries(context, listing.id) : [];
   const waitlistState = {
-    waitlist: viewerId === listing.sellerId ? entries.map(entry => entry.userId) : [],
+    waitlist: isSeller ? entries.map(entry => entry.userId) : [],
     waitlistCount: entries.length,
     waitlistPosition: entries.find(entry => entry.userId === viewerId)?.position ?? null,
   };
@@ -38,6 +40,7 @@ export async function loadDealState(
 
   const reservation = await loadOwnReservation(context, listing, viewerId);
   const pendingOffer = await findPendingOffer(context, { listingId: listing.id, buyerId: viewerId });
+  const [sellerState] = isSeller ? await listSellerDealStates(context, [listing.id]) : [];
   return {
     ...waitlistState,
     reservation,
@@ -45,5 +48,6 @@ export async function loadDealState(
     // An offered item of a swap is reserved for the seller of the target listing.
     reservedFor: reservation ? getOtherPartyId(reservation, listing.sellerId) : null,
     pendingOfferId: pendingOffer?.id,
+    pendingOfferCount: sellerState?.pendingOfferCount,
   };
 }

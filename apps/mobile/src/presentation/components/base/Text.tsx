@@ -1,7 +1,8 @@
+import { hasArabicLetters } from '@tebdila/domain/text';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useServices } from '../../hooks/use-services';
+import { useIsRtl, useServices } from '../../hooks/use-services';
 import { useTextStyle } from '../../hooks/use-text-style';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
@@ -12,6 +13,8 @@ interface TextProps extends NativeTextProps {
   weight?: FontWeight;
   color?: ColorName;
   isCentered?: boolean;
+  /** For a paragraph that a member wrote. Members mix Arabic and French, whatever the layout's direction. */
+  isAlignedByScript?: boolean;
 }
 
 export function Text({
@@ -19,13 +22,18 @@ export function Text({
   weight,
   color = 'text',
   isCentered,
+  isAlignedByScript,
   style,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const { layoutDirection } = useServices();
-  const textStyle = useTextStyle(typeof props.children === 'string' ? props.children : '', variant, weight);
-  const textAlign = isCentered ? 'center' : layoutDirection.getStartTextAlign();
+  const text = typeof props.children === 'string' ? props.children : '';
+  const textStyle = useTextStyle(text, variant, weight);
+  const startAlign = useServices().layoutDirection.getStartTextAlign();
+  const endAlign = startAlign === 'left' ? 'right' : 'left';
+  const isRtl = useIsRtl();
+  const edgeAlign = isAlignedByScript && hasArabicLetters(text) !== isRtl ? endAlign : startAlign;
+  const textAlign = isCentered ? 'center' : edgeAlign;
 
   return (
     <NativeText

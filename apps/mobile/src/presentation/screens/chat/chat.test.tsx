@@ -100,6 +100,17 @@ describe('the thread', () => {
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
 
+  it.each([
+    ['Salam', 'left'],
+    ['مازال كاين؟', 'right'],
+  ])('aligns "%s" to the %s', async (body, textAlign) => {
+    stubChat(server).storeMessage({ body });
+
+    openChat(server);
+
+    expect(await screen.findByText(body)).toHaveStyle({ textAlign });
+  });
+
   it('draws a placeholder for a removed photo', async () => {
     stubChat(server).storeMessage({ type: 'photo', body: null, isRemoved: true });
 

@@ -38,6 +38,7 @@ export function DetailContent({
   const [isPastPhoto, setIsPastPhoto] = useState(false);
 
   const { photos, status, description } = listing;
+  const pendingOfferCount = detail?.pendingOfferCount ?? 0;
   const toolbarHeight = insets.top + SIZES.touchTarget + 2 * SPACING.sm;
   const visiblePhotoHeight = photoHeight - CARD_OVERLAP - toolbarHeight;
 
@@ -60,9 +61,7 @@ export function DetailContent({
             <Notice tone="primary" icon="archive" message={t('listingDetail.archived')} />
           )}
           {detail && <DealCards listing={detail} />}
-          {isOwner && (status === 'active' || status === 'reserved') && (
-            <PendingOffersLink listing={listing} />
-          )}
+          {pendingOfferCount > 0 && <PendingOffersLink offerCount={pendingOfferCount} />}
           {isOwner && <SwapMatchesLink listing={listing} />}
           <WishesCard listing={listing} />
           {!isOwner && <SellerCard seller={listing.seller} />}
@@ -73,7 +72,7 @@ export function DetailContent({
               </Text>
               <CategoryTag category={listing.category} />
             </Row>
-            <Text selectable color={description ? 'text' : 'muted'}>
+            <Text selectable isAlignedByScript color={description ? 'text' : 'muted'}>
               {description || t('listingDetail.noDescription')}
             </Text>
           </Card>

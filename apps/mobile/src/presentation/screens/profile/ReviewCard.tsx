@@ -36,7 +36,7 @@ export function ReviewCard({ review, now, onAuthorPress }: ReviewCardProps): Rea
           </Row>
         </Column>
       </Touchable>
-      {comment ? <Text>{comment}</Text> : null}
+      {comment ? <Text isAlignedByScript>{comment}</Text> : null}
     </Card>
   );
 }

@@ -91,7 +91,7 @@ export function ReportCard({
           {joinParts(t('reviewer.reportedBy', { name: formatMemberName(report.reporter) }), timeAgo)}
         </Text>
       </Column>
-      {report.details !== null && <Text>{report.details}</Text>}
+      {report.details !== null && <Text isAlignedByScript>{report.details}</Text>}
       <Divider />
       <Touchable
         aria-label={formatMemberName(reportedUser)}

@@ -1,22 +1,12 @@
-import { hasArabicLetters } from '@tebdila/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../../components/base/Text';
 import { Touchable } from '../../../components/base/Touchable';
-import { useIsRtl, useServices } from '../../../hooks/use-services';
 import { SPACING } from '../../../theme/metrics';
 import { useBubbleStyle, type BubbleProps } from './bubble-styles';
 import { MessageStatus } from './MessageStatus';
-
-/** Members mix Arabic and French, so a message is aligned by its own script and not by the layout. */
-function useScriptAlignment(text: string): 'left' | 'right' {
-  const isLayoutScript = hasArabicLetters(text) === useIsRtl();
-  const startAlign = useServices().layoutDirection.getStartTextAlign();
-  const endAlign = startAlign === 'left' ? 'right' : 'left';
-  return isLayoutScript ? startAlign : endAlign;
-}
 
 /** Also stands in for a removed message of any type. */
 export function TextBubble({ item, onLongPress }: BubbleProps): ReactElement {
@@ -24,7 +14,6 @@ export function TextBubble({ item, onLongPress }: BubbleProps): ReactElement {
   const bubbleStyle = useBubbleStyle(item);
   const { body, isRemoved } = item.message;
   const text = body ?? t('chat.removedMessage');
-  const textAlign = useScriptAlignment(text);
 
   return (
     <Touchable
@@ -34,7 +23,7 @@ export function TextBubble({ item, onLongPress }: BubbleProps): ReactElement {
       onLongPress={onLongPress}
       style={[bubbleStyle, styles.content]}
     >
-      <Text color={isRemoved ? 'muted' : 'text'} style={[styles.body, { textAlign }]}>
+      <Text color={isRemoved ? 'muted' : 'text'} isAlignedByScript style={styles.body}>
         {text}
       </Text>
       <MessageStatus item={item} style={styles.status} />
