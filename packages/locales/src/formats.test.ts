@@ -11,8 +11,8 @@ describe('formatPrice', () => {
     [45_000, 'en', '4.5 millions'],
     [19_900, 'en', '1.99 million'],
     [20_000, 'fr', '2 millions'],
-    [8500, 'en', '0.85 million (8,500 DA)'],
-    [8500, 'fr', '0.85 million (8\u00A0500 DA)'],
+    [8500, 'en', '0.85 million (8,500\u00A0DA)'],
+    [8500, 'fr', '0.85 million (8\u00A0500\u00A0DA)'],
     [10_050, 'en', '1.01 million'],
     [45_000, 'ar-DZ', '4.5 مليون'],
     [20_000, 'ar-DZ', '2 ملاين'],
@@ -26,7 +26,7 @@ describe('formatPrice', () => {
 
 describe('formatExactPrice', () => {
   it('adds the dinars that two decimals would lose', () => {
-    expect(formatExactPrice(10_050, 'en')).toBe('1.01 million (10,050 DA)');
+    expect(formatExactPrice(10_050, 'en')).toBe('1.01 million (10,050\u00A0DA)');
   });
 });
 

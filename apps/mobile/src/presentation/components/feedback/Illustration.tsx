@@ -9,7 +9,7 @@ import { createStylesHook } from '../../theme/theme';
 import { Icon, type IconName } from '../base/Icon';
 
 const WINDOW_HEIGHT_FRACTION = 0.25;
-const MIN_DIAMETER = 132;
+const MIN_DIAMETER = 144;
 const MAX_DIAMETER = 240;
 const RING_SCALES = [1, 0.73, 0.47];
 

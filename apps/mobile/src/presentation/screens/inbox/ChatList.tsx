@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ChipTabs } from '../../components/forms/ChipTabs';
 import { PagedList } from '../../components/layout/PagedList';
 import { Column } from '../../components/layout/Stack';
+import { usePublishAction } from '../../hooks/use-publish-action';
 import { groupByListing } from './listing-groups';
 import { ListingGroupCard } from './ListingGroupCard';
 
@@ -34,7 +35,7 @@ export function ChatList({ userId }: { userId: string }): ReactElement {
   const emptyStateActions = {
     all: browseAction,
     buying: browseAction,
-    selling: { label: t('deals.publish'), onPress: () => navigation.navigate('ListingForm', {}) },
+    selling: usePublishAction(),
     unread: { label: t('inbox.showAll'), onPress: () => setFilter('all') },
   };
 
