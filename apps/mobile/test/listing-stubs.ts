@@ -3,8 +3,6 @@ import { renderApp } from './render-app';
 import { buildAccount } from './response-factories';
 import { createTestServices } from './test-services';
 
-export { buildListingDetail };
-
 export const DETAIL_ROUTE = { name: 'ListingDetail', params: { listingId: '10' } };
 
 /** Opens listing 10 as user 1. `overrides` are fields of the listing. */

@@ -1,19 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressBackButton } from '../../../../test/back-button';
 import { openChat, stubChat } from '../../../../test/chat-stub';
 import { enterText, pressControl } from '../../../../test/render-app';
 import { setUpStubServer } from '../../../../test/stub-server';
 
 const server = setUpStubServer();
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-
-/** Android calls the latest listener first. */
-async function pressHardwareBack() {
-  await act(async () => {});
-  const [, listener] = addBackListener.mock.lastCall;
-  listener();
-}
 
 beforeEach(async () => {
   stubChat(server).storeMessage();
@@ -23,7 +15,7 @@ beforeEach(async () => {
 }, 60_000);
 
 it("closes on Android's Back, without leaving its screen", async () => {
-  await pressHardwareBack();
+  await pressBackButton();
 
   expect(await screen.findByText('Message 1')).toBeOnTheScreen();
 });
@@ -31,7 +23,7 @@ it("closes on Android's Back, without leaving its screen", async () => {
 it("asks before Android's Back discards typed text", async () => {
   await enterText('Where', 'Place Audin');
 
-  await pressHardwareBack();
+  await pressBackButton();
 
   expect(await screen.findByText('Close and lose what you typed?')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { buildFeedItem, dragCard, findListing, stubFeed } from '../../../../test
 import { readStoredSlice, renderApp } from '../../../../test/render-app';
 import { expectLatestQuery } from '../../../../test/request-assertions';
 import { buildPage } from '../../../../test/response-factories';
-import { NO_RESPONSE, setUpStubServer } from '../../../../test/stub-server';
+import { setUpStubServer } from '../../../../test/stub-server';
 import { App } from '../../../App';
 
 const server = setUpStubServer();
@@ -79,8 +79,7 @@ it('shows the cached cards before any response', async () => {
 
 it('keeps the cached cards under the offline banner', async () => {
   const services = await cacheCards();
-  server.stubRoute('GET /listings', NO_RESPONSE);
-  server.stubRoute('GET /health', NO_RESPONSE);
+  server.dropAllRequests();
 
   renderApp(server, { services });
 

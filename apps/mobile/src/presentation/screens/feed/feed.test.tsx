@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppState, Image } from 'react-native';
 
+import { buildListingDetail } from '../../../../test/deal-responses';
 import { buildFeedItem, dragCard, findListing, stubFeed } from '../../../../test/feed-stubs';
-import { buildListingDetail } from '../../../../test/listing-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { expectLatestQuery } from '../../../../test/request-assertions';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';

@@ -4,7 +4,7 @@ import { buildConversation, buildMessage, stubChat, waitUntilConnected } from '.
 import { pressControl, renderApp } from '../../../../test/render-app';
 import { expectLatestQuery } from '../../../../test/request-assertions';
 import { buildAccount, buildPage, buildPublicUser } from '../../../../test/response-factories';
-import { NO_RESPONSE, setUpStubServer } from '../../../../test/stub-server';
+import { setUpStubServer } from '../../../../test/stub-server';
 import { createTestServices } from '../../../../test/test-services';
 
 const server = setUpStubServer();
@@ -46,9 +46,9 @@ describe('the inbox', () => {
   });
 
   it('opens a listed chat for writing when its requests get no response', async () => {
-    server.stubRoute('GET /conversations/8', NO_RESPONSE);
-    server.stubRoute('GET /conversations/8/messages', NO_RESPONSE);
-    fireEvent.press(await openInbox());
+    const row = await openInbox();
+    server.dropAllRequests();
+    fireEvent.press(row);
 
     await pressControl('Is it still available?');
 

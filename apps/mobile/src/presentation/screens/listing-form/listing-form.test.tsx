@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressBackButton } from '../../../../test/back-button';
 import { buildListingDetail } from '../../../../test/deal-responses';
 import { renderDraft, renderListingForm, stubPublishingRoutes } from '../../../../test/listing-stubs';
 import { enterText, pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
@@ -252,15 +252,6 @@ describe('terms step', () => {
 });
 
 describe("Android's Back button", () => {
-  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
-
-  async function pressBackButton() {
-    // The effect that registers the current listener can still be pending.
-    await act(async () => undefined);
-    const [, handleBackPress] = addListenerSpy.mock.lastCall;
-    act(() => void handleBackPress());
-  }
-
   it('returns from the terms step to the item step', async () => {
     await openTermsStep();
 

@@ -4,7 +4,7 @@ import { formatTimeFromNow } from '../../../../test/deal-responses';
 import { buildDraft, createServicesWithDrafts } from '../../../../test/listing-stubs';
 import { pressControl, readStoredSlice, renderApp } from '../../../../test/render-app';
 import { buildAccount, buildListing, buildPage } from '../../../../test/response-factories';
-import { NO_RESPONSE, setUpStubServer } from '../../../../test/stub-server';
+import { setUpStubServer } from '../../../../test/stub-server';
 
 const server = setUpStubServer();
 
@@ -129,7 +129,8 @@ it('deletes the unsent changes of a deleted listing', async () => {
 
 it("opens the detail offline from the list's copy", async () => {
   openMyListings();
-  server.stubRoute('GET /listings/10', NO_RESPONSE);
+  await screen.findByText(/^My active item/);
+  server.dropAllRequests();
 
   await pressControl(/^My active item/);
 

@@ -7,7 +7,7 @@ import { renderListingDetail } from '../../../../test/listing-stubs';
 import { enterText, pressControl, renderApp } from '../../../../test/render-app';
 import { waitForRequest } from '../../../../test/request-assertions';
 import { buildAccount, buildListing, buildPage } from '../../../../test/response-factories';
-import { NO_RESPONSE, setUpStubServer, StubError } from '../../../../test/stub-server';
+import { setUpStubServer, StubError } from '../../../../test/stub-server';
 
 const BUYER_LISTINGS = [
   buildListing({ id: '21', title: 'Bicycle', priceDzd: 30_000 }),
@@ -155,9 +155,7 @@ describe('offline', () => {
 it('keeps the input when the request gets no response', async () => {
   await openComposer();
   await enterText('Your price', '4,2');
-  for (const route of ['POST /offers', 'GET /health', 'GET /listings/10', 'GET /users/1/listings']) {
-    server.stubRoute(route, NO_RESPONSE);
-  }
+  server.dropAllRequests();
 
   await pressControl('Send offer');
 
