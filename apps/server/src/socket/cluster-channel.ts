@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool, PoolClient } from 'pg';
@@ -36,6 +37,11 @@ function guardAdapterPool(pool: Pool): () => Promise<void> {
   });
 
   return async () => {
+    // pool.end() abandons queued queries, such as the adapter's last messages. This one is served after them.
+    await Promise.race([
+      Promise.allSettled([pool.query('SELECT 1')]),
+      waitForDuration(CLOSE_TIMEOUT_MS, undefined, { ref: false }),
+    ]);
     const timer = setTimeout(() => acquiredClients.forEach(client => void client.end()), CLOSE_TIMEOUT_MS);
     await pool.end();
     clearTimeout(timer);
