@@ -55,7 +55,7 @@ test('own profile', async ({ openPhone, server, t }) => {
   await captureSheetOfButton(phone, t('settings.theme'), 'theme');
   await captureSheetOfButton(phone, t('settings.hiddenListings'), 'clear-hides');
   await phone.getByRole('switch', { name: t('settings.alerts.priceDrops') }).click();
-  await phone.getByText('1.0.0').scrollIntoViewIfNeeded();
+  await phone.getByText(/\d+\.\d+\.\d+/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings-end');
 
   await getButton(phone, t('profile.edit')).click();
