@@ -11,12 +11,12 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+function createProject(platform, roots) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-    roots: ['<rootDir>/src', '<rootDir>/test'],
+    roots: roots.map(root => `<rootDir>/${root}`),
     resolver: '<rootDir>/test/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -25,7 +25,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('android', ['src']),
+    // Only the native adapters branch on the platform. Onboarding shows that the whole app starts as iOS.
+    createProject('ios', ['src/services/native', 'src/presentation/screens/onboarding']),
+  ],
   testTimeout: 90_000,
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: '100%',
