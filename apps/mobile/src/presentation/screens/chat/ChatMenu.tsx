@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { selectAccount } from '../../../data/session/session-slice';
 import { IconButton } from '../../components/base/IconButton';
 import type { ListRowProps } from '../../components/layout/ListRow';
+import { Avatar } from '../../components/member/Avatar';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useAppSelector } from '../../hooks/use-store';
+import { SIZES } from '../../theme/metrics';
 import { BlockSheet } from '../safety/BlockSheet';
 import { ReportSheet } from '../safety/ReportSheet';
 
@@ -45,7 +47,14 @@ export function ChatMenu({ member }: { member: PublicUser }): ReactElement {
         label={t('common.moreOptions')}
         onPress={() => setOpenSheet('menu')}
       />
-      {openSheet === 'menu' && <MenuSheet title={member.displayName} items={items} onClose={closeSheet} />}
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title={member.displayName}
+          headerStart={<Avatar member={member} size={SIZES.touchTarget} />}
+          items={items}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'report' && <ReportSheet targetType="user" targetId={member.id} onClose={closeSheet} />}
       {openSheet === 'block' && <BlockSheet member={member} onClose={closeSheet} />}
     </>
