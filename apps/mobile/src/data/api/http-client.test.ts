@@ -4,7 +4,12 @@ import { buildAccount } from '../../../test/response-factories';
 import { startStore } from '../../../test/start-store';
 import { NO_RESPONSE, RawResponse, setUpStubServer, StubError } from '../../../test/stub-server';
 import { createTestServices } from '../../../test/test-services';
-import { selectClockOffsetMs, selectIsOffline } from '../connection/connection-slice';
+import {
+  markOffline,
+  recordServerResponse,
+  selectClockOffsetMs,
+  selectIsOffline,
+} from '../connection/connection-slice';
 import { startSession } from '../session/session-slice';
 import { stopApp } from '../store/lifecycle-slice';
 import { sendRequest } from './http-client';
@@ -88,4 +93,25 @@ it('keeps the current session after a late 401 for an earlier one', async () => 
   await pendingResult;
 
   expect(store.getState().session.token).toBe('current-token');
+});
+
+describe('a connection that drops and returns three times at once', () => {
+  let reconnectSocket;
+
+  beforeEach(() => {
+    const socketClient = store.dispatch((_dispatch, _getState, dependencies) => dependencies.socketClient);
+    reconnectSocket = jest.spyOn(socketClient, 'reconnect');
+    for (let dropCount = 0; dropCount < 3; dropCount += 1) {
+      store.dispatch(markOffline());
+      store.dispatch(recordServerResponse({ clockOffsetMs: 0 }));
+    }
+  });
+
+  it('resumes immediately for the first return only', () => {
+    expect(reconnectSocket).toHaveBeenCalledTimes(1);
+  });
+
+  it('resumes once more after a delay', async () => {
+    await waitFor(() => expect(reconnectSocket).toHaveBeenCalledTimes(2));
+  });
 });

@@ -8,6 +8,7 @@ import { markOffline, resumeOnlineWork, retryConnection, selectIsOffline } from 
 
 const FIRST_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 15_000;
+const MIN_RESUME_INTERVAL_MS = 3000;
 
 export function registerConnectionListeners(startListening: StartListening): void {
   // NetInfo can report a connection that carries no data, so only a response ends the offline state.
@@ -35,11 +36,20 @@ export function registerConnectionListeners(startListening: StartListening): voi
     },
   });
 
+  // When some requests fail and others succeed, the requests of one resumption would cause the next at once.
+  let resumedAtMs = 0;
   startListening({
     predicate: (_action, state, previousState) => selectIsOffline(previousState) && !selectIsOffline(state),
-    effect: (_action, { dispatch }) => {
-      dispatch(resumeOnlineWork());
-      dispatch(baseApi.internalActions.onOnline());
+    effect: async (_action, { dispatch, getState, cancelActiveListeners, delay }) => {
+      cancelActiveListeners();
+      if (Date.now() - resumedAtMs < MIN_RESUME_INTERVAL_MS) {
+        await delay(MIN_RESUME_INTERVAL_MS);
+      }
+      if (!selectIsOffline(getState()) && getState().lifecycle.isStarted) {
+        resumedAtMs = Date.now();
+        dispatch(resumeOnlineWork());
+        dispatch(baseApi.internalActions.onOnline());
+      }
     },
   });
 }
