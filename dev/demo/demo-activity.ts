@@ -9,6 +9,7 @@ async function createSellerInbox({ getClient, getListing, advanceClock }: DemoCo
   const question = await lina.sendRequest('POST', '/conversations', { listingId });
   await lina.sendText(question.id, 'Bonjour, la batterie tient bien ?');
   advanceClock({ minutes: 12 });
+  await seller.markEverythingRead();
   await seller.sendText(question.id, 'Bonjour ! Oui, elle est à 91 %.');
   await getClient('mehdi').sendRequest('POST', '/offers', {
     listingId: getListing('bicycle').listingId,
