@@ -55,7 +55,7 @@ test('offer composer', async ({ server, openPhone, t }) => {
   await captureSheet(phone, 'composer-swap');
   await sheet.getByRole('checkbox', { name: guitar.title }).click();
   await buyer.post(`/listings/${guitar.id}/archive`);
-  await sheet.getByText(t('offerForm.itemUnavailable')).waitFor();
+  await sheet.getByText(t('offerForm.deselectUnavailable')).waitFor();
   await captureSheet(phone, 'composer-item-unavailable');
   await sheet.getByRole('checkbox', { name: guitar.title }).click();
   await sheet.getByRole('checkbox').nth(1).click();

@@ -118,17 +118,17 @@ test('my listings', async ({ server, openPhone, t }) => {
   await captureScreen(phone, 'owner-detail');
   await getButton(phone, t('common.back')).click();
 
-  await phone.getByRole('tab', { name: t('listingStatuses.reserved') }).click();
+  await phone.getByRole('tab', { name: t('myListings.tabs.reserved') }).click();
   await phone.getByText(reservedListing.title).waitFor();
   await captureScreen(phone, 'my-listings-reserved');
 
   await failRequests(phone, '/me/listings');
-  await phone.getByRole('tab', { name: t('listingStatuses.sold') }).click();
+  await phone.getByRole('tab', { name: t('myListings.tabs.sold') }).click();
   await captureErrorAndLoading(getButton(phone, t('common.retry')), '/me/listings', 'my-listings');
   await phone.getByText(t('myListings.emptyTitles.sold')).waitFor();
   await captureScreen(phone, 'my-listings-empty');
 
-  await phone.getByRole('tab', { name: t('listingStatuses.archived') }).click();
+  await phone.getByRole('tab', { name: t('myListings.tabs.archived') }).click();
   await phone.getByText(archivedListing.title).waitFor();
   await phone.context().setOffline(true);
   await getButton(phone, t('common.retry')).waitFor();

@@ -9,7 +9,7 @@ const MAX_DISPLAYED_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
-  fill?: 'badge' | 'brand';
+  fill?: 'badge' | 'primary';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,7 +21,12 @@ export function CountBadge({ count, fill = 'badge', style }: CountBadgeProps): R
   }
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
-      <Text variant="tab" color="white" isCentered allowFontScaling={false}>
+      <Text
+        variant="tab"
+        color={fill === 'primary' ? 'onPrimary' : 'white'}
+        isCentered
+        allowFontScaling={false}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -55,6 +55,20 @@ describe('the thread', () => {
     expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
   });
 
+  it('offers no Retry once the conversation is read-only', async () => {
+    const chat = stubChat(server);
+    chat.handleSend.mockImplementation((socket, { clientId }) => {
+      server.stubRoute('GET /conversations/7', buildConversation({ readOnlyReason: 'listing_deleted' }));
+      socket.emit('message:error', { clientId, code: 'conversation_read_only' });
+    });
+    openChat(server);
+
+    await pressControl('Is it still available?');
+
+    await screen.findByText(/^The listing was deleted/);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it.each([50, 5000])('opens a conversation of %i messages with its latest 16 rows', async messageCount => {
     stubChat(server).storeMessages(messageCount);
 

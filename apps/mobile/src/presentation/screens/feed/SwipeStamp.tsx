@@ -48,9 +48,9 @@ export function SwipeStamp({ type, progress }: SwipeStampProps): ReactElement {
       {type === 'save' ? (
         <FilledIcon name="heart" size={ICON_SIZE} color="white" />
       ) : (
-        <Icon name="x" size={ICON_SIZE} color="white" />
+        <Icon name="x" size={ICON_SIZE} color="feedBackground" />
       )}
-      <Text variant="title" color="white">
+      <Text variant="title" color={type === 'save' ? 'white' : 'feedBackground'}>
         {t(`deck.${type}`)}
       </Text>
     </Animated.View>
@@ -71,7 +71,7 @@ const useStyles = createStylesHook(colors => ({
     pointerEvents: 'none',
   },
   save: { backgroundColor: colors.heart },
-  hide: { backgroundColor: colors.field },
+  hide: { backgroundColor: colors.white },
   start: { start: SPACING.xxl },
   end: { end: SPACING.xxl },
 }));

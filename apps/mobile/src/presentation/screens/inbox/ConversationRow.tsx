@@ -56,7 +56,7 @@ export const ConversationRow = memo(function ConversationRow({
           <ConversationPreview conversation={conversation} userId={userId} unsentMessage={unsentMessage} />
           {unsentMessage?.errorCode === null && <Tag icon="clock" label={t('chat.delivery.pending')} />}
           {unsentMessage?.errorCode && <Tag tone="danger" label={t('chat.delivery.failed')} />}
-          <CountBadge count={unreadCount} fill="brand" />
+          <CountBadge count={unreadCount} fill="primary" />
         </Row>
       </Column>
     </Touchable>

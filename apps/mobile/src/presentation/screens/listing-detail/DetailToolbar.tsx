@@ -81,5 +81,12 @@ const useStyles = createStylesHook(colors => ({
     pointerEvents: 'box-none',
   },
   gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  background: { position: 'absolute', inset: 0, backgroundColor: colors.card, boxShadow: SHADOWS.card },
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: SHADOWS.card,
+  },
 }));

@@ -45,7 +45,7 @@ export function MyListingsScreen({ route, navigation }: ScreenProps<'MyListings'
   const hasDraftList = status === 'active' && drafts.length > 0;
 
   const tabs = LISTING_STATUSES.map(value => {
-    const label = t(`listingStatuses.${value}`);
+    const label = t(`myListings.tabs.${value}`);
     const total = counts?.[value];
     return { value, label: total ? t('common.labelWithCount', { label, total }) : label };
   });

@@ -10,7 +10,7 @@ import { isOfferTypeAllowed } from '@tebdila/domain/offer-rules';
 import type { ListingMode } from '@tebdila/domain/schemas/listing';
 import { OFFER_TYPES, type OfferTerms } from '@tebdila/domain/schemas/offer';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { selectIsOffline } from '../../../data/connection/connection-slice';
@@ -29,7 +29,7 @@ import { NoSwapItems } from './NoSwapItems';
 import type { Negotiation } from './offer-form-types';
 import { SwapBalance } from './SwapBalance';
 import { SwapFields } from './SwapFields';
-import { useSwapItems } from './use-swap-items';
+import { includesItem, useSwapItems } from './use-swap-items';
 
 interface OfferFormProps {
   negotiation: Negotiation;
@@ -68,6 +68,9 @@ export function OfferForm({
   } = useController({ control: form.control, name: 'type' });
   const swapItems = useSwapItems(negotiation.buyerId, defaultValues.items);
   const [isTopUpEdited, setIsTopUpEdited] = useState(false);
+  const selectedItems = useWatch({ control: form.control, name: 'items' });
+  const hasUnavailableItem =
+    type === 'swap' && selectedItems.some(item => !includesItem(swapItems.items, item));
 
   const typeOptions = OFFER_TYPES.map(value => ({
     value,
@@ -80,6 +83,9 @@ export function OfferForm({
   function renderNotice(): ReactElement | null {
     if (isOffline) {
       return <Notice tone="warning" icon="wifi-off" message={t('offerForm.offline')} />;
+    }
+    if (hasUnavailableItem) {
+      return <Notice tone="danger" icon="circle-alert" message={t('offerForm.deselectUnavailable')} />;
     }
     if (submission.error) {
       return <ErrorNotice error={submission.error} />;
@@ -111,7 +117,7 @@ export function OfferForm({
             <Button
               label={submitLabel}
               isLoading={submission.isLoading}
-              isDisabled={isOffline}
+              isDisabled={isOffline || hasUnavailableItem}
               onPress={form.handleSubmit(onSubmit)}
             />
             <Text variant="caption" color="muted" isCentered>

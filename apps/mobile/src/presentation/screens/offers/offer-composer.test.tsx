@@ -93,15 +93,24 @@ it('requires an item for a swap', async () => {
   expect(await screen.findByText('Choose 1 to 3 items.')).toBeOnTheScreen();
 });
 
-it('marks a chosen item that has been sold since', async () => {
-  await openComposer({ mode: 'swap' });
-  await pressControl(/Bicycle/, 'checkbox');
-  server.stubRoute('GET /users/1/listings', buildPage(BUYER_LISTINGS.slice(1)));
-  server.stubRoute('POST /offers', new StubError(409, 'offered_item_unavailable'));
+describe('a selected item that becomes unavailable', () => {
+  beforeEach(async () => {
+    await openComposer({ mode: 'swap' });
+    await pressControl(/Bicycle/, 'checkbox');
+    server.stubRoute('GET /users/1/listings', buildPage(BUYER_LISTINGS.slice(1)));
+    server.stubRoute('POST /offers', new StubError(409, 'offered_item_unavailable'));
+    await pressControl('Send offer');
+  });
 
-  await pressControl('Send offer');
+  it('can still be deselected', async () => {
+    expect(await screen.findByRole('checkbox', { name: 'Bicycle · Unavailable' })).toBeEnabled();
+  });
 
-  expect(await screen.findByRole('checkbox', { name: 'Bicycle · Unavailable' })).toBeEnabled();
+  it('disables Send', async () => {
+    await screen.findByText('Deselect the unavailable item to send your offer.');
+
+    expect(screen.getByRole('button', { name: 'Send offer' })).toBeDisabled();
+  });
 });
 
 it('disables a fourth item', async () => {

@@ -34,11 +34,12 @@ export function DealStatistics({ member }: { member: PublicUser | Account }): Re
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { completedDeals, cancelledDeals, avgReplyMinutes } = member;
+  const dealCount = completedDeals + cancelledDeals;
   const completionRate = calculateCompletionRate(member);
 
   return (
     <Row gap="xs" style={styles.row}>
-      <Statistic label={t('profile.deals')} value={String(completedDeals + cancelledDeals)} />
+      <Statistic label={t('profile.deals', { count: dealCount })} value={String(dealCount)} />
       <Statistic
         label={t('profile.completed')}
         value={

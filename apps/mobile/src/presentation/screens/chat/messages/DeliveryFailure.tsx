@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ApiError } from '../../../../data/api/api-error';
+import { useGetConversationQuery } from '../../../../data/api/conversations-api';
 import type { OutboxMessage } from '../../../../data/outbox/outbox-slice';
 import { deleteOutboxMessage, retryMessage } from '../../../../data/outbox/outbox-thunks';
 import { Button } from '../../../components/base/Button';
@@ -20,18 +21,21 @@ interface DeliveryFailureProps {
 export function DeliveryFailure({ message, errorCode }: DeliveryFailureProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isReadOnly = Boolean(useGetConversationQuery(message.conversationId).currentData?.readOnlyReason);
   return (
     <Row style={styles.row}>
       <Text role="alert" variant="caption" color="danger" style={styles.reason}>
         {t(`errors.${errorCode}`)}
       </Text>
       <Row gap="sm">
-        <Button
-          variant="link"
-          isCompact
-          label={t('common.retry')}
-          onPress={() => dispatch(retryMessage(message))}
-        />
+        {!isReadOnly && (
+          <Button
+            variant="link"
+            isCompact
+            label={t('common.retry')}
+            onPress={() => dispatch(retryMessage(message))}
+          />
+        )}
         <Button
           variant="link"
           isCompact
