@@ -21,3 +21,6 @@ console.warn = (...parts) => {
     printWarning(...parts);
   }
 };
+
+// React captures a stack for each element that it creates, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
