@@ -21,7 +21,7 @@ test('acceptance 2: a listing with 3 photos at 4.5 million appears in My listing
 
   await expect(phone.getByRole('tab', { name: 'Active (1)', selected: true })).toBeVisible();
   await expect(phone.getByRole('button', { name: /^Vintage city bicycle/ })).toHaveText(
-    /4\.5 millions.*45,000 DA.*Active/,
+    /4\.5 millions.*45,000\sDA.*Active/,
   );
   const { body } = await user.get('/me/listings?status=active');
   expect(body.items).toMatchObject([
