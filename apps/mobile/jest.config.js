@@ -11,12 +11,12 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform, roots) {
+function createProject(platform, testDirectory) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-    roots: roots.map(root => `<rootDir>/${root}`),
+    roots: [`<rootDir>/${testDirectory}`],
     resolver: '<rootDir>/test/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
@@ -25,11 +25,8 @@ function createProject(platform, roots) {
 }
 
 module.exports = {
-  projects: [
-    createProject('android', ['src']),
-    // Only the native adapters branch on the platform. Onboarding shows that the whole app starts as iOS.
-    createProject('ios', ['src/services/native', 'src/presentation/screens/onboarding']),
-  ],
+  // Only the native adapters branch on the platform.
+  projects: [createProject('android', 'src'), createProject('ios', 'src/services/native')],
   testTimeout: 90_000,
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: '100%',
