@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 
 import type { Context, ServerDependencies } from './context';
 import { createDatabase } from './database/connection';
+import { endUnusedConnectionsOnClose } from './http/graceful-close';
 import { createHttpApp, type HttpApp } from './http/http-app';
 import { registerHttpPlugins } from './http/http-plugins';
 import { startJobRunner } from './jobs/job-runner';
@@ -31,6 +32,7 @@ export interface Server {
 
 export async function createServer({ pool, ...dependencies }: ServerOptions): Promise<Server> {
   const app = createHttpApp(dependencies);
+  endUnusedConnectionsOnClose(app);
   const socketServer = createSocketServer(app);
   const clusterChannel = createClusterChannel(socketServer, pool, dependencies.logger);
   const context: Context = {

@@ -36,8 +36,9 @@ export function createSocketServer(app: FastifyInstance): SocketServer {
     cors: { origin: '*' },
   });
 
-  // Open sockets would keep the HTTP server from closing. Clients reconnect after a closed transport.
+  // Open or late sockets would keep the HTTP server from closing. Clients reconnect after a closed transport.
   app.addHook('preClose', done => {
+    socketServer.engine.on('connection', (connection: { close: () => void }) => connection.close());
     socketServer.engine.close();
     done();
   });
